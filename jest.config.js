@@ -1,0 +1,60 @@
+/** Returns a pattern that excludes all of node_modules from transformation except `packageNames`. */
+function createTransformIgnorePattern(packageNames) {
+  return `/node_modules/(?!(${packageNames.join('|')}))`;
+}
+
+const ES_MODULE_PACKAGES = ['three', 'kysely', 'jose', 'fastify-type-provider-zod'];
+const NATIVE_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  'sonner-native',
+  'lucide-react-native',
+];
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    testPathIgnorePatterns: ['<rootDir>/src/adapters/'],
+    transform: { '\\.m?[jt]s$': '@swc/jest' },
+    transformIgnorePatterns: [createTransformIgnorePattern(ES_MODULE_PACKAGES)],
+  };
+}
+
+function createNativeProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
+    // Metro resolves this package to its source through the "react-native" field.
+    moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+    },
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      createTransformIgnorePattern([...ES_MODULE_PACKAGES, ...NATIVE_PACKAGES]),
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createNodeProject('unit', [
+      '<rootDir>/{src,dev}/**/*.test.ts',
+      '<rootDir>/test/integration/**/*.test.ts',
+    ]),
+    createNodeProject('server', [
+      '<rootDir>/server/**/*.test.ts',
+      '<rootDir>/test/server/**/*.test.ts',
+    ]),
+    createNativeProject('ios'),
+    createNativeProject('android'),
+  ],
+};

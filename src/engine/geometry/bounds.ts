@@ -1,0 +1,32 @@
+import type { Point } from './point';
+
+/** An axis-aligned bounding box. */
+export type Bounds = { minX: number; minY: number; maxX: number; maxY: number };
+
+export function getBounds(points: readonly Point[]): Bounds {
+  let minX = Infinity;
+  let minY = Infinity;
+  let maxX = -Infinity;
+  let maxY = -Infinity;
+  for (const { x, y } of points) {
+    if (x < minX) minX = x;
+    if (x > maxX) maxX = x;
+    if (y < minY) minY = y;
+    if (y > maxY) maxY = y;
+  }
+  return { minX, minY, maxX, maxY };
+}
+
+export function getBoundsCenter(bounds: Bounds): Point {
+  return { x: (bounds.minX + bounds.maxX) / 2, y: (bounds.minY + bounds.maxY) / 2 };
+}
+
+/** Returns true when `a` and `b` overlap or are less than `margin` apart on both axes. */
+export function doBoundsOverlap(a: Bounds, b: Bounds, margin = 0): boolean {
+  return (
+    a.minX < b.maxX + margin &&
+    b.minX < a.maxX + margin &&
+    a.minY < b.maxY + margin &&
+    b.minY < a.maxY + margin
+  );
+}

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+const textSchema = z.string().trim().max(120, 'Use 120 characters or fewer');
+
+const lotSchema = z.object({
+  widthMm: z.number().positive(),
+  depthMm: z.number().positive(),
+  /** Distance from the left lot line to the minimum x of the outline. */
+  leftSetbackMm: z.number().min(0),
+  /** Distance from the maximum y of the outline to the rear lot line. */
+  rearSetbackMm: z.number().min(0),
+});
+
+export const planDetailsSchema = z.object({
+  client: textSchema,
+  address: textSchema,
+  author: textSchema,
+  lot: lotSchema.nullable(),
+});
+
+export type PlanDetails = z.infer<typeof planDetailsSchema>;
+
+export const EMPTY_PLAN_DETAILS: PlanDetails = { client: '', address: '', author: '', lot: null };
