@@ -38,3 +38,9 @@ export const LAYOUT_SPACINGS_MM: Record<JoistSpacingMm, number> = {
   406: 406.4,
   610: 609.6,
 };
+
+/** Face width of every deck board: 5.5 in. */
+export const DECKING_WIDTH_MM = 139.7;
+
+/** Gap between adjacent deck boards: 1/8 in. */
+export const DECKING_GAP_MM = 3.175;

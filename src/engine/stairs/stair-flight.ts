@@ -18,6 +18,6 @@ export type StairFlight = {
   totalRunMm: number;
   /** Plan rectangle of the treads. */
   footprint: Point[];
-  /** Plan rectangle of the concrete pad at the bottom. Its top is at grade. */
+  /** Plan rectangle of the concrete pad at grade. It extends under the stringers that bear on it. */
   landing: Point[];
 };

@@ -1,0 +1,11 @@
+import { TOLERANCE_MM } from '../units/units';
+
+/** Returns the fewest evenly spaced positions, both ends included, at most `maxSpacingMm` apart. */
+export function divideEvenly(startMm: number, endMm: number, maxSpacingMm: number): number[] {
+  const lengthMm = endMm - startMm;
+  const spaceCount = Math.max(1, Math.ceil((lengthMm - TOLERANCE_MM) / maxSpacingMm));
+  return Array.from(
+    { length: spaceCount + 1 },
+    (_, index) => startMm + (lengthMm * index) / spaceCount,
+  );
+}

@@ -1,0 +1,75 @@
+import { layoutFlight, layoutStairs } from './layout-stairs';
+import { findObstacle, getFlightEnvelope } from './stair-conflicts';
+import type { DeckDesign, Stair } from '../design/deck-design';
+import { MAX_STAIR_COUNT } from '../design/limits';
+import { getDotProduct, type Point } from '../geometry/point';
+import { getEdges, type Edge } from '../geometry/polygon';
+import { layoutHouse } from '../house/layout-house';
+import { MM_PER_FOOT, TOLERANCE_MM } from '../units/units';
+
+/** In order of preference: 4 ft, then the 36 in minimum of IRC R311.7.1. */
+const STAIR_WIDTHS_MM = [1219.2, 914.4];
+/** Free space on each side of a new stair, for its guard and the guard of a neighbor. */
+const SIDE_CLEARANCE_MM = MM_PER_FOOT;
+const SEARCH_STEP_MM = MM_PER_FOOT / 2;
+
+/** Returns offsets from 0 to `maxOffsetMm`, ordered by their distance from the middle. */
+function listCandidateOffsets(maxOffsetMm: number): number[] {
+  const middleMm = maxOffsetMm / 2;
+  const offsetsMm = [middleMm];
+  for (let shiftMm = SEARCH_STEP_MM; shiftMm < middleMm; shiftMm += SEARCH_STEP_MM) {
+    offsetsMm.push(middleMm - shiftMm, middleMm + shiftMm);
+  }
+  return [...offsetsMm, 0, maxOffsetMm];
+}
+
+/** Returns a stair on the first of `edges` that has room for one. */
+function findFreeStair(design: DeckDesign, edges: Edge[]): Stair | null {
+  const { properties, houseEdgeIndexes } = design;
+  if (properties.stairs.length >= MAX_STAIR_COUNT) return null;
+  const house = layoutHouse(design);
+  const flights = layoutStairs(design);
+  const isFree = (edge: Edge, stair: Stair): boolean => {
+    const widenedStair = {
+      ...stair,
+      widthMm: stair.widthMm + 2 * SIDE_CLEARANCE_MM,
+      offsetMm: stair.offsetMm - SIDE_CLEARANCE_MM,
+    };
+    const flight = layoutFlight(properties, edge, widenedStair, flights.length);
+    return findObstacle(getFlightEnvelope(flight), design, house, flights) === null;
+  };
+
+  for (const edge of edges.filter(({ index }) => !houseEdgeIndexes.includes(index))) {
+    for (const widthMm of STAIR_WIDTHS_MM) {
+      if (widthMm > edge.lengthMm + TOLERANCE_MM) continue;
+      const freeStair = listCandidateOffsets(Math.max(0, edge.lengthMm - widthMm))
+        .map((offsetMm) => ({ edgeIndex: edge.index, widthMm, offsetMm }))
+        .find((stair) => isFree(edge, stair));
+      if (freeStair) return freeStair;
+    }
+  }
+  return null;
+}
+
+/** Returns a new stair as near the middle of the edge as is free, or null where none fits. */
+export function findStairOnEdge(design: DeckDesign, edgeIndex: number): Stair | null {
+  return findFreeStair(design, [getEdges(design.vertices)[edgeIndex]]);
+}
+
+/** Returns the direction away from the longest house edge, or +y for a freestanding deck. */
+function getYardDirection({ houseEdgeIndexes }: DeckDesign, edges: Edge[]): Point {
+  const [longest] = houseEdgeIndexes
+    .map((edgeIndex) => edges[edgeIndex])
+    .sort((a, b) => b.lengthMm - a.lengthMm);
+  return longest ? { x: -longest.outwardNormal.x, y: -longest.outwardNormal.y } : { x: 0, y: 1 };
+}
+
+/** Returns a new stair on the free edge with the most length toward the yard, or null. */
+export function findBestStair(design: DeckDesign): Stair | null {
+  const edges = getEdges(design.vertices);
+  const yardDirection = getYardDirection(design, edges);
+  const getFrontageMm = (edge: Edge): number =>
+    Math.round(edge.lengthMm * getDotProduct(edge.outwardNormal, yardDirection));
+  edges.sort((a, b) => getFrontageMm(b) - getFrontageMm(a) || b.lengthMm - a.lengthMm);
+  return findFreeStair(design, edges);
+}
