@@ -1,0 +1,132 @@
+import { getBounds, type Bounds } from '../geometry/bounds';
+import type { Interval } from '../geometry/clipping';
+import { getExtent } from '../geometry/convex';
+import { getCrossProduct, getDirection, type Point } from '../geometry/point';
+import type { FramingMember } from '../members/member';
+import { TOLERANCE_MM } from '../units/units';
+
+/** One member of a carrier. min and max are stations. */
+type Ply = Interval & { member: FramingMember; offsetMm: number };
+
+/** The tributary width that one joist or stringer puts on each side of a carrier. */
+export type CarrierLoad = {
+  stationMm: number;
+  /** The width on the side of increasing offset. */
+  positiveWidthMm: number;
+  negativeWidthMm: number;
+  spanMm: number;
+  /** Depth of a joist in a hanger; 0 for a member that bears on top. */
+  hungDepthMm: number;
+};
+
+/**
+ * A ledger, beam or stair header: parallel members that touch and act as one.
+ * A point's station is `dot(direction, point)` and its offset is `cross(direction, point)`.
+ */
+export type Carrier = {
+  plies: Ply[];
+  isLedger: boolean;
+  direction: Point;
+  /** Offset of the centerline. */
+  offsetMm: number;
+  halfWidthMm: number;
+  stations: Interval;
+  topMm: number;
+  bottomMm: number;
+  /** Bounds of the centerline. */
+  bounds: Bounds;
+  /** Filled while the joists and stringers are measured. */
+  loads: CarrierLoad[];
+};
+
+type PlyGroup = Pick<Carrier, 'plies' | 'direction'>;
+
+/** Members are parallel when the sine of their angle is below this value. */
+export const PARALLEL_SINE = 1e-4;
+
+export function getCenterlinePoint(
+  { direction, offsetMm }: Pick<Carrier, 'direction' | 'offsetMm'>,
+  stationMm: number,
+): Point {
+  return {
+    x: direction.x * stationMm - direction.y * offsetMm,
+    y: direction.y * stationMm + direction.x * offsetMm,
+  };
+}
+
+function createPly(member: FramingMember, direction: Point): Ply {
+  const { min, max } = getExtent(member.footprint ?? [member.start, member.end], direction);
+  return { min, max, member, offsetMm: getCrossProduct(direction, member.start) };
+}
+
+/** Returns true when `a` and `b` meet end to end or lie face to face. */
+function doPliesTouch(a: Ply, b: Ply): boolean {
+  if (Math.abs(a.member.start.z - b.member.start.z) > TOLERANCE_MM) return false;
+  const overlapMm = Math.min(a.max, b.max) - Math.max(a.min, b.min);
+  const distanceMm = Math.abs(a.offsetMm - b.offsetMm);
+  if (distanceMm <= TOLERANCE_MM) return overlapMm >= -TOLERANCE_MM;
+  return Math.abs(distanceMm - a.member.widthMm) <= TOLERANCE_MM && overlapMm > TOLERANCE_MM;
+}
+
+function addToPlyGroups(groups: PlyGroup[], member: FramingMember): void {
+  const direction = getDirection(member.start, member.end);
+  // The plies of a beam are usually consecutive, so the search starts at the newest group.
+  for (let index = groups.length - 1; index >= 0; index--) {
+    const group = groups[index];
+    if (Math.abs(getCrossProduct(direction, group.direction)) > PARALLEL_SINE) continue;
+    const ply = createPly(member, group.direction);
+    if (group.plies.some((other) => doPliesTouch(ply, other))) {
+      group.plies.push(ply);
+      return;
+    }
+  }
+  groups.push({ direction, plies: [createPly(member, direction)] });
+}
+
+function createCarrier({ plies, direction }: PlyGroup): Carrier {
+  const { type, start, widthMm, depthMm } = plies[0].member;
+  const stations = { min: Infinity, max: -Infinity };
+  const offsets = { min: Infinity, max: -Infinity };
+  for (const ply of plies) {
+    stations.min = Math.min(stations.min, ply.min);
+    stations.max = Math.max(stations.max, ply.max);
+    offsets.min = Math.min(offsets.min, ply.offsetMm);
+    offsets.max = Math.max(offsets.max, ply.offsetMm);
+  }
+  const offsetMm = (offsets.min + offsets.max) / 2;
+  const axis = { direction, offsetMm };
+  return {
+    plies,
+    isLedger: type === 'ledger',
+    direction,
+    offsetMm,
+    halfWidthMm: (offsets.max - offsets.min + widthMm) / 2,
+    stations,
+    topMm: start.z + depthMm / 2,
+    bottomMm: start.z - depthMm / 2,
+    bounds: getBounds([
+      getCenterlinePoint(axis, stations.min),
+      getCenterlinePoint(axis, stations.max),
+    ]),
+    loads: [],
+  };
+}
+
+/** Groups horizontal `members` of one type into carriers. */
+export function groupCarriers(members: readonly FramingMember[]): Carrier[] {
+  const groups: PlyGroup[] = [];
+  for (const member of members) addToPlyGroups(groups, member);
+  return groups.map(createCarrier);
+}
+
+/** Returns the largest tributary width of the loads between two stations, both sides summed. */
+export function getTributaryWidthMm(carrier: Carrier, minMm: number, maxMm: number): number {
+  let positiveWidthMm = carrier.halfWidthMm;
+  let negativeWidthMm = carrier.halfWidthMm;
+  for (const load of carrier.loads) {
+    if (load.stationMm < minMm || load.stationMm > maxMm) continue;
+    if (load.positiveWidthMm > positiveWidthMm) positiveWidthMm = load.positiveWidthMm;
+    if (load.negativeWidthMm > negativeWidthMm) negativeWidthMm = load.negativeWidthMm;
+  }
+  return positiveWidthMm + negativeWidthMm;
+}

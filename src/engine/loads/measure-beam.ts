@@ -1,0 +1,132 @@
+import { getCenterlinePoint, getTributaryWidthMm, type Carrier } from './carriers';
+import type { BeamCantilever, BeamLoad, BeamSpan, BearingLoad } from './load-path';
+import { getCrossProduct, getDotProduct } from '../geometry/point';
+import type { FramingMember } from '../members/member';
+import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
+
+type Seat = { bearing: BearingLoad; stationMm: number };
+
+/** A beam that runs into the side of another stops short of the center of their shared post. */
+const MAX_END_GAP_MM = 100;
+/** A shorter overhang is within the post cap or the miter, and is not a cantilever. */
+const MIN_CANTILEVER_MM = 6 * MM_PER_INCH;
+/** Extra reaction at an interior post under an unspliced beam (DCA 6 Appendix B). */
+const CONTINUITY_FACTOR = 1.25;
+
+function isBearingUnderCenterline({ center, post }: BearingLoad, carrier: Carrier): boolean {
+  const offsetMm = Math.abs(getCrossProduct(carrier.direction, center) - carrier.offsetMm);
+  if (!post) return carrier.plies[0].member.type === 'beam' && offsetMm <= MAX_END_GAP_MM;
+  return (
+    Math.abs(post.end.z - carrier.bottomMm) <= TOLERANCE_MM &&
+    offsetMm <= Math.max(post.widthMm, post.depthMm) / 2 + TOLERANCE_MM
+  );
+}
+
+function findSeats(carrier: Carrier, bearings: readonly BearingLoad[]): Seat[] {
+  const { direction, offsetMm, stations } = carrier;
+  const seats: Seat[] = [];
+  // The first test runs for every beam and bearing, so it is inlined: Hermes has no JIT.
+  for (let index = 0; index < bearings.length; index++) {
+    const bearing = bearings[index];
+    const distanceMm = direction.x * bearing.center.y - direction.y * bearing.center.x - offsetMm;
+    if (distanceMm > MAX_END_GAP_MM || distanceMm < -MAX_END_GAP_MM) continue;
+    const stationMm = getDotProduct(direction, bearing.center);
+    const endGapMm = Math.max(stations.min - stationMm, stationMm - stations.max);
+    if (endGapMm <= MAX_END_GAP_MM && isBearingUnderCenterline(bearing, carrier)) {
+      seats.push({ bearing, stationMm });
+    }
+  }
+  return seats.sort((a, b) => a.stationMm - b.stationMm);
+}
+
+function findPlies(carrier: Carrier, stationMm: number): FramingMember[] {
+  return carrier.plies
+    .filter(({ min, max }) => min <= stationMm && stationMm < max)
+    .map((ply) => ply.member);
+}
+
+/** Returns the mean end station of the ply rows; `sign` is -1 for the start and 1 for the end. */
+function getEndStationMm({ plies }: Carrier, sign: number): number {
+  const endsByRow = new Map<number, number>();
+  for (const { min, max, offsetMm, member } of plies) {
+    const rowIndex = Math.round((offsetMm - plies[0].offsetMm) / member.widthMm);
+    const endMm = sign < 0 ? -min : max;
+    endsByRow.set(rowIndex, Math.max(endMm, endsByRow.get(rowIndex) ?? -Infinity));
+  }
+  let sumMm = 0;
+  for (const endMm of endsByRow.values()) sumMm += endMm;
+  return (sign * sumMm) / endsByRow.size;
+}
+
+/** Adds half of each span, and each overhang, to the tributary area of the adjacent bearing. */
+function addTributaryAreas(
+  carrier: Carrier,
+  seats: Seat[],
+  spans: BeamSpan[],
+  spacingMm: number,
+): void {
+  // Decking bears on the edge above a beam even where no joist ends on that beam.
+  const getAreaMm2 = (minMm: number, maxMm: number): number =>
+    Math.max(0, maxMm - minMm) *
+    Math.max(spacingMm, getTributaryWidthMm(carrier, minMm - spacingMm, maxMm + spacingMm));
+
+  let precedingAreaMm2 = getAreaMm2(carrier.stations.min, seats[0].stationMm);
+  seats.forEach(({ bearing, stationMm }, index) => {
+    const isLast = index === seats.length - 1;
+    const followingAreaMm2 = isLast
+      ? getAreaMm2(stationMm, carrier.stations.max)
+      : getAreaMm2(stationMm, seats[index + 1].stationMm) / 2;
+    const isContinuous =
+      index > 0 &&
+      !isLast &&
+      spans[index].plies.some((ply) => spans[index - 1].plies.includes(ply));
+    bearing.tributaryAreaMm2 +=
+      (precedingAreaMm2 + followingAreaMm2) * (isContinuous ? CONTINUITY_FACTOR : 1);
+    if (!bearing.post) bearing.baseMm = carrier.bottomMm;
+    precedingAreaMm2 = followingAreaMm2;
+  });
+}
+
+/** Measures a loaded `carrier` on the bearings under it, and adds its reactions to them. */
+export function measureBeam(
+  carrier: Carrier,
+  bearings: readonly BearingLoad[],
+  joistSpacingMm: number,
+): BeamLoad {
+  const seats = findSeats(carrier, bearings);
+  const spans = seats.slice(1).map(({ stationMm }, index): BeamSpan => ({
+    lengthMm: stationMm - seats[index].stationMm,
+    plies: findPlies(carrier, (stationMm + seats[index].stationMm) / 2),
+  }));
+
+  const startMm = getEndStationMm(carrier, -1);
+  const endMm = getEndStationMm(carrier, 1);
+  const cantilevers: BeamCantilever[] = [];
+  const addCantilever = (minMm: number, maxMm: number, backSpan?: BeamSpan): void => {
+    if (maxMm - minMm <= MIN_CANTILEVER_MM + TOLERANCE_MM) return;
+    cantilevers.push({
+      lengthMm: maxMm - minMm,
+      backSpanMm: backSpan?.lengthMm ?? 0,
+      plies: findPlies(carrier, (minMm + maxMm) / 2),
+    });
+  };
+  if (seats.length > 0) {
+    addCantilever(startMm, seats[0].stationMm, spans[0]);
+    addCantilever(seats[seats.length - 1].stationMm, endMm, spans[spans.length - 1]);
+    addTributaryAreas(carrier, seats, spans, joistSpacingMm);
+  }
+
+  return {
+    start: getCenterlinePoint(carrier, startMm),
+    end: getCenterlinePoint(carrier, endMm),
+    plies: carrier.plies.map((ply) => ply.member),
+    bearingIds: seats.map((seat) => seat.bearing.id),
+    spans,
+    cantilevers,
+    tributaryWidthMm: getTributaryWidthMm(carrier, -Infinity, Infinity),
+    hungJoistDepthMm: carrier.loads.reduce(
+      (depthMm, load) => Math.max(depthMm, load.hungDepthMm),
+      0,
+    ),
+  };
+}

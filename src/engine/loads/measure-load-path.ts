@@ -1,0 +1,66 @@
+import { getTributaryWidthMm, groupCarriers, type Carrier } from './carriers';
+import type { BearingLoad, LedgerLoad, LoadPath, Structure } from './load-path';
+import { measureBeam } from './measure-beam';
+import { measureJoist } from './measure-joist';
+import { measureStringer } from './measure-stringer';
+import type { DeckDesign } from '../design/deck-design';
+import { interpolatePoints } from '../geometry/point';
+import { getDistanceToSegment } from '../geometry/segment';
+import { LAYOUT_SPACINGS_MM, LUMBER_SECTIONS } from '../members/lumber';
+import type { FramingMember, MemberType } from '../members/member';
+
+function isAgainstHouse(
+  { vertices, houseEdgeIndexes }: DeckDesign,
+  ledger: FramingMember,
+): boolean {
+  const middle = interpolatePoints(ledger.start, ledger.end, 0.5);
+  return houseEdgeIndexes.some((edgeIndex) => {
+    const edge = { start: vertices[edgeIndex], end: vertices[(edgeIndex + 1) % vertices.length] };
+    return getDistanceToSegment(middle, edge) <= ledger.widthMm;
+  });
+}
+
+function measureLedger(carrier: Carrier, joistSpacingMm: number): LedgerLoad[] {
+  const joistSpanMm = carrier.loads.reduce((spanMm, load) => Math.max(spanMm, load.spanMm), 0);
+  const widthMm = Math.max(joistSpacingMm, getTributaryWidthMm(carrier, -Infinity, Infinity));
+  return carrier.plies.map(({ member, min, max }) => ({
+    member,
+    joistSpanMm,
+    tributaryAreaMm2: widthMm * (max - min),
+  }));
+}
+
+/** Traces the load from the joists and stringers to the ledgers, posts and piers. */
+export function measureLoadPath(design: DeckDesign, { members, piers }: Structure): LoadPath {
+  const joistSpacingMm = LAYOUT_SPACINGS_MM[design.properties.joistSpacingMm];
+  const halfPostMm = LUMBER_SECTIONS[design.properties.postSize].widthMm / 2;
+  const membersByType: Partial<Record<MemberType, FramingMember[]>> = {};
+  for (const member of members) (membersByType[member.type] ??= []).push(member);
+  const getMembers = (type: MemberType): FramingMember[] => membersByType[type] ?? [];
+
+  const ledgers = groupCarriers(
+    getMembers('ledger').filter((ledger) => isAgainstHouse(design, ledger)),
+  );
+  const beams = groupCarriers(getMembers('beam'));
+  const headers = groupCarriers(getMembers('stair_header'));
+  const bearings: BearingLoad[] = [
+    ...[...getMembers('post'), ...getMembers('stair_post')].map((post) => ({
+      id: post.id,
+      center: { x: post.start.x, y: post.start.y },
+      post,
+      baseMm: post.start.z,
+      tributaryAreaMm2: 0,
+    })),
+    ...piers.map(({ id, center }) => ({ id, center, post: null, baseMm: 0, tributaryAreaMm2: 0 })),
+  ];
+
+  // Order matters: joists and stringers load the carriers, and the carriers load the bearings.
+  const joistCarriers = [...ledgers, ...beams];
+  return {
+    joists: getMembers('joist').map((joist) => measureJoist(joist, joistCarriers, halfPostMm)),
+    stringers: getMembers('stringer').map((stringer) => measureStringer(stringer, headers)),
+    ledgers: ledgers.flatMap((ledger) => measureLedger(ledger, joistSpacingMm)),
+    beams: [...beams, ...headers].map((beam) => measureBeam(beam, bearings, joistSpacingMm)),
+    bearings,
+  };
+}
