@@ -112,6 +112,7 @@ export const errorResponseSchema = z.object({
   retryAfterSeconds: z.int().optional(),
 });
 
+export type CodeVerification = z.infer<typeof codeVerificationSchema>;
 export type AppleSignIn = z.infer<typeof appleSignInSchema>;
 export type User = z.infer<typeof userSchema>;
 export type UserUpdate = z.infer<typeof userUpdateSchema>;

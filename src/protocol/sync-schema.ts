@@ -31,7 +31,8 @@ export const pullResponseSchema = z.object({
 const pushRowSchema = z.object({
   /** The revisionId of RxDB's assumedMasterState, or null for a document that was never synced. */
   assumedRevisionId: z.uuid().nullable(),
-  document: syncDocumentSchema,
+  /** Strict, because a server that dropped the field of a newer app would lose data. */
+  document: syncDocumentSchema.strict(),
 });
 
 export const pushRequestSchema = z.object({ rows: z.array(pushRowSchema).max(SYNC_BATCH_SIZE) });

@@ -1,0 +1,3 @@
+export type Clock = { getNow(): Date };
+
+export const SYSTEM_CLOCK: Clock = { getNow: () => new Date() };
