@@ -1,6 +1,6 @@
 import { doBoundsOverlap, getBounds } from './bounds';
 import { clipPolygonToHalfPlane, type Interval } from './clipping';
-import { getDotProduct, type Point } from './point';
+import { getCrossProduct, getDistance, getDotProduct, subtractPoints, type Point } from './point';
 import { getArea, getEdges } from './polygon';
 import { TOLERANCE_MM } from '../units/units';
 
@@ -38,4 +38,33 @@ export function doesPolygonOverlapConvex(
     doBoundsOverlap(getBounds(subject), getBounds(convex), -TOLERANCE_MM) &&
     getArea(clipPolygonToConvex(subject, convex, TOLERANCE_MM)) > TOLERANCE_MM ** 2
   );
+}
+
+/** Removes each vertex that is within `minLengthMm` of the next vertex. */
+export function removeShortEdges(convex: Point[], minLengthMm = TOLERANCE_MM): Point[] {
+  return convex.filter(
+    (vertex, index) => getDistance(vertex, convex[(index + 1) % convex.length]) > minLengthMm,
+  );
+}
+
+/** Returns one side of the hull of `sortedPoints`, without its last point. */
+function buildHullChain(sortedPoints: Point[]): Point[] {
+  const chain: Point[] = [];
+  for (const point of sortedPoints) {
+    while (chain.length >= 2) {
+      const [origin, middle] = chain.slice(-2);
+      const turn = getCrossProduct(subtractPoints(middle, origin), subtractPoints(point, origin));
+      if (turn > TOLERANCE_MM ** 2) break;
+      chain.pop();
+    }
+    chain.push(point);
+  }
+  return chain.slice(0, -1);
+}
+
+/** Returns the convex hull of `points`, without collinear vertices (monotone chain). */
+export function getConvexHull(points: readonly Point[]): Point[] {
+  // Rounding keeps points of one vertical line in order of y despite floating-point error in x.
+  const sorted = [...points].sort((a, b) => Math.round((a.x - b.x) * 1e6) || a.y - b.y);
+  return [...buildHullChain(sorted), ...buildHullChain([...sorted].reverse())];
 }

@@ -1,8 +1,14 @@
 import type { DeckDesign } from '../design/deck-design';
 import { doBoundsOverlap, getBounds } from '../geometry/bounds';
 import { clipPolygonToHalfPlane, type Interval } from '../geometry/clipping';
-import { clipPolygonToConvex, doesPolygonOverlapConvex, getExtent } from '../geometry/convex';
-import { getDistance, getDotProduct, movePoint, type Point } from '../geometry/point';
+import {
+  clipPolygonToConvex,
+  doesPolygonOverlapConvex,
+  getExtent,
+  removeShortEdges,
+} from '../geometry/convex';
+import { createEdgeRectangle } from '../geometry/edge-coordinates';
+import { getDistance, getDotProduct, type Point } from '../geometry/point';
 import { getArea, getEdges, type Edge } from '../geometry/polygon';
 import { MM_PER_FOOT, TOLERANCE_MM } from '../units/units';
 
@@ -25,19 +31,6 @@ function getRunLengthMm({ first, last }: WallRun): number {
   return getDistance(first.start, last.end);
 }
 
-/** Returns the rectangle outside `edge`; `along` is measured from the start of the edge. */
-function createWingRectangle(edge: Edge, along: Interval, depthMm: number): Point[] {
-  const start = movePoint(edge.start, edge.direction, along.min);
-  const end = movePoint(edge.start, edge.direction, along.max);
-  const { outwardNormal } = edge;
-  return [
-    start,
-    end,
-    movePoint(end, outwardNormal, depthMm),
-    movePoint(start, outwardNormal, depthMm),
-  ];
-}
-
 /** Returns one run that covers both runs, or null when they are not one wall clear of the deck. */
 function joinRuns(a: WallRun, b: WallRun, vertices: Point[]): WallRun | null {
   const { direction, outwardNormal } = a.first;
@@ -49,7 +42,11 @@ function joinRuns(a: WallRun, b: WallRun, vertices: Point[]): WallRun | null {
     (left, right) => getDotProduct(left.start, direction) - getDotProduct(right.start, direction),
   );
   const run = { first: edges[0], last: edges[edges.length - 1] };
-  const strip = createWingRectangle(run.first, { min: 0, max: getRunLengthMm(run) }, MM_PER_FOOT);
+  const strip = createEdgeRectangle(
+    run.first,
+    { min: 0, max: getRunLengthMm(run) },
+    { min: 0, max: MM_PER_FOOT },
+  );
   return doesPolygonOverlapConvex(vertices, strip) ? null : run;
 }
 
@@ -113,12 +110,6 @@ function extendRun(
   };
 }
 
-function removeRepeatedVertices(polygon: Point[]): Point[] {
-  return polygon.filter(
-    (vertex, index) => getDistance(vertex, polygon[(index + 1) % polygon.length]) > TOLERANCE_MM,
-  );
-}
-
 /** Returns the largest convex part of `wing` that keeps its wall and is clear of `deckEdge`. */
 function trimWing(wing: Point[], { first, last }: WallRun, deckEdge: Edge): Point[] {
   const ends = [deckEdge.start, deckEdge.end];
@@ -131,7 +122,7 @@ function trimWing(wing: Point[], { first, last }: WallRun, deckEdge: Edge): Poin
     for (const normal of [axis, { x: -axis.x, y: -axis.y }]) {
       const offsetMm = getExtent(intrusion, normal).min;
       if (getExtent([first.start, last.end], normal).max > offsetMm + TOLERANCE_MM) continue;
-      const candidate = removeRepeatedVertices(clipPolygonToHalfPlane(wing, normal, offsetMm));
+      const candidate = removeShortEdges(clipPolygonToHalfPlane(wing, normal, offsetMm));
       if (getArea(candidate) > getArea(largest)) largest = candidate;
     }
   }
@@ -160,7 +151,7 @@ export function layoutHouseWings(design: DeckDesign): Point[][] {
       const depthMm = cornerLengthsMm.length > 0 ? Math.max(...cornerLengthsMm) : HOUSE_DEPTH_MM;
       return edges.reduce(
         (wing, deckEdge) => trimWing(wing, wall, deckEdge),
-        createWingRectangle(wall.first, wall.along, depthMm),
+        createEdgeRectangle(wall.first, wall.along, { min: 0, max: depthMm }),
       );
     })
     .filter((wing) => getArea(wing) > 0)

@@ -1,8 +1,8 @@
 import { layoutHouseWings } from './house-wings';
 import type { DeckDesign } from '../design/deck-design';
-import { clipLineToPolygon, type Interval } from '../geometry/clipping';
-import { getCrossProduct, getDotProduct, movePoint, type Point } from '../geometry/point';
-import { getEdges, type Edge } from '../geometry/polygon';
+import { clipEdgeLine } from '../geometry/edge-coordinates';
+import { movePoint, type Point } from '../geometry/point';
+import { getEdges } from '../geometry/polygon';
 import type { Segment } from '../geometry/segment';
 import { subtractIntervals } from '../geometry/subtract-intervals';
 import { TOLERANCE_MM } from '../units/units';
@@ -21,22 +21,13 @@ export type House = {
 /** Shorter walls are rounding residue where two wings meet. */
 const MIN_WALL_LENGTH_MM = 10;
 
-/** Returns the parts of the line `offsetMm` outside `edge` that lie in `wing`, from `edge.start`. */
-function findCoveredIntervals(edge: Edge, offsetMm: number, wing: Point[]): Interval[] {
-  const origin = movePoint(edge.start, edge.outwardNormal, offsetMm);
-  const startMm = getDotProduct(origin, edge.direction);
-  return clipLineToPolygon(wing, edge.direction, getCrossProduct(edge.direction, origin)).map(
-    ({ min, max }) => ({ min: min - startMm, max: max - startMm }),
-  );
-}
-
 function findExteriorWalls(wings: Point[][], wingIndex: number): HouseWall[] {
   return getEdges(wings[wingIndex]).flatMap((edge) => {
-    const interior = wings.flatMap((wing) => findCoveredIntervals(edge, TOLERANCE_MM, wing));
+    const interior = wings.flatMap((wing) => clipEdgeLine(edge, TOLERANCE_MM, wing));
     // Where two wings share an exterior wall, it belongs to the earlier wing.
     const shared = wings
       .slice(0, wingIndex)
-      .flatMap((wing) => findCoveredIntervals(edge, -TOLERANCE_MM, wing));
+      .flatMap((wing) => clipEdgeLine(edge, -TOLERANCE_MM, wing));
     return subtractIntervals({ min: 0, max: edge.lengthMm }, [...interior, ...shared])
       .filter(({ min, max }) => max - min >= MIN_WALL_LENGTH_MM)
       .map(({ min, max }) => ({

@@ -1,5 +1,6 @@
 import { LUMBER_SECTIONS } from './lumber';
 import type { FramingMember, MemberType } from './member';
+import { getBounds } from '../geometry/bounds';
 import type { Interval } from '../geometry/clipping';
 import { getExtent } from '../geometry/convex';
 import {
@@ -10,7 +11,9 @@ import {
   type Point,
   type Point3,
 } from '../geometry/point';
+import { getArea } from '../geometry/polygon';
 import type { Segment } from '../geometry/segment';
+import { TOLERANCE_MM } from '../units/units';
 
 export type MemberKind = Pick<FramingMember, 'type' | 'category' | 'material' | 'size'>;
 
@@ -33,6 +36,10 @@ function measureBlank(polygon: readonly Point[], axis: Point): Segment & { bread
   };
 }
 
+function convertPlanePoint({ origin, direction }: VerticalPlane, { x, y }: Point): Point3 {
+  return createPoint3(movePoint(origin, direction, x), y);
+}
+
 /** Collects members and numbers them per type: `<idPrefix>-<type>-<index>`. */
 export class MemberBuilder {
   readonly members: FramingMember[] = [];
@@ -44,7 +51,12 @@ export class MemberBuilder {
   }
 
   /** Adds a post or a baluster. Its wider face is parallel to `widthDirection`. */
-  addVertical(kind: MemberKind, center: Point, heights: Interval, widthDirection: Point): void {
+  addVertical(
+    kind: MemberKind,
+    center: Point,
+    heights: Interval,
+    widthDirection: Point,
+  ): FramingMember {
     const section = LUMBER_SECTIONS[kind.size];
     const member = this.addMember(kind, {
       start: createPoint3(center, heights.min),
@@ -54,6 +66,15 @@ export class MemberBuilder {
       depthMm: section.thicknessMm,
     });
     member.widthDirection = widthDirection;
+    return member;
+  }
+
+  /** Adds a post or a baluster with angled ends. `profile` is in the coordinates of `plane`. */
+  addVerticalProfile(kind: MemberKind, plane: VerticalPlane, profile: Point[]): void {
+    const { minX, maxX, minY, maxY } = getBounds(profile);
+    const center = movePoint(plane.origin, plane.direction, (minX + maxX) / 2);
+    const member = this.addVertical(kind, center, { min: minY, max: maxY }, plane.direction);
+    member.profile = profile.map((point) => convertPlanePoint(plane, point));
   }
 
   /** Adds a horizontal member with square ends. */
@@ -71,7 +92,9 @@ export class MemberBuilder {
   /** Adds a horizontal member that covers `footprint`, with its grain along the unit vector `axis`. */
   addFootprint(kind: MemberKind, footprint: Point[], axis: Point, heights: Interval): void {
     const blank = measureBlank(footprint, axis);
-    this.addBox(kind, blank, blank.breadthMm, heights).footprint = footprint;
+    const member = this.addBox(kind, blank, blank.breadthMm, heights);
+    const offcutAreaMm2 = member.lengthMm * member.widthMm - getArea(footprint);
+    if (offcutAreaMm2 > TOLERANCE_MM ** 2) member.footprint = footprint;
   }
 
   /**
@@ -87,16 +110,14 @@ export class MemberBuilder {
   ): void {
     const secant = Math.hypot(1, slope);
     const blank = measureBlank(profile, { x: 1 / secant, y: slope / secant });
-    const convertPoint = ({ x, y }: Point): Point3 =>
-      createPoint3(movePoint(plane.origin, plane.direction, x), y);
     const member = this.addMember(kind, {
-      start: convertPoint(blank.start),
-      end: convertPoint(blank.end),
+      start: convertPlanePoint(plane, blank.start),
+      end: convertPlanePoint(plane, blank.end),
       lengthMm: getDistance(blank.start, blank.end),
       widthMm,
       depthMm: blank.breadthMm,
     });
-    member.profile = profile.map(convertPoint);
+    member.profile = profile.map((point) => convertPlanePoint(plane, point));
   }
 
   private addMember(kind: MemberKind, geometry: MemberGeometry): FramingMember {

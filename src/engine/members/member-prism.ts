@@ -61,17 +61,18 @@ function createSquareProfile({ start, end, depthMm }: FramingMember): Point3[] {
 
 /** Returns the exact solid of `member`. The 3D scene and the elevations both draw this solid. */
 export function getMemberPrism(member: FramingMember): Prism {
-  const { start, end, widthMm, depthMm } = member;
+  const { start, end, widthMm, depthMm, widthDirection = X_AXIS } = member;
   const isVertical = isMemberVertical(member);
-  if (isVertical || (start.z === end.z && !member.profile)) {
+  if (!member.profile && (isVertical || start.z === end.z)) {
     const bottomZ = isVertical ? start.z : start.z - depthMm / 2;
     return {
       base: getMemberFootprint(member).map((point) => createPoint3(point, bottomZ)),
       extrusion: { x: 0, y: 0, z: isVertical ? end.z - start.z : depthMm },
     };
   }
-  const normal = getPerpendicular(getDirection(start, end));
-  const extrusion = { x: normal.x * widthMm, y: normal.y * widthMm, z: 0 };
+  const normal = getPerpendicular(isVertical ? widthDirection : getDirection(start, end));
+  const thicknessMm = isVertical ? depthMm : widthMm;
+  const extrusion = { x: normal.x * thicknessMm, y: normal.y * thicknessMm, z: 0 };
   const base = (member.profile ?? createSquareProfile(member)).map((point) => ({
     x: point.x - extrusion.x / 2,
     y: point.y - extrusion.y / 2,

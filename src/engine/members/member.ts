@@ -49,6 +49,9 @@ export type FramingMember = {
   widthDirection?: Point;
   /** For a horizontal member that is not a plain box, its exact polygon in plan. */
   footprint?: Point[];
-  /** For a sloped member that is not a plain box, its exact polygon in its vertical center plane. */
+  /**
+   * For a sloped or vertical member that is not a plain box, its exact polygon in its vertical
+   * center plane. The plane of a vertical member contains widthDirection.
+   */
   profile?: Point3[];
 };

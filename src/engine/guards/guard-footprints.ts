@@ -1,0 +1,112 @@
+import { CAP_SECTION, GUARD_INSET_MM, GUARD_POST_WIDTH_MM, RAIL_SECTION } from './guard-dimensions';
+import { spliceOverPosts } from './guard-parts';
+import type { PostedRun } from './guard-posts';
+import { clipPolygonToHalfPlane, type Interval } from '../geometry/clipping';
+import { clipEdgeLine, getEdgePoint, projectOntoEdge } from '../geometry/edge-coordinates';
+import { getDotProduct, interpolatePoints, type Point } from '../geometry/point';
+import type { Edge } from '../geometry/polygon';
+import { getMiterNormal } from '../members/corner-post';
+import { MAX_STOCK_LENGTH_MM } from '../members/lumber';
+import type { FramingMember } from '../members/member';
+import { getMemberFootprint } from '../members/member-prism';
+
+/** Returns the position along the edge of one end of a board, at `offsetMm` outside the centerline. */
+type EndLocator = (offsetMm: number) => number;
+
+/** At a free end the cap overhangs its post by 1/2 in. */
+const CAP_END_MM = GUARD_POST_WIDTH_MM / 2 + 12.7;
+
+/** Returns the range along `edge` that `post` occupies at `offsetMm` outside the guard centerline. */
+export function getPostRange(edge: Edge, post: FramingMember, offsetMm: number): Interval {
+  const footprint = getMemberFootprint(post);
+  return (
+    clipEdgeLine(edge, offsetMm - GUARD_INSET_MM, footprint)[0] ?? projectOntoEdge(edge, footprint)
+  );
+}
+
+/** Returns a board between two straight end cuts. Cuts that cross leave a triangle, or nothing. */
+function createBoard(
+  edge: Edge,
+  sides: Interval,
+  getStartMm: EndLocator,
+  getEndMm: EndLocator,
+): Point[] {
+  const [longSide, shortSide] = [sides.min, sides.max]
+    .map((offsetMm) => {
+      const startMm = getStartMm(offsetMm);
+      const endMm = getEndMm(offsetMm);
+      return {
+        start: getEdgePoint(edge, startMm, offsetMm - GUARD_INSET_MM),
+        end: getEdgePoint(edge, endMm, offsetMm - GUARD_INSET_MM),
+        lengthMm: endMm - startMm,
+      };
+    })
+    .sort((a, b) => b.lengthMm - a.lengthMm);
+  if (longSide.lengthMm <= 0) return [];
+  if (shortSide.lengthMm > 0) return [longSide.start, longSide.end, shortSide.end, shortSide.start];
+  const apexFraction = longSide.lengthMm / (longSide.lengthMm - shortSide.lengthMm);
+  return [
+    longSide.start,
+    longSide.end,
+    interpolatePoints(longSide.end, shortSide.end, apexFraction),
+  ];
+}
+
+/** Returns the part of `polygon` ahead of (`side` 1) or behind (`side` -1) `point` along `axis`. */
+function cutBoard(polygon: Point[], point: Point, axis: Point, side: 1 | -1): Point[] {
+  const normal = { x: -side * axis.x, y: -side * axis.y };
+  return clipPolygonToHalfPlane(polygon, normal, getDotProduct(point, normal));
+}
+
+/** Returns a rail that is cut to the faces of two posts, and mitered where a sharp corner needs it. */
+export function createRailFootprint(
+  run: PostedRun,
+  start: FramingMember,
+  end: FramingMember,
+): Point[] {
+  const { edge, previousDirection, nextDirection } = run;
+  let rail = createBoard(
+    edge,
+    { min: -RAIL_SECTION.thicknessMm, max: 0 },
+    (offsetMm) => getPostRange(edge, start, offsetMm).max,
+    (offsetMm) => getPostRange(edge, end, offsetMm).min,
+  );
+  if (previousDirection) {
+    rail = cutBoard(rail, run.start, getMiterNormal(previousDirection, edge.direction), 1);
+  }
+  if (nextDirection) {
+    rail = cutBoard(rail, run.end, getMiterNormal(edge.direction, nextDirection), -1);
+  }
+  return rail;
+}
+
+/** Locates the first (`side` -1) or last (`side` 1) end of the cap of `run`. */
+function createCapEndLocator(run: PostedRun, post: FramingMember, side: 1 | -1): EndLocator {
+  const { edge, postsMm } = run;
+  if (post.type === 'roof_post') {
+    return (offsetMm) => getPostRange(edge, post, offsetMm)[side === 1 ? 'min' : 'max'];
+  }
+  const postMm = side === 1 ? postsMm[postsMm.length - 1] : postsMm[0];
+  const neighborDirection = side === 1 ? run.nextDirection : run.previousDirection;
+  if (!neighborDirection) return () => postMm + side * CAP_END_MM;
+  const normal = getMiterNormal(edge.direction, neighborDirection);
+  const skew = getDotProduct(normal, edge.outwardNormal) / getDotProduct(normal, edge.direction);
+  return (offsetMm) => postMm - offsetMm * skew;
+}
+
+/** Returns the cap of `run`: mitered at corners, butted to roof posts and spliced over posts. */
+export function createCapFootprints(run: PostedRun, posts: FramingMember[]): Point[][] {
+  const { edge, postsMm } = run;
+  const cap = createBoard(
+    edge,
+    { min: -CAP_SECTION.widthMm / 2, max: CAP_SECTION.widthMm / 2 },
+    createCapEndLocator(run, posts[0], -1),
+    createCapEndLocator(run, posts[posts.length - 1], 1),
+  );
+  return spliceOverPosts(projectOntoEdge(edge, cap), postsMm.slice(1, -1), MAX_STOCK_LENGTH_MM).map(
+    ({ min, max }) => {
+      const remainder = cutBoard(cap, getEdgePoint(edge, min, 0), edge.direction, 1);
+      return cutBoard(remainder, getEdgePoint(edge, max, 0), edge.direction, -1);
+    },
+  );
+}

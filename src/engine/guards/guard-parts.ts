@@ -1,0 +1,49 @@
+import { BALUSTER_WIDTH_MM, MAX_BALUSTER_GAP_MM } from './guard-dimensions';
+import type { Species } from '../design/deck-design';
+import type { Interval } from '../geometry/clipping';
+import { divideEvenly } from '../geometry/divide-evenly';
+import type { MemberKind } from '../members/member-builder';
+
+export type GuardKinds = Record<
+  'post' | 'rail' | 'cap' | 'baluster' | 'handrail' | 'standoff',
+  MemberKind
+>;
+
+export function createGuardKinds(material: Species): GuardKinds {
+  const category = 'railing';
+  return {
+    post: { type: 'railpost', category, material, size: '4x4' },
+    rail: { type: 'rail', category, material, size: '2x4' },
+    cap: { type: 'rail_cap', category, material, size: '2x6' },
+    baluster: { type: 'baluster', category, material, size: '2x2' },
+    handrail: { type: 'handrail', category, material, size: '2x2' },
+    standoff: { type: 'handrail', category, material, size: '2x6' },
+  };
+}
+
+/** Returns the centers of the fewest evenly spaced balusters that close `opening`. */
+export function layoutBalusters(opening: Interval): number[] {
+  const halfWidthMm = BALUSTER_WIDTH_MM / 2;
+  const maxSpacingMm = MAX_BALUSTER_GAP_MM + BALUSTER_WIDTH_MM;
+  return divideEvenly(opening.min - halfWidthMm, opening.max + halfWidthMm, maxSpacingMm).slice(
+    1,
+    -1,
+  );
+}
+
+/** Splits `span` at the fewest of the ascending `postsMm` that leave no piece over `maxLengthMm`. */
+export function spliceOverPosts(
+  span: Interval,
+  postsMm: number[],
+  maxLengthMm: number,
+): Interval[] {
+  if (span.max - span.min <= maxLengthMm) return [span];
+  const spliceMm = postsMm.findLast(
+    (postMm) => postMm > span.min && postMm - span.min <= maxLengthMm,
+  );
+  if (spliceMm === undefined) return [span];
+  return [
+    { min: span.min, max: spliceMm },
+    ...spliceOverPosts({ min: spliceMm, max: span.max }, postsMm, maxLengthMm),
+  ];
+}

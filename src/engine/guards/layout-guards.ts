@@ -1,0 +1,73 @@
+import { GUARD_INSET_MM, GUARD_POST_WIDTH_MM } from './guard-dimensions';
+import type { DeckDesign } from '../design/deck-design';
+import type { Interval } from '../geometry/clipping';
+import { getEdgePoint, projectOntoEdge } from '../geometry/edge-coordinates';
+import { getDotProduct, subtractPoints, type Point } from '../geometry/point';
+import { getEdges, type Edge } from '../geometry/polygon';
+import type { Segment } from '../geometry/segment';
+import { subtractIntervals } from '../geometry/subtract-intervals';
+import type { StairFlight } from '../stairs/stair-flight';
+import { TOLERANCE_MM } from '../units/units';
+
+/** The part `along` an edge of the line that is GUARD_INSET_MM inside it. */
+type InsetLine = { edge: Edge; along: Interval };
+
+/** A straight guard from the center of its first post to the center of its last post. */
+export type GuardRun = Segment & InsetLine;
+
+/** Around a sharp notch, two guards that would meet further than this beyond it end separately. */
+const MITER_LIMIT_MM = 200;
+const PARALLEL_EPSILON = 1e-6;
+
+/** Ends `line` and starts `next` at their intersection, if they have one within the miter limit. */
+function joinLines(line: InsetLine, next: InsetLine): void {
+  const approachRate = getDotProduct(line.edge.direction, next.edge.outwardNormal);
+  if (Math.abs(approachRate) < PARALLEL_EPSILON) return;
+  const separation = subtractPoints(
+    getEdgePoint(next.edge, 0, -GUARD_INSET_MM),
+    getEdgePoint(line.edge, 0, -GUARD_INSET_MM),
+  );
+  const endMm = getDotProduct(separation, next.edge.outwardNormal) / approachRate;
+  const corner = getEdgePoint(line.edge, endMm, -GUARD_INSET_MM);
+  const startMm = projectOntoEdge(next.edge, [corner]).min;
+  if (endMm > line.along.max + MITER_LIMIT_MM || startMm < next.along.min - MITER_LIMIT_MM) return;
+  line.along.max = endMm;
+  next.along.min = startMm;
+}
+
+/** Returns the inset outline. The inset consumes a short edge beside a sharp corner. */
+function insetOutline(vertices: Point[]): InsetLine[] {
+  const lines = getEdges(vertices).map((edge) => ({ edge, along: { min: 0, max: edge.lengthMm } }));
+  lines.forEach((line, index) => joinLines(line, lines[(index + 1) % lines.length]));
+  while (lines.length > 2) {
+    const lengthsMm = lines.map(({ along }) => along.max - along.min);
+    const shortestMm = Math.min(...lengthsMm);
+    if (shortestMm > 0) return lines;
+    const index = lengthsMm.indexOf(shortestMm);
+    lines.splice(index, 1);
+    joinLines(lines[(index + lines.length - 1) % lines.length], lines[index % lines.length]);
+  }
+  return [];
+}
+
+/** Returns the centerlines of the guards on the open edges, with an opening for each flight. */
+export function layoutGuards(design: DeckDesign, flights: StairFlight[]): GuardRun[] {
+  if (!design.properties.railing) return [];
+  const halfPostMm = GUARD_POST_WIDTH_MM / 2;
+  return insetOutline(design.vertices)
+    .filter(({ edge }) => !design.houseEdgeIndexes.includes(edge.index))
+    .flatMap(({ edge, along: edgeAlong }) => {
+      const openings = flights
+        .filter((flight) => flight.edgeIndex === edge.index)
+        .map(({ opening }) => projectOntoEdge(edge, [opening.start, opening.end]))
+        .map(({ min, max }) => ({ min: min - halfPostMm, max: max + halfPostMm }));
+      return subtractIntervals(edgeAlong, openings)
+        .filter(({ min, max }) => max - min > TOLERANCE_MM)
+        .map((along) => ({
+          edge,
+          along,
+          start: getEdgePoint(edge, along.min, -GUARD_INSET_MM),
+          end: getEdgePoint(edge, along.max, -GUARD_INSET_MM),
+        }));
+    });
+}

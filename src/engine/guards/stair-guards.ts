@@ -1,0 +1,239 @@
+import {
+  BALUSTER_WIDTH_MM,
+  CAP_SECTION,
+  GUARD_HEIGHT_MM,
+  GUARD_INSET_MM,
+  GUARD_POST_WIDTH_MM,
+  HANDRAIL_HEIGHT_MM,
+  MAX_GUARD_POST_SPACING_MM,
+  MIN_HANDRAIL_RISER_COUNT,
+  RAIL_SECTION,
+} from './guard-dimensions';
+import { createGuardKinds, layoutBalusters, spliceOverPosts, type GuardKinds } from './guard-parts';
+import type { DeckDesign, DeckProperties } from '../design/deck-design';
+import type { Interval } from '../geometry/clipping';
+import { divideEvenly } from '../geometry/divide-evenly';
+import type { Point } from '../geometry/point';
+import type { House } from '../house/layout-house';
+import { LUMBER_SECTIONS, MAX_STOCK_LENGTH_MM } from '../members/lumber';
+import type { FramingMember } from '../members/member';
+import { MemberBuilder, type MemberKind, type VerticalPlane } from '../members/member-builder';
+import { findObstacle } from '../stairs/stair-conflicts';
+import {
+  getFlightPoint,
+  getStringerUndersideMm,
+  PLUMB_CUT_SETBACK_MM,
+} from '../stairs/stair-dimensions';
+import type { StairFlight } from '../stairs/stair-flight';
+
+const HALF_POST_MM = GUARD_POST_WIDTH_MM / 2;
+const HANDRAIL_WIDTH_MM = LUMBER_SECTIONS['2x2'].widthMm;
+/** IRC R311.7.8.3: 1 1/2 in of finger room beside the handrail. */
+const HANDRAIL_CLEARANCE_MM = 38.1;
+/** 1/2 in above the nosings, so the triangle under the rail stops a 6 in sphere (IRC R312.1.3). */
+const BOTTOM_RAIL_HEIGHT_MM = 12.7;
+const MIN_GROUND_CLEARANCE_MM = 25.4;
+/** The space that a guard outside the stringers takes, together with the guard of a neighbor. */
+const SIDE_CLEARANCE_MM = GUARD_POST_WIDTH_MM + CAP_SECTION.widthMm;
+
+/** One side of a flight. Offsets are measured from `centerMm` toward the middle of the flight. */
+type StairSide = {
+  builder: MemberBuilder;
+  kinds: GuardKinds;
+  properties: DeckProperties;
+  flight: StairFlight;
+  /** Position of the post centers across the flight. */
+  centerMm: number;
+  inwardSign: 1 | -1;
+  isObstructed: boolean;
+  /** Distances of the post centers from the deck. */
+  postsMm: number[];
+};
+
+/** A board parallel to the nosings. `topMm` is the vertical distance from them to its upper face. */
+type SlopedBoard = {
+  run: Interval;
+  offsetMm: number;
+  topMm: number;
+  depthMm: number;
+  widthMm: number;
+};
+
+function getPitch({ riserHeightMm, treadRunMm }: StairFlight): number {
+  return riserHeightMm / treadRunMm;
+}
+
+/** Returns the ratio of a length along the slope to its run. */
+function getSlopeFactor(flight: StairFlight): number {
+  return Math.hypot(1, getPitch(flight));
+}
+
+function createCenteredInterval(centerMm: number, lengthMm: number): Interval {
+  return { min: centerMm - lengthMm / 2, max: centerMm + lengthMm / 2 };
+}
+
+function createPlane({ flight, centerMm, inwardSign }: StairSide, offsetMm: number): VerticalPlane {
+  return {
+    origin: getFlightPoint(flight, centerMm + inwardSign * offsetMm, 0),
+    direction: flight.direction,
+  };
+}
+
+/** Returns the ends of the line over `run` that is `heightMm` above the nosings. */
+function createSlopedLine(
+  { properties, flight }: StairSide,
+  run: Interval,
+  heightMm: number,
+): Point[] {
+  return [run.min, run.max].map((x) => ({
+    x,
+    y: properties.heightMm - x * getPitch(flight) + heightMm,
+  }));
+}
+
+function createParallelogram(side: StairSide, run: Interval, heights: Interval): Point[] {
+  return [
+    ...createSlopedLine(side, run, heights.max),
+    ...createSlopedLine(side, run, heights.min).reverse(),
+  ];
+}
+
+/** Adds `board` with plumb ends, spliced over posts where it is longer than the longest stock. */
+function addSlopedBoard(side: StairSide, kind: MemberKind, board: SlopedBoard): void {
+  const { builder, flight, postsMm } = side;
+  const slopeFactor = getSlopeFactor(flight);
+  const heights = { min: board.topMm - board.depthMm * slopeFactor, max: board.topMm };
+  const maxRunMm = (MAX_STOCK_LENGTH_MM - board.depthMm * getPitch(flight)) / slopeFactor;
+  for (const run of spliceOverPosts(board.run, postsMm.slice(1, -1), maxRunMm)) {
+    const profile = createParallelogram(side, run, heights);
+    builder.addProfile(
+      kind,
+      createPlane(side, board.offsetMm),
+      profile,
+      -getPitch(flight),
+      board.widthMm,
+    );
+  }
+}
+
+function getCapUndersideMm(flight: StairFlight): number {
+  return GUARD_HEIGHT_MM - CAP_SECTION.thicknessMm * getSlopeFactor(flight);
+}
+
+/** Returns the run from the deck to the far face of the last post. */
+function getGuardRun({ postsMm }: StairSide): Interval {
+  return { min: 0, max: postsMm[postsMm.length - 1] + HALF_POST_MM };
+}
+
+function addPosts(side: StairSide): void {
+  const { builder, kinds, properties, flight } = side;
+  for (const postMm of side.postsMm) {
+    const run = createCenteredInterval(postMm, GUARD_POST_WIDTH_MM);
+    const undersideMm = getStringerUndersideMm(properties, flight.riserHeightMm, run.min);
+    const y = Math.max(undersideMm, MIN_GROUND_CLEARANCE_MM);
+    const topCut = createSlopedLine(side, run, getCapUndersideMm(flight));
+    const profile = [...topCut, { x: run.max, y }, { x: run.min, y }];
+    builder.addVerticalProfile(kinds.post, createPlane(side, 0), profile);
+  }
+}
+
+/** Adds the cap, the rails and the balusters. */
+function addInfill(side: StairSide): void {
+  const { builder, kinds, flight, postsMm } = side;
+  addSlopedBoard(side, kinds.cap, {
+    run: getGuardRun(side),
+    offsetMm: 0,
+    topMm: GUARD_HEIGHT_MM,
+    depthMm: CAP_SECTION.thicknessMm,
+    widthMm: CAP_SECTION.widthMm,
+  });
+
+  const heights = { min: BOTTOM_RAIL_HEIGHT_MM, max: getCapUndersideMm(flight) };
+  const { thicknessMm: widthMm, widthMm: depthMm } = RAIL_SECTION;
+  const balusterPlane = createPlane(side, -BALUSTER_WIDTH_MM / 2);
+  for (let index = 1; index < postsMm.length; index++) {
+    const run = { min: postsMm[index - 1] + HALF_POST_MM, max: postsMm[index] - HALF_POST_MM };
+    for (const topMm of [heights.min + depthMm * getSlopeFactor(flight), heights.max]) {
+      addSlopedBoard(side, kinds.rail, { run, offsetMm: widthMm / 2, topMm, depthMm, widthMm });
+    }
+    for (const balusterMm of layoutBalusters(run)) {
+      const balusterRun = createCenteredInterval(balusterMm, BALUSTER_WIDTH_MM);
+      const profile = createParallelogram(side, balusterRun, heights);
+      builder.addVerticalProfile(kinds.baluster, balusterPlane, profile);
+    }
+  }
+}
+
+/** Adds a 2x2 grip on a standoff block at each post. */
+function addHandrail(side: StairSide): void {
+  const { kinds, flight, postsMm } = side;
+  const reachMm = CAP_SECTION.widthMm / 2 + HANDRAIL_CLEARANCE_MM + HANDRAIL_WIDTH_MM;
+  addSlopedBoard(side, kinds.handrail, {
+    run: { min: 0, max: flight.totalRunMm },
+    offsetMm: reachMm - HANDRAIL_WIDTH_MM / 2,
+    topMm: HANDRAIL_HEIGHT_MM,
+    depthMm: HANDRAIL_WIDTH_MM,
+    widthMm: HANDRAIL_WIDTH_MM,
+  });
+  for (const postMm of postsMm) {
+    addSlopedBoard(side, kinds.standoff, {
+      run: createCenteredInterval(postMm, GUARD_POST_WIDTH_MM),
+      offsetMm: (HALF_POST_MM + reachMm) / 2,
+      topMm: HANDRAIL_HEIGHT_MM - HANDRAIL_WIDTH_MM * getSlopeFactor(flight),
+      depthMm: HANDRAIL_WIDTH_MM,
+      widthMm: reachMm - HALF_POST_MM,
+    });
+  }
+}
+
+/** Posts are bolted outside the outer stringers, or inside them where that side is obstructed. */
+function layoutSides(
+  design: DeckDesign,
+  flight: StairFlight,
+  isAreaObstructed: (area: Point[]) => boolean,
+  builder: MemberBuilder,
+): StairSide[] {
+  const { properties } = design;
+  const kinds = createGuardKinds(properties.species);
+  const postsMm = divideEvenly(
+    HALF_POST_MM,
+    flight.totalRunMm - PLUMB_CUT_SETBACK_MM - HALF_POST_MM,
+    MAX_GUARD_POST_SPACING_MM / getSlopeFactor(flight),
+  );
+  return ([1, -1] as const).map((inwardSign) => {
+    const sideMm = inwardSign === 1 ? 0 : flight.widthMm;
+    const clearanceMm = sideMm - inwardSign * SIDE_CLEARANCE_MM;
+    const isObstructed = isAreaObstructed([
+      getFlightPoint(flight, sideMm, 0),
+      getFlightPoint(flight, sideMm, flight.totalRunMm),
+      getFlightPoint(flight, clearanceMm, flight.totalRunMm),
+      getFlightPoint(flight, clearanceMm, 0),
+    ]);
+    const centerMm = sideMm + inwardSign * (isObstructed ? GUARD_INSET_MM : -HALF_POST_MM);
+    return { builder, kinds, properties, flight, centerMm, inwardSign, isObstructed, postsMm };
+  });
+}
+
+/** Returns a handrail for each flight of four or more risers, and its guards if `railing` is on. */
+export function generateStairGuards(
+  design: DeckDesign,
+  flights: StairFlight[],
+  house: House | null,
+): FramingMember[] {
+  const builder = new MemberBuilder('stair-guard');
+  for (const flight of flights) {
+    if (flight.risers < MIN_HANDRAIL_RISER_COUNT) continue;
+    const isAreaObstructed = (area: Point[]): boolean =>
+      findObstacle(area, design, house, flights) !== null;
+    const sides = layoutSides(design, flight, isAreaObstructed, builder);
+    const handrailSide = sides.find((side) => !side.isObstructed) ?? sides[0];
+    if (design.properties.railing) {
+      sides.forEach(addPosts);
+      sides.forEach(addInfill);
+    } else {
+      addPosts(handrailSide);
+    }
+    addHandrail(handrailSide);
+  }
+  return builder.members;
+}
