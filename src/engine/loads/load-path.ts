@@ -48,7 +48,7 @@ export type LedgerLoad = {
 export type BeamSpan = { lengthMm: number; plies: FramingMember[] };
 
 /** The part of a beam beyond its last bearing. backSpanMm is 0 for a beam on one bearing. */
-export type BeamCantilever = { lengthMm: number; backSpanMm: number; plies: FramingMember[] };
+export type BeamCantilever = { lengthMm: number; backSpanMm: number };
 
 /** A built-up beam or stair header. start and end are on the centerline of all its plies. */
 export type BeamLoad = Segment & {

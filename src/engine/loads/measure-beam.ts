@@ -102,17 +102,13 @@ export function measureBeam(
   const startMm = getEndStationMm(carrier, -1);
   const endMm = getEndStationMm(carrier, 1);
   const cantilevers: BeamCantilever[] = [];
-  const addCantilever = (minMm: number, maxMm: number, backSpan?: BeamSpan): void => {
-    if (maxMm - minMm <= MIN_CANTILEVER_MM + TOLERANCE_MM) return;
-    cantilevers.push({
-      lengthMm: maxMm - minMm,
-      backSpanMm: backSpan?.lengthMm ?? 0,
-      plies: findPlies(carrier, (minMm + maxMm) / 2),
-    });
+  const addCantilever = (lengthMm: number, backSpan?: BeamSpan): void => {
+    if (lengthMm <= MIN_CANTILEVER_MM + TOLERANCE_MM) return;
+    cantilevers.push({ lengthMm, backSpanMm: backSpan?.lengthMm ?? 0 });
   };
   if (seats.length > 0) {
-    addCantilever(startMm, seats[0].stationMm, spans[0]);
-    addCantilever(seats[seats.length - 1].stationMm, endMm, spans[spans.length - 1]);
+    addCantilever(seats[0].stationMm - startMm, spans[0]);
+    addCantilever(endMm - seats[seats.length - 1].stationMm, spans[spans.length - 1]);
     addTributaryAreas(carrier, seats, spans, joistSpacingMm);
   }
 

@@ -4,23 +4,19 @@ import { createRowLookup, interpolateRow, roundDownInches } from './table-lookup
 import type { DeckProperties } from '../design/deck-design';
 import { MM_PER_INCH } from '../units/units';
 
+type BeamProperties = DesignLoad & Pick<DeckProperties, 'species' | 'beamPlies' | 'beamSize'>;
+
 /** The columns include a joist cantilever of a quarter span, so a beam carries 3/4 of a column. */
 const EFFECTIVE_SPAN_PER_TRIBUTARY_WIDTH = 4 / 3;
-const MAX_EFFECTIVE_JOIST_SPAN_MM = Math.max(...table.effectiveJoistSpansIn) * MM_PER_INCH;
 
 const lookUpRow = createRowLookup(table, (row) => `${row.loadPsf}/${row.plyCount}/${row.size}`);
-
-/** Returns the tributary width that corresponds to the last column of the beam table. */
-export function getMaxBeamTributaryWidthMm(load: DesignLoad): number {
-  return MAX_EFFECTIVE_JOIST_SPAN_MM / EFFECTIVE_SPAN_PER_TRIBUTARY_WIDTH / getLoadRatio(load);
-}
 
 /**
  * Returns the maximum span between post centers (IRC Table R507.5),
  * or null when tributaryWidthMm exceeds the last column.
  */
 export function getMaxBeamSpanMm(
-  properties: DeckProperties,
+  properties: BeamProperties,
   tributaryWidthMm: number,
 ): number | null {
   const { species, beamPlies, beamSize } = properties;

@@ -1,0 +1,70 @@
+import type { BeamLoad } from '../../loads/load-path';
+import { MAX_STOCK_LENGTH_MM } from '../../members/lumber';
+import type { FramingMember } from '../../members/member';
+import { TOLERANCE_MM } from '../../units/units';
+import { createCountTitle, createViolation, type Rule } from '../rule';
+
+function getUndersideMm({ start, depthMm }: FramingMember): number {
+  return start.z - depthMm / 2;
+}
+
+/** The header of a low flight stands on the concrete pad of the stair. */
+function isHeaderOnPad({ plies: [ply] }: BeamLoad): boolean {
+  return ply.type === 'stair_header' && Math.abs(getUndersideMm(ply)) <= TOLERANCE_MM;
+}
+
+export const MEMBER_UNSUPPORTED_RULE: Rule = {
+  label: 'Load path',
+  severity: 'fail',
+  quantity: null,
+  measure({ loadPath: { joists, stringers, beams, bearings }, footingsByBearingId }) {
+    const unsupportedBearings = bearings.filter(({ id }) => !footingsByBearingId.has(id));
+    const isBeamUnsupported = (beam: BeamLoad): boolean =>
+      beam.bearingIds.length === 0
+        ? !isHeaderOnPad(beam)
+        : unsupportedBearings.some(({ id, post }) => !post && beam.bearingIds.includes(id));
+    return [
+      ...joists.filter((joist) => joist.supports.length < 2).map(({ member }) => [member]),
+      ...stringers.filter((stringer) => !stringer.isSupported).map(({ member }) => [member]),
+      ...beams.filter(isBeamUnsupported).map((beam) => beam.plies),
+      ...unsupportedBearings.flatMap(({ post }) => (post ? [[post]] : [])),
+    ].map((members) => createViolation(members));
+  },
+  getTitle: createCountTitle('member is not supported', 'members are not supported'),
+  suggestion:
+    'Nothing carries this part of the frame down to a footing. Simplify the outline here, or ask an engineer.',
+  source: 'IRC R301.1, complete load path',
+};
+
+export const GROUND_CLEARANCE_RULE: Rule = {
+  label: 'Ground clearance',
+  severity: 'fail',
+  quantity: { label: 'Depth of frame', dimension: 'shortLength', limit: 'maximum' },
+  measure: ({ properties: { heightMm }, framing }) =>
+    framing.members
+      .filter(({ category, start, end }) => category === 'framing' && start.z === end.z)
+      .map((member) => ({
+        members: [member],
+        actual: heightMm - getUndersideMm(member),
+        allowed: heightMm,
+      })),
+  getTitle: () => 'The frame does not fit above the ground',
+  suggestion: 'Raise the deck, or use shallower joists and beams with more supports.',
+  source: 'Height of the deck',
+  describeInputs: () => 'Decking and framing together',
+};
+
+export const MEMBER_LENGTH_RULE: Rule = {
+  label: 'Board length',
+  severity: 'fail',
+  quantity: { label: 'Length', dimension: 'length', limit: 'maximum' },
+  measure: ({ framing }) =>
+    framing.members.map((member) => ({
+      members: [member],
+      actual: member.lengthMm,
+      allowed: MAX_STOCK_LENGTH_MM,
+    })),
+  getTitle: createCountTitle('board is too long to buy', 'boards are too long to buy'),
+  suggestion: 'Add a beam, so that shorter boards can meet over it.',
+  source: 'Longest stock lumber',
+};

@@ -1,0 +1,36 @@
+import type { BearingLoad } from './load-path';
+import type { Footing } from '../framing/framing';
+import { getDistance } from '../geometry/point';
+import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
+
+/** A beam bears on at least 3 in of concrete (IRC R507.5.1). */
+const PIER_BEARING_MM = 3 * MM_PER_INCH;
+
+function isBearingOnFooting({ center, post, baseMm }: BearingLoad, footing: Footing): boolean {
+  const bearingWidthMm = post ? Math.min(post.widthMm, post.depthMm) : PIER_BEARING_MM;
+  return (
+    getDistance(center, footing.center) <=
+      (footing.diameterMm - bearingWidthMm) / 2 + TOLERANCE_MM &&
+    Math.abs(footing.topMm - baseMm) <= TOLERANCE_MM
+  );
+}
+
+/** Maps the id of each bearing that stands on a footing to that footing. */
+export function findFootings(
+  bearings: readonly BearingLoad[],
+  footings: readonly Footing[],
+): Map<string, Footing> {
+  const footingsByBearingId = new Map<string, Footing>();
+  for (const bearing of bearings) {
+    const { x } = bearing.center;
+    // The first test runs for every bearing and footing, so it is inlined: Hermes has no JIT.
+    for (let index = 0; index < footings.length; index++) {
+      const { center, diameterMm } = footings[index];
+      if (center.x - x > diameterMm || x - center.x > diameterMm) continue;
+      if (!isBearingOnFooting(bearing, footings[index])) continue;
+      footingsByBearingId.set(bearing.id, footings[index]);
+      break;
+    }
+  }
+  return footingsByBearingId;
+}

@@ -1,0 +1,59 @@
+import type { Zone } from '../framing/framing';
+import { clipLineToPolygon, type Interval } from '../geometry/clipping';
+import { getCrossProduct, getDotProduct, getPerpendicular } from '../geometry/point';
+import type { FramingMember } from '../members/member';
+import { TOLERANCE_MM } from '../units/units';
+
+/** The decked space between two adjacent joists. spacingMm is measured on center. */
+type JoistBay = { joists: FramingMember[]; spacingMm: number };
+
+/** min and max are measured along the zone's joist direction, and offsetMm across it. */
+type JoistLine = Interval & { member: FramingMember; offsetMm: number };
+
+function projectJoists({ joistDirection }: Zone, joists: readonly FramingMember[]): JoistLine[] {
+  const lines: JoistLine[] = [];
+  for (const member of joists) {
+    const offsetMm = getCrossProduct(joistDirection, member.start);
+    if (Math.abs(getCrossProduct(joistDirection, member.end) - offsetMm) > TOLERANCE_MM) continue;
+    const startMm = getDotProduct(joistDirection, member.start);
+    const endMm = getDotProduct(joistDirection, member.end);
+    lines.push({ member, offsetMm, min: Math.min(startMm, endMm), max: Math.max(startMm, endMm) });
+  }
+  return lines.sort((a, b) => a.offsetMm - b.offsetMm);
+}
+
+function findNextLine(lines: JoistLine[], lineIndex: number): JoistLine | null {
+  const { min, max } = lines[lineIndex];
+  for (let index = lineIndex + 1; index < lines.length; index++) {
+    const next = lines[index];
+    if (next.min < max - TOLERANCE_MM && next.max > min + TOLERANCE_MM) return next;
+  }
+  return null;
+}
+
+/** Returns false when the space between the two lines leaves the zone, as across a notch. */
+function isBayInZone(zone: Zone, line: JoistLine, next: JoistLine): boolean {
+  const stationMm = (Math.max(line.min, next.min) + Math.min(line.max, next.max)) / 2;
+  return clipLineToPolygon(zone.vertices, getPerpendicular(zone.joistDirection), -stationMm).some(
+    ({ min, max }) => min <= line.offsetMm && next.offsetMm <= max,
+  );
+}
+
+/** Returns the bays of `zone`. A bay up to layoutSpacingMm wide is always decked. */
+export function measureJoistBays(
+  zone: Zone,
+  joists: readonly FramingMember[],
+  layoutSpacingMm: number,
+): JoistBay[] {
+  const lines = projectJoists(zone, joists);
+  const bays: JoistBay[] = [];
+  lines.forEach((line, index) => {
+    const next = findNextLine(lines, index);
+    if (!next) return;
+    const spacingMm = next.offsetMm - line.offsetMm;
+    if (spacingMm <= layoutSpacingMm + TOLERANCE_MM || isBayInZone(zone, line, next)) {
+      bays.push({ joists: [line.member, next.member], spacingMm });
+    }
+  });
+  return bays;
+}
