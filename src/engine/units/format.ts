@@ -39,6 +39,13 @@ export function formatLength(lengthMm: number, units: Units): string {
   return `${sign}${feet}'-${formatSixteenths(sixteenthCount % SIXTEENTHS_PER_FOOT)}"`;
 }
 
+/** Like `formatLength`, but a metric length keeps its millimeters where it has any: `3.625 m`. */
+export function formatExactLength(lengthMm: number, units: Units): string {
+  const roundedMm = Math.round(lengthMm);
+  if (units === 'imperial' || roundedMm % 10 === 0) return formatLength(lengthMm, units);
+  return `${(roundedMm / MM_PER_METER).toFixed(3)} m`;
+}
+
 /** Formats a nonnegative spacing, diameter or riser height as `7 3/4 in` or `19.7 cm`. */
 export function formatShortLength(lengthMm: number, units: Units): string {
   if (units === 'metric') return `${Math.round(lengthMm) / 10} cm`;

@@ -1,0 +1,28 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from './theme';
+
+const WIDE_LAYOUT_MIN_WIDTH = 900;
+const TABLET_MIN_SIZE = 600;
+const SHORT_LAYOUT_MAX_HEIGHT = 500;
+
+export const SIDE_PANEL_WIDTH = 360;
+
+/** A wide window has a top toolbar and a side panel; any other has bottom tabs. */
+export function useIsWideLayout(): boolean {
+  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+}
+
+/** True for a phone in landscape. */
+export function useIsShortLayout(): boolean {
+  return useWindowDimensions().height <= SHORT_LAYOUT_MAX_HEIGHT;
+}
+
+/** Returns the horizontal padding of a full-width page, safe area insets included. */
+export function usePagePadding(): { paddingLeft: number; paddingRight: number } {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const margin = Math.min(width, height) >= TABLET_MIN_SIZE ? SPACING.xxxl : SPACING.lg;
+  return { paddingLeft: margin + insets.left, paddingRight: margin + insets.right };
+}

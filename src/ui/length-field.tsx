@@ -1,0 +1,96 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './text';
+import { TextField, type TextFieldProps, type TextInputHandle } from './text-field';
+import { createThemedStyles, RADII, SPACING } from './theme';
+import { Touchable } from './touchable';
+import { formatExactLength } from '../engine/units/format';
+import { parseLength } from '../engine/units/parse-length';
+import type { Units } from '../engine/units/units';
+
+const UNIT_KEYS = [
+  { symbol: 'ft', name: 'feet' },
+  { symbol: 'in', name: 'inches' },
+];
+
+type LengthFieldProps = Omit<TextFieldProps, 'ref' | 'trailing'> & {
+  units: Units;
+  value: string;
+  onChangeText: (text: string) => void;
+};
+
+/**
+ * A controlled text field for a length. It shows the parsed value, and in imperial units has keys
+ * that insert "ft" and "in". Validate its text with `createLengthSchema`.
+ */
+export function LengthField({
+  units,
+  value,
+  onChangeText,
+  hint,
+  onBlur,
+  ...props
+}: LengthFieldProps): ReactElement {
+  const styles = useStyles();
+  const inputRef = useRef<TextInputHandle>(null);
+  const [isAppending, setIsAppending] = useState(false);
+
+  // Focus follows the render that disables selectTextOnFocus, so the next digit replaces nothing.
+  useEffect(() => {
+    if (isAppending) inputRef.current?.focus();
+  }, [isAppending]);
+
+  const lengthMm = parseLength(value, units);
+  const parsedText = lengthMm === null ? value : formatExactLength(lengthMm, units);
+  const canAppendUnit = /[\d¼-¾⅐-⅞]\s*$/.test(value);
+
+  const unitKeys = UNIT_KEYS.map(({ symbol, name }) => (
+    <Touchable
+      key={symbol}
+      label={`Insert ${name}`}
+      onPress={() => {
+        onChangeText(`${value.trimEnd()} ${symbol} `);
+        setIsAppending(true);
+      }}
+      style={styles.keyTarget}
+    >
+      <View style={styles.key}>
+        <Text variant="label" color="accent">
+          {symbol}
+        </Text>
+      </View>
+    </Touchable>
+  ));
+
+  return (
+    <TextField
+      autoCapitalize="none"
+      autoCorrect={false}
+      keyboardType="numbers-and-punctuation"
+      returnKeyType="done"
+      selectTextOnFocus={!isAppending}
+      {...props}
+      ref={inputRef}
+      value={value}
+      onChangeText={onChangeText}
+      onBlur={() => {
+        setIsAppending(false);
+        onBlur?.();
+      }}
+      hint={parsedText === value ? hint : `= ${parsedText}`}
+      trailing={units === 'imperial' && canAppendUnit && unitKeys}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  keyTarget: { paddingVertical: SPACING.xs, paddingRight: SPACING.xs },
+  key: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control - SPACING.xs,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,155 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from './button';
+import { SIDE_PANEL_WIDTH } from './layout';
+import { Text } from './text';
+import { BACKDROP_COLOR, createThemedStyles, RADII, SHADOWS, SPACING } from './theme';
+import { useBackHandler } from './use-back-handler';
+
+const MAX_SHEET_WIDTH = 640;
+
+type SheetProps = {
+  title: string;
+  closeLabel: string;
+  /** Called after the closing animation. The parent then unmounts the sheet. */
+  onClose: () => void;
+  /** Height in points, limited to the height of the parent. */
+  height: number;
+  /** 'side' covers the side panel. */
+  placement?: 'center' | 'side';
+  /** A modal sheet blocks its parent and closes only explicitly, so no swipe discards typed text. */
+  isModal?: boolean;
+  children: ReactNode;
+};
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole="none"
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      pressBehavior="none"
+      style={[props.style, { backgroundColor: BACKDROP_COLOR }]}
+    />
+  );
+}
+
+/** A bottom sheet that opens on mount. Render it as the last child of the view that it covers. */
+export function Sheet({
+  title,
+  closeLabel,
+  onClose,
+  height,
+  placement = 'center',
+  isModal = false,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+  const snapPoints = useMemo(() => [height], [height]);
+  const closeSheet = useCallback(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.forceClose();
+  }, []);
+  useBackHandler(closeSheet);
+
+  const margins =
+    placement === 'side'
+      ? { marginLeft: width - SIDE_PANEL_WIDTH - insets.right, marginRight: insets.right }
+      : { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) };
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      // The library's default merges the whole sheet into one accessibility element on iOS.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      enableOverDrag={false}
+      enablePanDownToClose={!isModal}
+      enableContentPanningGesture={false}
+      enableBlurKeyboardOnGesture
+      keyboardBlurBehavior="restore"
+      topInset={isModal ? insets.top + SPACING.sm : 0}
+      backdropComponent={isModal ? Backdrop : undefined}
+      onClose={onClose}
+      style={margins}
+      backgroundStyle={styles.background}
+      handleStyle={styles.handle}
+      handleIndicatorStyle={isModal ? styles.hiddenIndicator : styles.indicator}
+    >
+      <View
+        role="dialog"
+        aria-label={title}
+        aria-modal={isModal}
+        onAccessibilityEscape={closeSheet}
+        style={styles.content}
+      >
+        <View style={styles.header}>
+          <Text variant="heading" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          <Button variant="plain" label={closeLabel} onPress={closeSheet} />
+        </View>
+        {children}
+      </View>
+    </BottomSheet>
+  );
+}
+
+/** The scrolling content of a `Sheet`, with an optional fixed `footer` for its primary action. */
+export function SheetBody({
+  children,
+  footer,
+}: {
+  children: ReactNode;
+  footer?: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  const bottomPadding = { paddingBottom: useSafeAreaInsets().bottom + SPACING.lg };
+  return (
+    <>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View style={[styles.body, !footer && bottomPadding]}>{children}</View>
+      </BottomSheetScrollView>
+      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
+  },
+  handle: { paddingTop: SPACING.sm, paddingBottom: 0 },
+  indicator: { width: 40, backgroundColor: colors.textMuted, opacity: 0.35 },
+  hiddenIndicator: { opacity: 0 },
+  content: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xl },
+  title: { flex: 1 },
+  body: { gap: SPACING.lg, padding: SPACING.xl, paddingTop: SPACING.sm },
+  footer: {
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));
