@@ -2,7 +2,10 @@ import { getMm2PerTableSquareFoot } from './design-load';
 import table from './post-heights.json';
 import { createRowLookup, findAreaColumnIndex } from './table-lookup';
 import type { DeckProperties } from '../design/deck-design';
-import { MM_PER_INCH } from '../units/units';
+import { MM_PER_FOOT, MM_PER_INCH } from '../units/units';
+
+/** No post in the table is taller. */
+export const MAX_POST_HEIGHT_MM = 14 * MM_PER_FOOT;
 
 const lookUpRow = createRowLookup(table, (row) => `${row.loadPsf}/${row.size}`);
 

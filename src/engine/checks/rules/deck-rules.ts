@@ -6,8 +6,8 @@ import type { FramingMember, MemberType } from '../../members/member';
 import { MM_PER_INCH } from '../../units/units';
 import { createViolation, type Rule } from '../rule';
 
-export const MAX_UNGUARDED_HEIGHT_MM = 30 * MM_PER_INCH;
-const MIN_GUARD_FRAMING_DEPTH_MM = LUMBER_SECTIONS['2x8'].widthMm;
+const MAX_UNGUARDED_HEIGHT_MM = 30 * MM_PER_INCH;
+export const MIN_GUARD_FRAMING_DEPTH_MM = LUMBER_SECTIONS['2x8'].widthMm;
 
 /** Returns the members to mark for a rule about the whole deck: all of them if it has no `type`. */
 function selectMembers({ members }: Framing, type: MemberType): FramingMember[] {

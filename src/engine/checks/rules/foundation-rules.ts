@@ -1,13 +1,11 @@
 import { formatLumberSize, SPECIES_LABELS } from '../../design/labels';
 import type { Footing } from '../../framing/framing';
 import { getMaxFootingAreaMm2 } from '../../tables/footing-limits';
-import { getMaxPostHeightMm } from '../../tables/post-limits';
+import { getMaxPostHeightMm, MAX_POST_HEIGHT_MM } from '../../tables/post-limits';
 import { formatInteger } from '../../units/format';
 import { MM_PER_FOOT, TOLERANCE_MM } from '../../units/units';
 import { createCountTitle, type Rule } from '../rule';
 
-/** No post in IRC Table R507.4 is taller. */
-const MAX_POST_HEIGHT_MM = 14 * MM_PER_FOOT;
 export const MIN_FOOTING_DEPTH_MM = MM_PER_FOOT;
 
 function getBeyondTableSuggestion(

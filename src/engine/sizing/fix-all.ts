@@ -1,0 +1,34 @@
+import { evaluateDesign, findFailure, type Evaluation } from './evaluation';
+import {
+  getPenalty,
+  hasStructuralIssue,
+  reinforceStructure,
+  selectBetter,
+} from './reinforce-structure';
+import { repairDetails, sizeStructure } from './size-structure';
+import type { DeckDesign } from '../design/deck-design';
+
+export const UNRESOLVED_FAILURE_MESSAGE =
+  'No framing in the tables makes this deck pass. Change its shape or height, or ask an engineer.';
+
+/**
+ * Resolves every issue that properties can resolve, and keeps the sizes that already suffice.
+ * The status of the returned report is 'fail' when nothing passes.
+ */
+export function fixAllIssues(design: DeckDesign): Evaluation {
+  let best = evaluateDesign(repairDetails(design));
+  if (best.report.issueGroups.some((group) => group.rule === 'guard_required')) {
+    best = evaluateDesign(best.design, { railing: true });
+  }
+  if (findFailure(best, 'joist_cantilever')) {
+    best = evaluateDesign(best.design, { joistCantileverMm: null });
+  }
+  if (hasStructuralIssue(best)) {
+    const repairedDesign = best.design;
+    best = selectBetter(best, reinforceStructure(repairedDesign));
+    // A low deck can need shallower members than it has.
+    if (getPenalty(best) > 0)
+      best = selectBetter(best, evaluateDesign(sizeStructure(repairedDesign)));
+  }
+  return best;
+}
