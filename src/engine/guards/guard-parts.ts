@@ -17,7 +17,7 @@ export function createGuardKinds(material: Species): GuardKinds {
     cap: { type: 'rail_cap', category, material, size: '2x6' },
     baluster: { type: 'baluster', category, material, size: '2x2' },
     handrail: { type: 'handrail', category, material, size: '2x2' },
-    standoff: { type: 'handrail', category, material, size: '2x6' },
+    standoff: { type: 'handrail_block', category, material, size: '2x6' },
   };
 }
 

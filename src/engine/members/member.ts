@@ -16,6 +16,7 @@ export type MemberType =
   | 'rail_cap'
   | 'baluster'
   | 'handrail'
+  | 'handrail_block'
   | 'stringer'
   | 'stair_header'
   | 'stair_post'

@@ -15,6 +15,9 @@ export const RISER_THICKNESS_MM = LUMBER_SECTIONS['1x8'].thicknessMm;
 /** Distance from a nosing back to the plumb cut of the stringer below it. */
 export const PLUMB_CUT_SETBACK_MM = NOSING_MM + RISER_THICKNESS_MM;
 
+/** Thickness of the concrete pad: 4 in. */
+export const LANDING_THICKNESS_MM = 101.6;
+
 type FlightFrame = Pick<StairFlight, 'opening' | 'direction'>;
 
 /** Returns the plan point `acrossMm` from the side at `opening.start` and `runMm` from the deck. */

@@ -39,6 +39,24 @@ const MIN_POST_LENGTH_MM = 101.6;
 /** A level seat in the lower edge of the stringers, and the header plies that it bears on. */
 type Support = { runMm: number; seatMm: number; plyCount: number };
 
+/** Returns evenly spaced member centers, the outer members flush with the sides of the flight. */
+function spaceAcrossFlight(
+  flightWidthMm: number,
+  memberWidthMm: number,
+  maxSpacingMm: number,
+): number[] {
+  return divideEvenly(memberWidthMm / 2, flightWidthMm - memberWidthMm / 2, maxSpacingMm);
+}
+
+/** Returns the centers of the stringers, measured from one side of the flight. */
+export function layoutStringers(deckingType: DeckingType, flightWidthMm: number): number[] {
+  return spaceAcrossFlight(
+    flightWidthMm,
+    FRAMING_THICKNESS_MM,
+    MAX_STRINGER_SPACINGS_MM[deckingType],
+  );
+}
+
 function layoutPostSupports(properties: DeckProperties, flight: StairFlight): Support[] {
   const treadCount = flight.risers - 1;
   const spanCount = Math.ceil(treadCount / MAX_TREADS_PER_SPAN);
@@ -103,14 +121,11 @@ function generateFlightFraming(properties: DeckProperties, flight: StairFlight):
   const supports = hasPosts
     ? layoutPostSupports(properties, flight)
     : layoutPadSupports(properties, flight);
-  const spaceAcrossFlight = (memberWidthMm: number, maxSpacingMm: number): number[] =>
-    divideEvenly(memberWidthMm / 2, flight.widthMm - memberWidthMm / 2, maxSpacingMm);
 
   const slope = -flight.riserHeightMm / flight.treadRunMm;
   const profile = createStringerProfile(properties, flight, supports);
   const pieces = splitStringerProfile(profile, slope, supports);
-  const stringerSpacingMm = MAX_STRINGER_SPACINGS_MM[deckingType];
-  for (const acrossMm of spaceAcrossFlight(FRAMING_THICKNESS_MM, stringerSpacingMm)) {
+  for (const acrossMm of layoutStringers(deckingType, flight.widthMm)) {
     const plane = { origin: getFlightPoint(flight, acrossMm, 0), direction: flight.direction };
     for (const piece of pieces) {
       builder.addProfile({ ...lumber, type: 'stringer', size: '2x12' }, plane, piece, slope);
@@ -130,7 +145,11 @@ function generateFlightFraming(properties: DeckProperties, flight: StairFlight):
       );
     }
     if (!hasPosts) continue;
-    for (const acrossMm of spaceAcrossFlight(postSection.widthMm, MAX_POST_SPACING_MM)) {
+    for (const acrossMm of spaceAcrossFlight(
+      flight.widthMm,
+      postSection.widthMm,
+      MAX_POST_SPACING_MM,
+    )) {
       builder.addVertical(
         { ...lumber, type: 'stair_post', size: postSize },
         getFlightPoint(flight, acrossMm, runMm + postSection.thicknessMm / 2),
