@@ -26,6 +26,11 @@ export function isTabulatedLoad({ liveLoadPsf, deadLoadPsf }: DesignLoad): boole
   return liveLoadPsf === TABLE_LIVE_LOAD_PSF && deadLoadPsf <= TABLE_DEAD_LOAD_PSF;
 }
 
+/** Returns the ratio of the total load to 40 + 10 psf. */
+export function getRatioToStandardLoad(load: DesignLoad): number {
+  return getTotalLoadPsf(load) / (TABLE_LIVE_LOAD_PSF + TABLE_DEAD_LOAD_PSF);
+}
+
 /** Returns the loadPsf of the row that applies in the joist, beam and ledger tables. */
 export function getSpanTableLoadPsf({ liveLoadPsf }: DesignLoad): number {
   return SPAN_TABLE_ROWS[liveLoadPsf].loadPsf;

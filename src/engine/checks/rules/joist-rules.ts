@@ -11,7 +11,7 @@ import { getMaxDeckingSpanMm } from '../../tables/decking-limits';
 import { getMaxJoistCantileverMm, getMaxJoistSpanMm } from '../../tables/joist-limits';
 import { getMaxLedgerJoistSpanMm } from '../../tables/ledger-limits';
 import { formatShortLength } from '../../units/format';
-import { MM_PER_INCH, type Units } from '../../units/units';
+import { MM_PER_INCH } from '../../units/units';
 import { createCountTitle, type Rule } from '../rule';
 
 const MIN_BEARING_LENGTH_MM = 1.5 * MM_PER_INCH;

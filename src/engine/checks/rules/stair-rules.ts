@@ -3,12 +3,12 @@ import type { FramingMember } from '../../members/member';
 import type { StairObstacle } from '../../stairs/stair-conflicts';
 import { MAX_RISER_HEIGHT_MM } from '../../stairs/stair-dimensions';
 import type { StairFlight } from '../../stairs/stair-flight';
+import { getMaxStringerSpanMm } from '../../tables/stringer-limits';
 import { MM_PER_INCH } from '../../units/units';
 import { createCountTitle, createViolation, type Rule } from '../rule';
 
 export const MIN_STAIR_WIDTH_MM = 36 * MM_PER_INCH;
 const MAX_FLIGHT_RISE_MM = 151 * MM_PER_INCH;
-const MAX_STRINGER_SPAN_MM = 72 * MM_PER_INCH;
 
 const OBSTACLE_LABELS: Record<StairObstacle, string> = {
   deck: 'the deck',
@@ -79,15 +79,16 @@ export const STRINGER_SPAN_RULE: Rule = {
   label: 'Stringer span',
   severity: 'fail',
   quantity: { label: 'Span', dimension: 'length', limit: 'capacity' },
-  measure: ({ loadPath }) =>
+  measure: ({ properties, loadPath }) =>
     loadPath.stringers.map(({ member, spanMm }) => ({
       members: [member],
       actual: spanMm,
-      allowed: MAX_STRINGER_SPAN_MM,
+      allowed: getMaxStringerSpanMm(properties),
     })),
   getTitle: createCountTitle('stringer spans too far', 'stringers span too far'),
   suggestion: 'Support the stringers partway down with a header on posts.',
   source: 'AWC DCA 6 Figure 28',
+  isLoadDependent: true,
   describeInputs: () => 'Cut 2×12 stringers',
 };
 
