@@ -1,0 +1,91 @@
+import { layoutStairs } from './layout-stairs';
+import { generateStairFraming, layoutStringers } from './stair-framing';
+import {
+  createShapeDesign,
+  filterMembers,
+  FRONT_STAIR,
+  getHeightsIn,
+} from '../../../test/fixtures/finish-fixtures';
+import { measureLoadPath } from '../loads/measure-load-path';
+
+/** Every height from 10 in to 20 ft, in steps of 1/2 in. */
+const HEIGHTS_IN = Array.from({ length: 461 }, (_, index) => 10 + index / 2);
+
+function frameStair(heightIn: number) {
+  const design = createShapeDesign('straight', {
+    heightMm: heightIn * 25.4,
+    stairs: [FRONT_STAIR],
+  });
+  const members = generateStairFraming(design, layoutStairs(design));
+  return { members, loadPath: measureLoadPath(design, { members, piers: [] }) };
+}
+
+test.each([
+  ['wood_2x6', 3],
+  ['wood_5_4', 4],
+  ['composite', 4],
+] as const)('a 36 in flight with %s treads has %d stringers', (deckingType, expectedCount) => {
+  expect(layoutStringers(deckingType, 914.4)).toHaveLength(expectedCount);
+});
+
+test('the top header stands on two posts that start at the top of their footings', () => {
+  const { members } = frameStair(48);
+  const [headerBottomIn] = getHeightsIn(filterMembers(members, 'stair_header')[0]);
+  expect(filterMembers(members, 'stair_post').map(getHeightsIn)).toEqual([
+    [2, headerBottomIn],
+    [2, headerBottomIn],
+  ]);
+});
+
+test.each([
+  [7, 62, 2],
+  [8, 63, 4],
+])('a flight of %d treads (%d in) has %d posts', (_, heightIn, expectedCount) => {
+  expect(filterMembers(frameStair(heightIn).members, 'stair_post')).toHaveLength(expectedCount);
+});
+
+test('the header of a 24 in flight stands on the pad', () => {
+  const [header] = filterMembers(frameStair(24).members, 'stair_header');
+  expect(getHeightsIn(header)[0]).toBe(0);
+});
+
+test('a 10 in flight consists of stringers only', () => {
+  expect(new Set(frameStair(10).members.map((member) => member.type))).toEqual(
+    new Set(['stringer']),
+  );
+});
+
+describe('at every height', () => {
+  const findFailingHeights = (isValid: (stair: ReturnType<typeof frameStair>) => boolean) =>
+    HEIGHTS_IN.filter((heightIn) => !isValid(frameStair(heightIn)));
+
+  test('both ends of each stringer are supported', () => {
+    expect(
+      findFailingHeights(({ loadPath }) =>
+        loadPath.stringers.every((stringer) => stringer.isSupported),
+      ),
+    ).toEqual([]);
+  });
+
+  test('a stringer spans at most 72 in', () => {
+    expect(
+      findFailingHeights(({ loadPath }) =>
+        loadPath.stringers.every((stringer) => stringer.spanMm <= 1828.8),
+      ),
+    ).toEqual([]);
+  });
+
+  test('each member is between 3 in and 20 ft long', () => {
+    expect(
+      findFailingHeights(({ members }) =>
+        members.every(({ lengthMm }) => lengthMm >= 76.2 && lengthMm <= 6096),
+      ),
+    ).toEqual([]);
+  });
+
+  test('no member is below grade', () => {
+    expect(
+      findFailingHeights(({ members }) => members.every((member) => getHeightsIn(member)[0] >= 0)),
+    ).toEqual([]);
+  });
+});

@@ -1,0 +1,44 @@
+import { layoutStairs } from './layout-stairs';
+import { generateTreads } from './stair-treads';
+import {
+  createShapeDesign,
+  filterMembers,
+  FRONT_STAIR,
+  getBoundsIn,
+  getHeightsIn,
+} from '../../../test/fixtures/finish-fixtures';
+import type { DeckingType } from '../design/deck-design';
+import { getMemberFootprint } from '../members/member-prism';
+
+/** Returns the boards of a flight with three risers of 7 in. */
+function generateBoards(deckingType: DeckingType) {
+  const design = createShapeDesign('straight', {
+    deckingType,
+    heightMm: 533.4,
+    stairs: [FRONT_STAIR],
+  });
+  return generateTreads(design.properties, layoutStairs(design)[0]);
+}
+
+test('each tread is two boards, and the top tread is ripped to the rim', () => {
+  const treads = filterMembers(generateBoards('wood_5_4'), 'tread');
+  expect(treads.map(getMemberFootprint).map(getBoundsIn)).toEqual([
+    [72, 148.5, 120, 154],
+    [72, 144, 120, 148.375],
+    [72, 158.5, 120, 164],
+    [72, 152.875, 120, 158.375],
+  ]);
+});
+
+test('a riser closes the opening under each tread', () => {
+  expect(filterMembers(generateBoards('wood_5_4'), 'riser').map(getHeightsIn)).toEqual([
+    [6, 13],
+    [0, 6],
+  ]);
+});
+
+test('a composite deck has composite treads and risers', () => {
+  expect(new Set(generateBoards('composite').map((board) => board.material))).toEqual(
+    new Set(['composite']),
+  );
+});
