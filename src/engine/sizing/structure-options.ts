@@ -8,7 +8,8 @@ import {
   type JoistSpacingMm,
   type PostSize,
 } from '../design/deck-design';
-import { FOOTING_TOP_MM, getBeamStyle, getJoistBottomMm, getJoistTopMm } from '../framing/levels';
+import { createFrameSettings } from '../framing/frame-settings';
+import { FOOTING_TOP_MM, getJoistBottomMm, getJoistTopMm } from '../framing/levels';
 import { LAYOUT_SPACINGS_MM, LUMBER_SECTIONS } from '../members/lumber';
 import { getMaxDeckingSpanMm } from '../tables/decking-limits';
 import { MAX_POST_HEIGHT_MM } from '../tables/post-limits';
@@ -70,7 +71,7 @@ const SECTION_CONSTRAINTS: ((properties: DeckProperties) => boolean)[] = [
   (properties) => getJoistBottomMm(properties) >= 0,
   (properties) => getJoistTopMm(properties) >= getDepthMm(properties.beamSize),
   (properties) =>
-    getBeamStyle(properties) === 'dropped' ||
+    !createFrameSettings(properties).isFlush ||
     getDepthMm(properties.beamSize) >= getDepthMm(properties.joistSize),
   (properties) =>
     getJoistBottomMm(properties) - getDepthMm(properties.beamSize) - FOOTING_TOP_MM <=
