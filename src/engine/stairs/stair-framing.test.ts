@@ -6,15 +6,17 @@ import {
   FRONT_STAIR,
   getHeightsIn,
 } from '../../../test/fixtures/finish-fixtures';
+import type { DeckProperties } from '../design/deck-design';
 import { measureLoadPath } from '../loads/measure-load-path';
 
 /** Every height from 10 in to 20 ft, in steps of 1/2 in. */
 const HEIGHTS_IN = Array.from({ length: 461 }, (_, index) => 10 + index / 2);
 
-function frameStair(heightIn: number) {
+function frameStair(heightIn: number, changes: Partial<DeckProperties> = {}) {
   const design = createShapeDesign('straight', {
     heightMm: heightIn * 25.4,
     stairs: [FRONT_STAIR],
+    ...changes,
   });
   const members = generateStairFraming(design, layoutStairs(design));
   return { members, loadPath: measureLoadPath(design, { members, piers: [] }) };
@@ -55,9 +57,12 @@ test('a 10 in flight consists of stringers only', () => {
   );
 });
 
-describe('at every height', () => {
+describe.each([
+  [40, 10, 72],
+  [60, 30, 53],
+] as const)('at every height under %d + %d psf', (liveLoadPsf, deadLoadPsf, maxSpanIn) => {
   const findFailingHeights = (isValid: (stair: ReturnType<typeof frameStair>) => boolean) =>
-    HEIGHTS_IN.filter((heightIn) => !isValid(frameStair(heightIn)));
+    HEIGHTS_IN.filter((heightIn) => !isValid(frameStair(heightIn, { liveLoadPsf, deadLoadPsf })));
 
   test('both ends of each stringer are supported', () => {
     expect(
@@ -67,10 +72,10 @@ describe('at every height', () => {
     ).toEqual([]);
   });
 
-  test('a stringer spans at most 72 in', () => {
+  test(`a stringer spans at most ${maxSpanIn} in`, () => {
     expect(
       findFailingHeights(({ loadPath }) =>
-        loadPath.stringers.every((stringer) => stringer.spanMm <= 1828.8),
+        loadPath.stringers.every((stringer) => stringer.spanMm <= maxSpanIn * 25.4),
       ),
     ).toEqual([]);
   });

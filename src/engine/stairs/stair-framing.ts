@@ -21,6 +21,7 @@ import { getDirection, getPerpendicular, type Point } from '../geometry/point';
 import { FRAMING_THICKNESS_MM, LUMBER_SECTIONS, MAX_STOCK_LENGTH_MM } from '../members/lumber';
 import type { FramingMember } from '../members/member';
 import { MemberBuilder } from '../members/member-builder';
+import { getMaxStringerSpanMm } from '../tables/stringer-limits';
 
 /** 18 in is the limit of DCA 6 Figure 29. Thinner treads need 16 in, and composite treads 12 in. */
 const MAX_STRINGER_SPACINGS_MM: Record<DeckingType, number> = {
@@ -28,8 +29,6 @@ const MAX_STRINGER_SPACINGS_MM: Record<DeckingType, number> = {
   wood_5_4: 406.4,
   composite: 304.8,
 };
-/** A cut stringer spans at most 72 in horizontally (DCA 6 Figure 28), which is 7 treads. */
-const MAX_TREADS_PER_SPAN = 7;
 const HEADER_PLY_COUNT = 2;
 /** 4 ft, which a double 2x8 header spans in every species and at every load. */
 const MAX_POST_SPACING_MM = 1219.2;
@@ -59,10 +58,13 @@ export function layoutStringers(deckingType: DeckingType, flightWidthMm: number)
 
 function layoutPostSupports(properties: DeckProperties, flight: StairFlight): Support[] {
   const treadCount = flight.risers - 1;
-  const spanCount = Math.ceil(treadCount / MAX_TREADS_PER_SPAN);
+  const maxTreadsPerSpan = Math.floor(getMaxStringerSpanMm(properties) / flight.treadRunMm);
+  const spanCount = Math.ceil(treadCount / maxTreadsPerSpan);
+  // The bottom tread is over the heel of the stringers, which bears on the pad.
+  const spannedTreadCount = treadCount - 1;
   return Array.from({ length: spanCount }, (_, index) => {
     // A stringer is deepest under a nosing, so a seat there leaves the throat intact.
-    const runMm = Math.round((index * treadCount) / spanCount) * flight.treadRunMm;
+    const runMm = Math.floor((index * spannedTreadCount) / spanCount) * flight.treadRunMm;
     const seatMm = getStringerUndersideMm(properties, flight.riserHeightMm, runMm);
     return { runMm, seatMm, plyCount: HEADER_PLY_COUNT };
   });
