@@ -1,0 +1,55 @@
+import { convertEndToDesign, type BoardEnd } from './board';
+import { convertToDesign } from './zone-edges';
+import type { Point } from '../geometry/point';
+import { MM_PER_INCH } from '../units/units';
+
+/** A post or pier. The wider face of a post is parallel to widthDirection. */
+export type Post = { center: Point; widthDirection: Point };
+
+export type BeamEnd = BoardEnd & {
+  /** null for a free end, which cantilevers beyond its last post. */
+  cornerPost: Post | null;
+  /** How far the end may be extended to run into the side of another beam. */
+  reachMm: number;
+};
+
+/** A built-up beam in plan. */
+export type Beam = {
+  start: BeamEnd;
+  end: BeamEnd;
+  direction: Point;
+  /** Unit vector along the joists, from an edge beam into the deck; null for an interior beam. */
+  spanDirection: Point | null;
+};
+
+/** `posts` is ordered from the start of the beam. Beams that meet share one Post object. */
+export type SupportedBeam = { beam: Beam; posts: Post[] };
+
+/** Exceeds the distance from a shared edge to the centerline of the next zone's beam. */
+export const SHARED_EDGE_REACH_MM = 300;
+
+/** The preferred cantilever of a free end. */
+export const BEAM_CANTILEVER_MM = 12 * MM_PER_INCH;
+
+/** Returns the end of a beam that is cut square and has no corner post. */
+export function createFreeEnd(point: Point, reachMm = 0): BeamEnd {
+  return { point, cut: null, cornerPost: null, reachMm };
+}
+
+function convertBeamEndToDesign(axis: Point, end: BeamEnd): BeamEnd {
+  const { point, cut } = convertEndToDesign(axis, end);
+  const cornerPost = end.cornerPost && {
+    center: convertToDesign(axis, end.cornerPost.center),
+    widthDirection: convertToDesign(axis, end.cornerPost.widthDirection),
+  };
+  return { point, cut, cornerPost, reachMm: end.reachMm };
+}
+
+export function convertBeamToDesign(axis: Point, beam: Beam): Beam {
+  return {
+    start: convertBeamEndToDesign(axis, beam.start),
+    end: convertBeamEndToDesign(axis, beam.end),
+    direction: convertToDesign(axis, beam.direction),
+    spanDirection: beam.spanDirection && convertToDesign(axis, beam.spanDirection),
+  };
+}

@@ -1,0 +1,109 @@
+/** Solid blocking between joists, in local coordinates. Each block is returned as its centerline. */
+import type { Beam } from './beam';
+import { HALF_THICKNESS_MM } from './frame-settings';
+import type { JoistSpan } from './joist-spans';
+import type { Face } from './perimeter';
+import { findRowCrossings, hasCrossing } from './row-crossings';
+import type { Interval } from '../geometry/clipping';
+import type { Segment } from '../geometry/segment';
+import { FRAMING_THICKNESS_MM } from '../members/lumber';
+import { MM_PER_FOOT, MM_PER_INCH, TOLERANCE_MM } from '../units/units';
+
+/** The part of a joist between two adjacent supports. */
+type ClearSpan = Interval & { joist: JoistSpan };
+
+const MAX_UNBLOCKED_SPAN_MM = 8 * MM_PER_FOOT;
+/** A shorter block splits when it is nailed. */
+const MIN_BLOCK_LENGTH_MM = 4 * MM_PER_INCH;
+
+/** Returns a block at `y` for each bay between adjacent `joists` that `isBayBlocked` accepts. */
+function layoutBlockRow(
+  joists: readonly JoistSpan[],
+  faces: readonly Face[],
+  y: number,
+  isBayBlocked: (left: JoistSpan, right: JoistSpan) => boolean,
+): Segment[] {
+  const minY = y - HALF_THICKNESS_MM;
+  const maxY = y + HALF_THICKNESS_MM;
+  const rowJoists = joists.filter(
+    ({ line: { start, end } }) => start.y - start.taperMm < maxY && end.y + end.taperMm > minY,
+  );
+  const crossings = findRowCrossings(faces, y, HALF_THICKNESS_MM);
+  const blocks: Segment[] = [];
+  for (let index = 1; index < rowJoists.length; index++) {
+    const left = rowJoists[index - 1];
+    const right = rowJoists[index];
+    if (!isBayBlocked(left, right)) continue;
+    const startX = left.line.x + HALF_THICKNESS_MM;
+    const endX = right.line.x - HALF_THICKNESS_MM;
+    if (
+      endX - startX < MIN_BLOCK_LENGTH_MM - TOLERANCE_MM ||
+      hasCrossing(crossings, left.line.x, right.line.x)
+    )
+      continue;
+    blocks.push({ start: { x: startX, y }, end: { x: endX, y } });
+  }
+  return blocks;
+}
+
+/** Returns the blocks over `beam`, which is square to the joists and runs toward +x. */
+export function layoutBeamBlocking(
+  beam: Beam,
+  joists: readonly JoistSpan[],
+  faces: readonly Face[],
+): Segment[] {
+  // The margin includes an end joist that passes beside the end of the beam.
+  const minX = beam.start.point.x - FRAMING_THICKNESS_MM;
+  const maxX = beam.end.point.x + FRAMING_THICKNESS_MM;
+  return layoutBlockRow(
+    joists,
+    faces,
+    beam.start.point.y,
+    (left, right) => left.line.x > minX && right.line.x < maxX,
+  );
+}
+
+function findLongSpans(joist: JoistSpan): ClearSpan[] {
+  const supportYs = [joist.first.y, ...joist.splitYs, joist.last.y];
+  return supportYs
+    .slice(1)
+    .map((max, index) => ({ min: supportYs[index], max, joist }))
+    .filter(({ min, max }) => max - min > MAX_UNBLOCKED_SPAN_MM + TOLERANCE_MM);
+}
+
+function isInMiddleHalf({ min, max }: Interval, y: number): boolean {
+  return Math.abs(y - (min + max) / 2) <= (max - min) / 4;
+}
+
+/** Returns rows of blocks in the middle half of every span over MAX_UNBLOCKED_SPAN_MM. */
+export function layoutMidSpanBlocking(
+  joists: readonly JoistSpan[],
+  faces: readonly Face[],
+): Segment[] {
+  const longSpansByJoist = new Map(joists.map((joist) => [joist, findLongSpans(joist)]));
+  const longSpans = [...longSpansByJoist.values()].flat();
+  // The longest spans set the rows and shorter spans join them, so that each row is straight.
+  longSpans.sort((a, b) => Math.round(b.max - b.min - (a.max - a.min)));
+  const rows: { y: number; joists: Set<JoistSpan> }[] = [];
+  for (const span of longSpans) {
+    const row = rows.find(({ y }) => isInMiddleHalf(span, y));
+    if (row) row.joists.add(span.joist);
+    else rows.push({ y: (span.min + span.max) / 2, joists: new Set([span.joist]) });
+  }
+
+  return rows.flatMap((row) => {
+    const hasLongSpan = (joist: JoistSpan): boolean =>
+      longSpansByJoist
+        .get(joist)
+        ?.some(
+          ({ min, max }) =>
+            min + FRAMING_THICKNESS_MM * 2 < row.y && max - FRAMING_THICKNESS_MM * 2 > row.y,
+        ) ?? false;
+    return layoutBlockRow(
+      joists,
+      faces,
+      row.y,
+      (left, right) => row.joists.has(left) && hasLongSpan(right),
+    );
+  });
+}

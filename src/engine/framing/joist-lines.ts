@@ -1,0 +1,139 @@
+/** Positions the joists of a zone, in local coordinates, before they are split over beams. */
+import { getCyclicItem } from './boundary';
+import { HALF_THICKNESS_MM } from './frame-settings';
+import type { Face } from './perimeter';
+import type { ZoneEdge } from './zone-edges';
+import { getBounds } from '../geometry/bounds';
+import type { Interval } from '../geometry/clipping';
+import { getCrossProduct, subtractPoints, type Point } from '../geometry/point';
+import { FRAMING_THICKNESS_MM } from '../members/lumber';
+import { TOLERANCE_MM } from '../units/units';
+
+/** Where a joist's centerline meets a face. Its long and short points are taperMm from y. */
+export type JoistEnd = { y: number; faceIndex: number; taperMm: number };
+
+/** start.y is less than end.y. */
+export type JoistLine = { x: number; start: JoistEnd; end: JoistEnd };
+
+/** Where the boards of a corner are closer than this, they carry the decking without a joist. */
+const MIN_JOIST_LENGTH_MM = 150;
+const BOTH_SIGNS = [-1, 1];
+const UNBOUNDED_RANGE: Interval = { min: -Infinity, max: Infinity };
+
+/** Returns 1 when the joists' polygon is at the +y side of `face`, -1 at the -y side, else 0. */
+function getFacingSign({ start, end }: Face): number {
+  return Math.abs(end.x - start.x) < TOLERANCE_MM ? 0 : Math.sign(end.x - start.x);
+}
+
+/** Clips the line at `x` to the faces. Their polygon self-intersects where the deck is narrow. */
+function clipJoistLine(faces: readonly Face[], x: number): JoistLine[] {
+  const crossings: JoistEnd[] = [];
+  for (let faceIndex = 0; faceIndex < faces.length; faceIndex++) {
+    const { start, end } = faces[faceIndex];
+    if (start.x > x === end.x > x) continue;
+    const slope = (end.y - start.y) / (end.x - start.x);
+    const taperMm = Math.abs(slope) * HALF_THICKNESS_MM;
+    crossings.push({ y: start.y + slope * (x - start.x), faceIndex, taperMm });
+  }
+  crossings.sort((a, b) => a.y - b.y);
+
+  const lines: JoistLine[] = [];
+  let windingNumber = 0;
+  for (let index = 0; index < crossings.length - 1; index++) {
+    const start = crossings[index];
+    const end = crossings[index + 1];
+    windingNumber += faces[start.faceIndex].end.x > x ? 1 : -1;
+    if (windingNumber > 0 && end.y - start.y >= MIN_JOIST_LENGTH_MM) lines.push({ x, start, end });
+  }
+  return lines;
+}
+
+/** Returns the points that no joist may straddle: the ends of ledgers and the tips of notches. */
+function findBreakPoints(faces: readonly Face[]): Point[] {
+  const breakFaces = faces.filter((face, index) => {
+    const next = getCyclicItem(faces, index + 1);
+    if (getFacingSign(face) === getFacingSign(next)) return face.isLedger !== next.isLedger;
+    return (
+      getCrossProduct(subtractPoints(face.end, face.start), subtractPoints(next.end, next.start)) <
+      0
+    );
+  });
+  return breakFaces.map((face) => face.end);
+}
+
+function findStraddledPoint(
+  { x, start, end }: JoistLine,
+  points: readonly Point[],
+): Point | undefined {
+  const minX = x - HALF_THICKNESS_MM + TOLERANCE_MM / 2;
+  const maxX = x + HALF_THICKNESS_MM - TOLERANCE_MM / 2;
+  const minY = start.y - start.taperMm - FRAMING_THICKNESS_MM;
+  const maxY = end.y + end.taperMm + FRAMING_THICKNESS_MM;
+  return points.find(
+    (point) => point.x > minX && point.x < maxX && point.y > minY && point.y < maxY,
+  );
+}
+
+function findOverlappingJoist(
+  { x, start, end }: JoistLine,
+  joists: readonly JoistLine[],
+): JoistLine | undefined {
+  const minX = x - FRAMING_THICKNESS_MM + TOLERANCE_MM / 2;
+  const maxX = x + FRAMING_THICKNESS_MM - TOLERANCE_MM / 2;
+  return joists.find(
+    (joist) => joist.x > minX && joist.x < maxX && joist.start.y < end.y && joist.end.y > start.y,
+  );
+}
+
+/** Returns an end joist for every side and the joists of the regular layout, ordered by x. */
+export function layoutJoistLines(
+  edges: readonly ZoneEdge[],
+  faces: readonly Face[],
+  spacingMm: number,
+): JoistLine[] {
+  const breakPoints = findBreakPoints(faces);
+  const joists: JoistLine[] = [];
+
+  /**
+   * Adds the joists at `x` that overlap yRange. An obstructed joist moves aside in the directions
+   * of shiftSigns instead of being omitted, so no bay is wider than spacingMm.
+   */
+  function addJoists(x: number, yRange: Interval, shiftSigns: readonly number[]): void {
+    for (const line of clipJoistLine(faces, x)) {
+      if (line.end.y <= yRange.min || line.start.y >= yRange.max) continue;
+      const range = {
+        min: Math.max(yRange.min, line.start.y),
+        max: Math.min(yRange.max, line.end.y),
+      };
+      const point = findStraddledPoint(line, breakPoints);
+      if (point) {
+        for (const sign of shiftSigns) addJoists(point.x + sign * HALF_THICKNESS_MM, range, [sign]);
+        continue;
+      }
+      const other = findOverlappingJoist(line, joists);
+      if (!other) {
+        joists.push(line);
+        continue;
+      }
+      const sign = Math.sign(x - other.x);
+      if (Math.abs(x - other.x) > TOLERANCE_MM && shiftSigns.includes(sign)) {
+        addJoists(other.x + sign * FRAMING_THICKNESS_MM, range, [sign]);
+      }
+    }
+  }
+
+  for (const { role, start, end, origin, direction } of edges) {
+    if (role !== 'side') continue;
+    const inwardSign = -direction.y;
+    const yRange = { min: Math.min(start.y, end.y), max: Math.max(start.y, end.y) };
+    addJoists(origin.x + inwardSign * HALF_THICKNESS_MM, yRange, [inwardSign]);
+  }
+
+  const { minX, maxX } = getBounds(edges.map((edge) => edge.start));
+  for (let index = 1; minX + index * spacingMm < maxX - HALF_THICKNESS_MM; index++) {
+    addJoists(minX + index * spacingMm, UNBOUNDED_RANGE, BOTH_SIGNS);
+  }
+  return joists.sort((a, b) =>
+    Math.abs(a.x - b.x) > TOLERANCE_MM ? a.x - b.x : a.start.y - b.start.y,
+  );
+}

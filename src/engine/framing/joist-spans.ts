@@ -1,0 +1,67 @@
+/** Finds the outermost two supports of each joist line. */
+import type { EdgeBeam } from './edge-beams';
+import { HALF_THICKNESS_MM } from './frame-settings';
+import type { JoistLine } from './joist-lines';
+import type { Face } from './perimeter';
+import { TOLERANCE_MM } from '../units/units';
+
+/** y is on the centerline of `beam`, or on the face of the ledger when `beam` is null. */
+export type JoistSupport = { y: number; beam: EdgeBeam | null };
+
+/** `first` has the lesser y. splitYs holds the interior beams between the two, in ascending order. */
+export type JoistSpan = {
+  line: JoistLine;
+  first: JoistSupport;
+  last: JoistSupport;
+  splitYs: number[];
+};
+
+type BeamRange = { beam: EdgeBeam; minX: number; maxX: number };
+
+function createBeamRange(beam: EdgeBeam): BeamRange {
+  const marginMm = HALF_THICKNESS_MM - 2 * TOLERANCE_MM;
+  return {
+    beam,
+    minX: Math.min(beam.start.point.x, beam.end.point.x) - marginMm,
+    maxX: Math.max(beam.start.point.x, beam.end.point.x) + marginMm,
+  };
+}
+
+function findBeamSupport(
+  line: JoistLine,
+  beam: EdgeBeam,
+  beamWidthMm: number,
+): JoistSupport | null {
+  const { start, direction } = beam;
+  const y = start.point.y + ((line.x - start.point.x) * direction.y) / direction.x;
+  const reachMm = (beamWidthMm / 2 + TOLERANCE_MM) / Math.abs(direction.x);
+  if (y < line.start.y - reachMm || y > line.end.y + reachMm) return null;
+  // The centerline of a steep beam crosses the joist's far beyond the point where they meet.
+  return { y: Math.min(Math.max(y, line.start.y - beamWidthMm), line.end.y + beamWidthMm), beam };
+}
+
+/** A line with fewer than two supports gets no span. */
+export function findJoistSpans(
+  lines: readonly JoistLine[],
+  faces: readonly Face[],
+  beams: readonly EdgeBeam[],
+  beamWidthMm: number,
+): JoistSpan[] {
+  const ranges = beams.map(createBeamRange);
+  const spans: JoistSpan[] = [];
+  for (const line of lines) {
+    const supports: JoistSupport[] = [];
+    if (faces[line.start.faceIndex].isLedger) supports.push({ y: line.start.y, beam: null });
+    if (faces[line.end.faceIndex].isLedger) supports.push({ y: line.end.y, beam: null });
+    for (let index = 0; index < ranges.length; index++) {
+      const range = ranges[index];
+      if (line.x < range.minX || line.x > range.maxX) continue;
+      const support = findBeamSupport(line, range.beam, beamWidthMm);
+      if (support) supports.push(support);
+    }
+    if (supports.length < 2) continue;
+    supports.sort((a, b) => a.y - b.y);
+    spans.push({ line, first: supports[0], last: supports[supports.length - 1], splitYs: [] });
+  }
+  return spans;
+}

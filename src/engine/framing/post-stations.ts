@@ -1,0 +1,79 @@
+/** Spaces the posts along one beam. A station is a distance along the beam. */
+import { BEAM_CANTILEVER_MM } from './beam';
+import type { Interval } from '../geometry/clipping';
+import { divideEvenly } from '../geometry/divide-evenly';
+import { MAX_CANTILEVER_RATIO } from '../tables/joist-limits';
+import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
+
+/** An overhang up to this length lies within the post cap or the miter. */
+const MAX_CAP_OVERHANG_MM = 6 * MM_PER_INCH;
+/** Beyond a shared post, a beam may overhang this far rather than get a second post beside it. */
+const MAX_SHARED_POST_OVERHANG_MM = 24 * MM_PER_INCH;
+/** Center distance at which two posts of the largest size, one of them rotated, do not touch. */
+export const MIN_POST_DISTANCE_MM = 225;
+
+/** Returns the cantilever at each of the freeEndCount free ends of a beam part of lengthMm. */
+function getCantileverMm(lengthMm: number, freeEndCount: number, maxSpacingMm: number): number {
+  const supportedMm = lengthMm - freeEndCount * BEAM_CANTILEVER_MM;
+  const spanCount = Math.max(1, Math.ceil((supportedMm - TOLERANCE_MM) / maxSpacingMm));
+  const cantileverMm = lengthMm / (spanCount / MAX_CANTILEVER_RATIO + freeEndCount);
+  if (cantileverMm >= BEAM_CANTILEVER_MM) return BEAM_CANTILEVER_MM;
+  // A shorter cantilever lengthens the spans, which can then exceed maxSpacingMm.
+  const isSpacingExceeded = cantileverMm / MAX_CANTILEVER_RATIO > maxSpacingMm;
+  return isSpacingExceeded
+    ? lengthMm / ((spanCount + 1) / MAX_CANTILEVER_RATIO + freeEndCount)
+    : cantileverMm;
+}
+
+function spaceFreeBeam({ min, max }: Interval, maxSpacingMm: number): number[] {
+  if (max - min <= 2 * BEAM_CANTILEVER_MM + TOLERANCE_MM) return [(min + max) / 2];
+  const cantileverMm = getCantileverMm(max - min, 2, maxSpacingMm);
+  return divideEvenly(min + cantileverMm, max - cantileverMm, maxSpacingMm);
+}
+
+/** Returns the distances from a fixed post to the posts under the overhang of lengthMm beyond it. */
+function spaceOverhang(lengthMm: number, backSpanMm: number, maxSpacingMm: number): number[] {
+  const maxCantileverMm = Math.min(MAX_SHARED_POST_OVERHANG_MM, backSpanMm * MAX_CANTILEVER_RATIO);
+  if (lengthMm <= Math.max(MAX_CAP_OVERHANG_MM, maxCantileverMm)) return [];
+  const lastPostMm = Math.max(
+    MIN_POST_DISTANCE_MM,
+    lengthMm - getCantileverMm(lengthMm, 1, maxSpacingMm),
+  );
+  return divideEvenly(0, lastPostMm, maxSpacingMm).slice(1);
+}
+
+/** Returns the stations of the posts that a beam over `extent` needs besides those at fixedMm. */
+export function selectPostStations(
+  extent: Interval,
+  fixedMm: readonly number[],
+  maxSpacingMm: number,
+): number[] {
+  if (fixedMm.length === 0) return spaceFreeBeam(extent, maxSpacingMm);
+
+  const firstMm = fixedMm[0];
+  const lastMm = fixedMm[fixedMm.length - 1];
+  const bays = fixedMm
+    .slice(1)
+    .map((endMm, index) => divideEvenly(fixedMm[index], endMm, maxSpacingMm));
+  const spansMm = bays.map((stationsMm) => stationsMm[1] - stationsMm[0]);
+  const startOverhangMm = firstMm - extent.min;
+  const endOverhangMm = extent.max - lastMm;
+  // With one fixed post, the first span under the longer overhang is the back span of the shorter.
+  const getOppositeSpanMm = (overhangMm: number, oppositeMm: number): number =>
+    oppositeMm > overhangMm + TOLERANCE_MM
+      ? (spaceOverhang(oppositeMm, 0, maxSpacingMm)[0] ?? 0)
+      : 0;
+  const startSpanMm = spansMm[0] ?? getOppositeSpanMm(startOverhangMm, endOverhangMm);
+  const endSpanMm =
+    spansMm[spansMm.length - 1] ?? getOppositeSpanMm(endOverhangMm, startOverhangMm);
+
+  return [
+    ...spaceOverhang(startOverhangMm, startSpanMm, maxSpacingMm).map(
+      (distanceMm) => firstMm - distanceMm,
+    ),
+    ...bays.flatMap((stationsMm) => stationsMm.slice(1, -1)),
+    ...spaceOverhang(endOverhangMm, endSpanMm, maxSpacingMm).map(
+      (distanceMm) => lastMm + distanceMm,
+    ),
+  ];
+}

@@ -1,0 +1,67 @@
+/** A zone is framed in local coordinates, rotated so that its joists are parallel to y. */
+import type { BoundaryEdge } from './boundary';
+import type { Line } from '../geometry/line';
+import { getCrossProduct, getDotProduct, getPerpendicular, type Point } from '../geometry/point';
+import type { Segment } from '../geometry/segment';
+import { TOLERANCE_MM } from '../units/units';
+
+/** An edge in local coordinates. The interior is at positive offsets from its line. */
+export type ZoneEdge = Segment &
+  Line & {
+    /** A 'side' is parallel to the joists. Every other edge carries them on a ledger or a beam. */
+    role: 'side' | 'ledger' | 'beam';
+    /** True when another zone lies beyond the edge. */
+    isShared: boolean;
+    /** True when the edge is within MAX_STEEP_ANGLE_RAD of the joists' direction. */
+    isSteep: boolean;
+    /** True when the edge is perpendicular to the joists. */
+    isSquare: boolean;
+  };
+
+const MAX_STEEP_ANGLE_RAD = (25 * Math.PI) / 180;
+/** An edge is parallel to an axis when its ends differ by at most this value on the other axis. */
+const MAX_SKEW_MM = 2.5 * TOLERANCE_MM;
+/** Below cos(45 degrees), so that rounding cannot flip the axis of a diagonal zone. */
+const MIN_AXIS_COMPONENT = 0.7;
+
+/** Returns the local x axis. It points toward +x or +y, so layout starts at the minimum coordinate. */
+export function getLayoutAxis(joistDirection: Point): Point {
+  const { x, y } = getPerpendicular(joistDirection);
+  const sign = Math.sign(Math.abs(x) > MIN_AXIS_COMPONENT ? x : y);
+  return { x: x * sign, y: y * sign };
+}
+
+function convertToLocal(axis: Point, point: Point): Point {
+  return { x: getDotProduct(axis, point), y: getCrossProduct(axis, point) };
+}
+
+/** Converts a position or vector from the local coordinates of `axis` to design coordinates. */
+export function convertToDesign(axis: Point, { x, y }: Point): Point {
+  return { x: axis.x * x - axis.y * y, y: axis.y * x + axis.x * y };
+}
+
+export function createZoneEdge(edge: BoundaryEdge, axis: Point): ZoneEdge {
+  const start = convertToLocal(axis, edge.start);
+  const end = convertToLocal(axis, edge.end);
+  const isShared = edge.kind === 'shared';
+  if (Math.abs(end.x - start.x) <= MAX_SKEW_MM) {
+    const direction = { x: 0, y: end.y > start.y ? 1 : -1 };
+    const innerX = direction.y > 0 ? Math.min(start.x, end.x) : Math.max(start.x, end.x);
+    const origin = { x: innerX, y: start.y };
+    return {
+      start,
+      end,
+      origin,
+      direction,
+      role: 'side',
+      isShared,
+      isSteep: false,
+      isSquare: false,
+    };
+  }
+  const direction = convertToLocal(axis, edge.direction);
+  const role = edge.kind === 'house' ? 'ledger' : 'beam';
+  const isSteep = Math.abs(direction.x) < Math.sin(MAX_STEEP_ANGLE_RAD);
+  const isSquare = Math.abs(end.y - start.y) <= MAX_SKEW_MM;
+  return { start, end, origin: start, direction, role, isShared, isSteep, isSquare };
+}

@@ -1,0 +1,94 @@
+import { createFreeEnd, type Beam } from './beam';
+import { planBeamRows } from './beam-rows';
+import { layoutBeamBlocking, layoutMidSpanBlocking } from './blocking';
+import { layoutEdgeBeams, type EdgeBeam } from './edge-beams';
+import type { FrameSettings } from './frame-settings';
+import { layoutInteriorBeams } from './interior-beams';
+import { layoutJoistLines, type JoistLine } from './joist-lines';
+import { findJoistSpans, type JoistSpan } from './joist-spans';
+import { layoutPerimeter, type Perimeter } from './perimeter';
+import { createZoneEdge, getLayoutAxis } from './zone-edges';
+import type { ZoneBoundary } from './zones';
+import { getDistance, type Point } from '../geometry/point';
+import type { Segment } from '../geometry/segment';
+import { TOLERANCE_MM } from '../units/units';
+
+/** The frame of one zone, in the local coordinates of `axis`. */
+export type ZoneLayout = {
+  axis: Point;
+  perimeter: Perimeter;
+  joistLines: JoistLine[];
+  joistSpans: JoistSpan[];
+  beams: Beam[];
+  blocks: Segment[];
+};
+
+/** Returns `beam` moved to setbackMm from its edge and running toward +x. */
+function setBackBeam(beam: EdgeBeam, setbackMm: number, settings: FrameSettings): Beam {
+  const { start, end, direction, spanDirection } = beam;
+  const y =
+    (start.point.y + end.point.y) / 2 + Math.sign(direction.x) * (setbackMm - settings.beamInsetMm);
+  return {
+    start: createFreeEnd({ x: Math.min(start.point.x, end.point.x), y }),
+    end: createFreeEnd({ x: Math.max(start.point.x, end.point.x), y }),
+    direction: { x: 1, y: 0 },
+    spanDirection,
+  };
+}
+
+/** Joins `beams`, which all run toward +x, where one starts at the end of another. */
+function mergeCollinearBeams(beams: readonly Beam[]): Beam[] {
+  const merged: Beam[] = [];
+  for (const beam of [...beams].sort((a, b) => Math.round(a.start.point.x - b.start.point.x))) {
+    const previous = merged.find(
+      ({ end }) => getDistance(end.point, beam.start.point) <= TOLERANCE_MM,
+    );
+    if (previous) {
+      previous.end = beam.end;
+      previous.spanDirection ??= beam.spanDirection;
+    } else {
+      merged.push({ ...beam });
+    }
+  }
+  return merged;
+}
+
+export function layoutZone(zone: ZoneBoundary, settings: FrameSettings): ZoneLayout {
+  const axis = getLayoutAxis(zone.joistDirection);
+  const edges = zone.edges.map((edge) => createZoneEdge(edge, axis));
+  const perimeter = layoutPerimeter(edges, settings);
+  const { boards, faces } = perimeter;
+  const edgeBeams = layoutEdgeBeams(edges, boards, settings);
+  const joistLines = layoutJoistLines(edges, faces, settings.joistSpacingMm);
+  const plan = planBeamRows(
+    findJoistSpans(joistLines, faces, edgeBeams, settings.beamWidthMm),
+    settings,
+  );
+
+  const insetBeams = edgeBeams.filter((beam) => !plan.setbacks.has(beam));
+  const setbackBeams = Array.from(plan.setbacks, ([beam, setbackMm]) =>
+    setBackBeam(beam, setbackMm, settings),
+  );
+  const interiorBeams = layoutInteriorBeams(
+    plan,
+    edges,
+    [...insetBeams, ...setbackBeams],
+    settings,
+  );
+  const rowBeams = mergeCollinearBeams([...setbackBeams, ...interiorBeams]);
+
+  // Hangers restrain the joists at a flush beam, and the rim does so over an inset beam.
+  const blockedBeams = settings.isFlush ? [] : rowBeams;
+  const blocks = [
+    ...blockedBeams.flatMap((beam) => layoutBeamBlocking(beam, plan.spans, faces)),
+    ...layoutMidSpanBlocking(plan.spans, faces),
+  ];
+  return {
+    axis,
+    perimeter,
+    joistLines,
+    joistSpans: plan.spans,
+    beams: [...insetBeams, ...rowBeams],
+    blocks,
+  };
+}
