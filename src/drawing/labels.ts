@@ -1,0 +1,84 @@
+import type { Label, LabelStyle, ViewPoint } from './drawing';
+import { doBoundsOverlap, type Bounds } from '../engine/geometry/bounds';
+
+/** Advance widths of Inter SemiBold in em, rounded up. */
+const CHARACTER_GROUPS: [characters: string, widthEm: number][] = [
+  [' ijlI', 0.28],
+  ["'.,:", 0.33],
+  ['/frt()', 0.4],
+  ['-1', 0.48],
+  ['"sacekvxyz', 0.58],
+  ['ABCDGHKNOQRUVXY&', 0.77],
+  ['mwMW%', 1.02],
+];
+const DEFAULT_WIDTH_EM = 0.66;
+const WIDTHS_EM = new Map(
+  CHARACTER_GROUPS.flatMap(([characters, widthEm]) =>
+    [...characters].map((character) => [character, widthEm] as const),
+  ),
+);
+
+/** Minimum distance in points between a label and an obstacle. */
+const LABEL_CLEARANCE = 2;
+
+export function estimateTextWidth(text: string, fontSize: number): number {
+  let widthEm = 0;
+  for (let index = 0; index < text.length; index++) {
+    widthEm += WIDTHS_EM.get(text[index]) ?? DEFAULT_WIDTH_EM;
+  }
+  return widthEm * fontSize;
+}
+
+export function createLabel(text: string, center: ViewPoint, style: LabelStyle): Label {
+  const { fontSize, letterSpacing = 0, paddingX, paddingY } = style;
+  const textWidth = estimateTextWidth(text, fontSize) + letterSpacing * text.length;
+  return {
+    text,
+    center,
+    width: Math.ceil(textWidth + 2 * paddingX),
+    height: fontSize + 2 * paddingY,
+    style,
+  };
+}
+
+export function getLabelBounds({
+  center,
+  width,
+  height,
+}: Pick<Label, 'center' | 'width' | 'height'>): Bounds {
+  return {
+    minX: center.x - width / 2,
+    minY: center.y - height / 2,
+    maxX: center.x + width / 2,
+    maxY: center.y + height / 2,
+  };
+}
+
+/** Records the occupied boxes of one drawing, so that earlier labels take precedence. */
+export class LabelLayout {
+  private readonly occupiedBounds: Bounds[];
+
+  constructor(obstacles: readonly Bounds[] = []) {
+    this.occupiedBounds = [...obstacles];
+  }
+
+  isFree(bounds: Bounds): boolean {
+    return !this.occupiedBounds.some((other) => doBoundsOverlap(bounds, other, LABEL_CLEARANCE));
+  }
+
+  reserveBounds(bounds: Bounds): void {
+    this.occupiedBounds.push(bounds);
+  }
+
+  /** Returns a label at the first free one of `centers` and reserves its box, or returns null. */
+  placeLabel(text: string, centers: readonly ViewPoint[], style: LabelStyle): Label | null {
+    for (const center of centers) {
+      const label = createLabel(text, center, style);
+      const bounds = getLabelBounds(label);
+      if (!this.isFree(bounds)) continue;
+      this.reserveBounds(bounds);
+      return label;
+    }
+    return null;
+  }
+}

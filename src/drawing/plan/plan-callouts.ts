@@ -1,0 +1,149 @@
+import { findLongestHouseEdge } from './house-layers';
+import { getMarkedSegments, type IssueHighlight } from './issue-layers';
+import type { PlanModel } from './plan-model';
+import { DIMENSION_GAP, type PlanTheme } from './plan-theme';
+import { formatLumberSize } from '../../engine/design/labels';
+import { isRegularShape } from '../../engine/design/templates';
+import { getBounds, getBoundsCenter } from '../../engine/geometry/bounds';
+import { getExtent } from '../../engine/geometry/convex';
+import { getDistance, interpolatePoints, movePoint, type Point } from '../../engine/geometry/point';
+import { isPointInPolygon } from '../../engine/geometry/polygon';
+import type { Segment } from '../../engine/geometry/segment';
+import { LAYOUT_SPACINGS_MM } from '../../engine/members/lumber';
+import { formatExactLength, formatShortLength } from '../../engine/units/format';
+import { TOLERANCE_MM, type Units } from '../../engine/units/units';
+import type { Label, LabelStyle, ViewPoint } from '../drawing';
+import { createLabel, getLabelBounds, type LabelLayout } from '../labels';
+import {
+  convertToPlan,
+  convertToView,
+  getViewBounds,
+  type FitItem,
+  type Viewport,
+} from '../viewport';
+
+export type CalloutContext = {
+  model: PlanModel;
+  viewport: Viewport;
+  layout: LabelLayout;
+  theme: PlanTheme;
+};
+
+const HOUSE_TEXT = 'HOUSE';
+/** Distance from the wall to the house label in label sizes, which leaves room for a dimension. */
+const HOUSE_LABEL_DISTANCE = { horizontal: 1.6, vertical: 3 };
+/** Vertical shifts of a callout in label heights, in order of preference. */
+const ROW_SHIFTS = [0, -1.25, 1.25, -2.5, 2.5];
+
+/** Returns the midpoint of the segment that is nearest to the center of all `segments`. */
+function findCentralPoint(segments: readonly Segment[]): Point {
+  const midpoints = segments.map(({ start, end }) => interpolatePoints(start, end, 0.5));
+  const center = getBoundsCenter(getBounds(midpoints));
+  return midpoints.reduce((nearest, point) =>
+    getDistance(point, center) < getDistance(nearest, center) - TOLERANCE_MM ? point : nearest,
+  );
+}
+
+/** Returns positions above and below `anchor`, shifted sideways to stay within the plan's width. */
+function listCalloutCenters(
+  { model, viewport }: CalloutContext,
+  text: string,
+  anchor: Point,
+  style: LabelStyle,
+): ViewPoint[] {
+  const { center, width, height } = createLabel(text, convertToView(anchor, viewport), style);
+  const { minX, maxX } = getBounds(
+    [anchor, ...model.design.vertices].map((point) => convertToView(point, viewport)),
+  );
+  const margin = Math.min(width, maxX - minX) / 2;
+  const x = Math.min(Math.max(center.x, minX + margin), maxX - margin);
+  return ROW_SHIFTS.map((shift) => ({ x, y: center.y + shift * height }));
+}
+
+/** Places a note on the deck, or returns null where it would extend beyond the outline. */
+function placeDeckNote(context: CalloutContext, text: string, anchor: Point): Label | null {
+  const { model, viewport, layout, theme } = context;
+  const style = theme.labelStyles.plain;
+  const halfWidth = createLabel(text, anchor, style).width / 2 + DIMENSION_GAP;
+  const centers = listCalloutCenters(context, text, anchor, style).filter(({ x, y }) =>
+    [x - halfWidth, x + halfWidth].every((endX) =>
+      isPointInPolygon(convertToPlan({ x: endX, y }, viewport), model.design.vertices),
+    ),
+  );
+  return layout.placeLabel(text, centers, style);
+}
+
+/** Returns the position and size of the house label; no item for a freestanding deck. */
+export function getHouseFitItems(model: PlanModel, theme: PlanTheme): FitItem[] {
+  const edge = findLongestHouseEdge(model);
+  if (!edge) return [];
+  const { outwardNormal } = edge;
+  const label = createLabel(HOUSE_TEXT, { x: 0, y: 0 }, theme.labelStyles.house);
+  const distance =
+    DIMENSION_GAP +
+    Math.abs(outwardNormal.x) * label.width * HOUSE_LABEL_DISTANCE.horizontal +
+    Math.abs(outwardNormal.y) * label.height * HOUSE_LABEL_DISTANCE.vertical;
+  const extent = getLabelBounds({
+    ...label,
+    center: movePoint(label.center, outwardNormal, distance),
+  });
+  return [{ anchor: interpolatePoints(edge.start, edge.end, 0.5), extent }];
+}
+
+export function placeHouseLabel({ model, viewport, layout, theme }: CalloutContext): Label | null {
+  const centers = getHouseFitItems(model, theme).map((item) =>
+    getBoundsCenter(getViewBounds([item], viewport)),
+  );
+  return layout.placeLabel(HOUSE_TEXT, centers, theme.labelStyles.house);
+}
+
+/** Labels the longest joists with their size and spacing. */
+export function placeJoistLabel(context: CalloutContext, units: Units): Label | null {
+  const { design, framing } = context.model;
+  const joists = framing.members.filter((member) => member.type === 'joist');
+  if (joists.length === 0) return null;
+  const minLengthMm = Math.max(...joists.map((joist) => joist.lengthMm)) - TOLERANCE_MM;
+  const anchor = findCentralPoint(joists.filter((joist) => joist.lengthMm >= minLengthMm));
+  const { joistSize, joistSpacingMm } = design.properties;
+  const spacing = formatShortLength(LAYOUT_SPACINGS_MM[joistSpacingMm], units);
+  return placeDeckNote(context, `${formatLumberSize(joistSize)} joists at ${spacing}`, anchor);
+}
+
+/** Labels a regular shape with its width across the flats, which no edge dimension gives. */
+export function placeWidthLabel(context: CalloutContext, units: Units): Label | null {
+  const { design, edges } = context.model;
+  if (!isRegularShape(design.shape)) return null;
+  const { min, max } = getExtent(design.vertices, edges[0].outwardNormal);
+  return placeDeckNote(
+    context,
+    `${formatExactLength(max - min, units)} across`,
+    getBoundsCenter(getBounds(design.vertices)),
+  );
+}
+
+export function placeHighlightLabel(
+  context: CalloutContext,
+  { memberIds, severity, text }: IssueHighlight,
+): Label | null {
+  const segments = getMarkedSegments(context.model.framing, memberIds);
+  if (segments.length === 0) return null;
+  const style = context.theme.labelStyles[severity];
+  // The unshifted position would cover a highlighted post or beam.
+  const centers = listCalloutCenters(context, text, findCentralPoint(segments), style).slice(1);
+  return context.layout.placeLabel(text, centers, style);
+}
+
+/** Places `text` near the center of `polygon`. */
+export function placeProblemLabel(
+  context: CalloutContext,
+  text: string,
+  polygon: readonly Point[],
+  severity: IssueHighlight['severity'],
+): Label | null {
+  const style = context.theme.labelStyles[severity];
+  return context.layout.placeLabel(
+    text,
+    listCalloutCenters(context, text, getBoundsCenter(getBounds(polygon)), style),
+    style,
+  );
+}
