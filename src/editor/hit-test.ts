@@ -1,0 +1,51 @@
+import type { DeckDesign } from '../engine/design/deck-design';
+import { createEdgeRectangle } from '../engine/geometry/edge-coordinates';
+import { getDistance, type Point } from '../engine/geometry/point';
+import { getEdges, isPointInPolygon, type Edge } from '../engine/geometry/polygon';
+import { getClosestPoint, getDistanceToSegment } from '../engine/geometry/segment';
+import { layoutStairs } from '../engine/stairs/layout-stairs';
+
+/** A part of the design that the user can select and drag. */
+export type EditTarget = { type: 'vertex' | 'edge' | 'stair'; index: number };
+
+/** Each vertex takes at most this part of an edge, so the middle of a short edge selects the edge. */
+const MAX_VERTEX_FRACTION = 1 / 3;
+
+function findOutlineTarget(edges: Edge[], point: Point, radiusMm: number): EditTarget | null {
+  const distancesMm = edges.map((edge) => getDistanceToSegment(point, edge));
+  const minDistanceMm = Math.min(...distancesMm);
+  if (minDistanceMm > radiusMm) return null;
+  const edge = edges[distancesMm.indexOf(minDistanceMm)];
+  const alongMm = getDistance(edge.start, getClosestPoint(edge, point));
+  const vertexRangeMm = Math.min(radiusMm, edge.lengthMm * MAX_VERTEX_FRACTION);
+  if (alongMm <= vertexRangeMm) return { type: 'vertex', index: edge.index };
+  if (alongMm >= edge.lengthMm - vertexRangeMm)
+    return { type: 'vertex', index: (edge.index + 1) % edges.length };
+  return { type: 'edge', index: edge.index };
+}
+
+/** Returns the target within `radiusMm` of `point`: a vertex before a stair before an edge. */
+export function findEditTarget(
+  design: DeckDesign,
+  point: Point,
+  radiusMm: number,
+): EditTarget | null {
+  const edges = getEdges(design.vertices);
+  const outlineTarget = findOutlineTarget(edges, point, radiusMm);
+  if (outlineTarget?.type === 'vertex') return outlineTarget;
+  const flights = layoutStairs(design);
+  const stairIndex = design.properties.stairs.findIndex(
+    ({ edgeIndex, offsetMm, widthMm }, index) => {
+      const runMm = Math.max(flights[index].totalRunMm, 2 * radiusMm);
+      return isPointInPolygon(
+        point,
+        createEdgeRectangle(
+          edges[edgeIndex],
+          { min: offsetMm, max: offsetMm + widthMm },
+          { min: 0, max: runMm },
+        ),
+      );
+    },
+  );
+  return stairIndex >= 0 ? { type: 'stair', index: stairIndex } : outlineTarget;
+}
