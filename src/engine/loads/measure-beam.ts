@@ -39,8 +39,10 @@ function findSeats(carrier: Carrier, bearings: readonly BearingLoad[]): Seat[] {
   return seats.sort((a, b) => a.stationMm - b.stationMm);
 }
 
-function findPlies(carrier: Carrier, stationMm: number): FramingMember[] {
-  return carrier.plies
+/** Returns the plies at middleMm, or at the nearest end of the beam if middleMm is beyond it. */
+function findPlies({ plies, stations }: Carrier, middleMm: number): FramingMember[] {
+  const stationMm = Math.min(Math.max(middleMm, stations.min), stations.max - TOLERANCE_MM);
+  return plies
     .filter(({ min, max }) => min <= stationMm && stationMm < max)
     .map((ply) => ply.member);
 }

@@ -10,6 +10,9 @@ type JoistBay = { joists: FramingMember[]; spacingMm: number };
 /** min and max are measured along the zone's joist direction, and offsetMm across it. */
 type JoistLine = Interval & { member: FramingMember; offsetMm: number };
 
+/** Joists that face each other for less than this only pass the same angled rim. */
+const MIN_BAY_LENGTH_MM = 300;
+
 function projectJoists({ joistDirection }: Zone, joists: readonly FramingMember[]): JoistLine[] {
   const lines: JoistLine[] = [];
   for (const member of joists) {
@@ -33,7 +36,10 @@ function findNextLine(lines: JoistLine[], lineIndex: number): JoistLine | null {
 
 /** Returns false when the space between the two lines leaves the zone, as across a notch. */
 function isBayInZone(zone: Zone, line: JoistLine, next: JoistLine): boolean {
-  const stationMm = (Math.max(line.min, next.min) + Math.min(line.max, next.max)) / 2;
+  const startMm = Math.max(line.min, next.min);
+  const endMm = Math.min(line.max, next.max);
+  if (endMm - startMm < MIN_BAY_LENGTH_MM) return false;
+  const stationMm = (startMm + endMm) / 2;
   return clipLineToPolygon(zone.vertices, getPerpendicular(zone.joistDirection), -stationMm).some(
     ({ min, max }) => min <= line.offsetMm && next.offsetMm <= max,
   );

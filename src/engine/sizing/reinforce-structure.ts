@@ -49,7 +49,9 @@ export function getPenalty(evaluation: Evaluation): number {
     getRuleUtilization(evaluation, 'joist_span'),
     getRuleUtilization(evaluation, 'beam_span'),
   );
-  const failureCount = getFailures(evaluation).filter(isResolvable).length;
+  const failureCount = getFailures(evaluation)
+    .filter(isResolvable)
+    .reduce((count, group) => count + group.partCount, 0);
   return 2 * failureCount + (spanUtilization > WARNING_UTILIZATION ? 1 : 0);
 }
 
