@@ -9,6 +9,7 @@ import { createRateLimits } from './auth/rate-limits';
 import { registerSignInRoutes } from './auth/sign-in-routes';
 import { scheduleCleanup } from './cleanup';
 import type { Clock } from './clock';
+import { enableConnectionDraining } from './connection-draining';
 import type { Database } from './database';
 import { handleError } from './handle-error';
 import { registerHealthRoute } from './health-route';
@@ -66,5 +67,6 @@ export function createServer(options: ServerOptions): FastifyInstance {
   server.register(registerAccountRoutes, context);
   server.register(registerSyncRoutes, context);
   scheduleCleanup(server, context);
+  enableConnectionDraining(server);
   return server;
 }

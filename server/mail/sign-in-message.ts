@@ -1,6 +1,6 @@
 import { SIGN_IN_CODE_TTL_MINUTES } from '../../src/protocol/auth-schema';
 
-export const APP_NAME = 'Deck Design Planning';
+export const APP_NAME = 'Deck Design';
 
 const INSTRUCTION = `Enter this code in the app to sign in. It works once and expires in ${SIGN_IN_CODE_TTL_MINUTES} minutes.`;
 const FOOTNOTE =

@@ -1,4 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { request, type IncomingHttpHeaders, type IncomingMessage } from 'node:http';
+import { text } from 'node:stream/consumers';
 
 import type { SmtpInbox } from './smtp-inbox';
 import { AUTH_PATHS, sessionSchema, type Session } from '../../src/protocol/auth-schema';
@@ -12,7 +14,7 @@ import {
   type SyncDocument,
 } from '../../src/protocol/sync-schema';
 
-export type ApiResponse = { status: number; headers: Headers; body: unknown };
+export type ApiResponse = { status: number; headers: IncomingHttpHeaders; body: unknown };
 export type ApiClientOptions = { token?: string; clientAddress?: string };
 
 export type ApiClient = {
@@ -44,17 +46,22 @@ export function getSuccessBody({ status, body }: ApiResponse): unknown {
 export function createApiClient(serverUrl: string, options: ApiClientOptions = {}): ApiClient {
   const { token, clientAddress = createUniqueClientAddress() } = options;
 
+  // node:http uses less CPU than fetch, whose overhead the benchmark would count as latency.
   async function sendRequest(method: string, path: string, body?: unknown): Promise<ApiResponse> {
-    const headers = new Headers({ 'x-forwarded-for': clientAddress });
-    if (token !== undefined) headers.set('authorization', `Bearer ${token}`);
-    if (body !== undefined) headers.set('content-type', 'application/json');
+    const headers: Record<string, string> = { 'x-forwarded-for': clientAddress };
+    if (token !== undefined) headers.authorization = `Bearer ${token}`;
+    if (body !== undefined) headers['content-type'] = 'application/json';
 
-    const response = await fetch(serverUrl + path, { method, headers, body: JSON.stringify(body) });
-    const text = await response.text();
+    const response = await new Promise<IncomingMessage>((resolve, reject) => {
+      request(serverUrl + path, { method, headers }, resolve)
+        .on('error', reject)
+        .end(JSON.stringify(body));
+    });
+    const responseText = await text(response);
     return {
-      status: response.status,
+      status: Number(response.statusCode),
       headers: response.headers,
-      body: text ? JSON.parse(text) : null,
+      body: responseText ? JSON.parse(responseText) : null,
     };
   }
 

@@ -35,7 +35,7 @@ export type TestServer = {
   signIn(email?: string): Promise<Session>;
   /** The clock of codes, sessions and Apple tokens moves only by this. Rate limits use real time. */
   advanceClock(durationMs: number): void;
-  /** Stops listening and keeps the database. */
+  /** Stops listening, aborts the requests in progress and keeps the database. */
   stop(): Promise<void>;
   start(overrides?: ServerOverrides): Promise<void>;
   restart(overrides?: ServerOverrides): Promise<void>;
@@ -83,7 +83,6 @@ export async function startTestServer(): Promise<TestServer> {
   }
 
   async function stopInstance(): Promise<void> {
-    // A browser opens speculative connections, which a graceful close would wait for.
     server.server.closeAllConnections();
     await server.close();
   }
