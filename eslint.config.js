@@ -55,7 +55,7 @@ const layerZones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['build', 'screenshots', 'test-results', '**/.expo', 'ios', 'android']),
+  globalIgnores(['**/build', 'screenshots', 'test-results', '**/.expo', 'ios', 'android']),
   expoConfig,
   {
     rules: {

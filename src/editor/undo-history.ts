@@ -1,4 +1,4 @@
-export const MAX_UNDO_STEP_COUNT = 200;
+const MAX_UNDO_STEP_COUNT = 200;
 
 /** Immutable snapshots. The last element of `past` and the first of `future` adjoin `present`. */
 export type UndoHistory<State> = { past: State[]; present: State; future: State[] };

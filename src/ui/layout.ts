@@ -19,10 +19,15 @@ export function useIsShortLayout(): boolean {
   return useWindowDimensions().height <= SHORT_LAYOUT_MAX_HEIGHT;
 }
 
+/** True for a tablet in either orientation, unless Split View makes its window narrow. */
+export function useIsTabletLayout(): boolean {
+  const { width, height } = useWindowDimensions();
+  return Math.min(width, height) >= TABLET_MIN_SIZE;
+}
+
 /** Returns the horizontal padding of a full-width page, safe area insets included. */
 export function usePagePadding(): { paddingLeft: number; paddingRight: number } {
-  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const margin = Math.min(width, height) >= TABLET_MIN_SIZE ? SPACING.xxxl : SPACING.lg;
+  const margin = useIsTabletLayout() ? SPACING.xxxl : SPACING.lg;
   return { paddingLeft: margin + insets.left, paddingRight: margin + insets.right };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './text';
@@ -14,7 +14,7 @@ const UNIT_KEYS = [
   { symbol: 'in', name: 'inches' },
 ];
 
-type LengthFieldProps = Omit<TextFieldProps, 'ref' | 'trailing'> & {
+type LengthFieldProps = Omit<TextFieldProps, 'trailing'> & {
   units: Units;
   value: string;
   onChangeText: (text: string) => void;
@@ -25,6 +25,7 @@ type LengthFieldProps = Omit<TextFieldProps, 'ref' | 'trailing'> & {
  * that insert "ft" and "in". Validate its text with `createLengthSchema`.
  */
 export function LengthField({
+  ref,
   units,
   value,
   onChangeText,
@@ -34,6 +35,7 @@ export function LengthField({
 }: LengthFieldProps): ReactElement {
   const styles = useStyles();
   const inputRef = useRef<TextInputHandle>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
   const [isAppending, setIsAppending] = useState(false);
 
   // Focus follows the render that disables selectTextOnFocus, so the next digit replaces nothing.

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from './card';
 import { Icon } from './icon';
@@ -20,12 +21,13 @@ type MenuProps = { title: string; anchor: MenuAnchor; items: MenuItem[]; onClose
 /** A popover of actions. Render it as the last child of a view that fills the window. */
 export function Menu({ title, anchor, items, onClose }: MenuProps): ReactElement {
   const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   useBackHandler(onClose);
 
   const left = Math.max(SPACING.lg, anchor.pageX - MENU_WIDTH);
   const verticalPosition =
     anchor.pageY < height / 2
-      ? { top: anchor.pageY + SPACING.lg }
+      ? { top: Math.max(insets.top, anchor.pageY) + SPACING.lg }
       : { bottom: height - anchor.pageY + SPACING.lg };
 
   return (
@@ -50,10 +52,7 @@ export function Menu({ title, anchor, items, onClose }: MenuProps): ReactElement
             key={label}
             role="menuitem"
             label={label}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
+            onPress={onPress}
             style={styles.item}
           >
             <Icon icon={icon} size={18} color={isDestructive ? 'fail' : 'text'} />

@@ -13,7 +13,7 @@ import { Text } from './text';
 import { BACKDROP_COLOR, createThemedStyles, RADII, SHADOWS, SPACING } from './theme';
 import { useBackHandler } from './use-back-handler';
 
-const MAX_SHEET_WIDTH = 640;
+export const MAX_SHEET_WIDTH = 640;
 
 type SheetProps = {
   title: string;

@@ -26,6 +26,7 @@ const LIGHT_COLORS = {
   grid: '#e9e6de',
   sky: '#edf0f1',
   lawn: '#e5e9de',
+  foliage: '#93b48a',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -56,6 +57,7 @@ const DARK_COLORS: Colors = {
   grid: '#1f2428',
   sky: '#242b32',
   lawn: '#252d27',
+  foliage: '#44644b',
 };
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 40 } as const;

@@ -1,0 +1,30 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { Suspense, use, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { Root } from '../src/root';
+import type { Services } from '../src/services/services';
+
+/** The imports are dynamic because native modules throw when a browser evaluates them. */
+async function loadServices(): Promise<Services> {
+  if (Platform.OS === 'web') {
+    const { createBrowserServices } = await import('./browser/browser-services');
+    return createBrowserServices();
+  }
+  const { createDevelopmentBuildServices } = await import('./development-build-services');
+  return createDevelopmentBuildServices();
+}
+
+const servicesPromise = loadServices();
+
+function DevelopmentRoot(): ReactElement {
+  return <Root services={use(servicesPromise)} />;
+}
+
+registerRootComponent(() => (
+  <Suspense>
+    <DevelopmentRoot />
+  </Suspense>
+));

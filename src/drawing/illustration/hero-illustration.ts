@@ -1,0 +1,142 @@
+import {
+  projectHorizontalPath,
+  projectPoint,
+  projectVerticalFace,
+  projectVerticalLine,
+  shadeColor,
+  type Illustration,
+  type IllustrationLayer,
+} from './isometric';
+import { createPlatformLayers } from './platform-layers';
+import { SPECIES_COLORS } from '../../engine/design/material-colors';
+import { getBounds } from '../../engine/geometry/bounds';
+import {
+  createPoint3,
+  getDistance,
+  interpolatePoints,
+  type Point,
+  type Point3,
+} from '../../engine/geometry/point';
+
+type HeroColors = { lawn: string; foliage: string };
+
+const WOOD_COLOR = SPECIES_COLORS.southern_pine;
+const BOARD_WIDTH_MM = 200;
+const DECK_TOP_MM = 950;
+const GUARD_HEIGHT_MM = 820;
+const STAIR = { leftX: 4450, rightX: 5750, topY: 2700, riserCount: 5, runMm: 330 };
+
+const OUTLINE: Point[] = [
+  { x: 0, y: 0 },
+  { x: 6200, y: 0 },
+  { x: 6200, y: STAIR.topY },
+  { x: 3700, y: STAIR.topY },
+  { x: 3700, y: 4300 },
+  { x: 0, y: 4300 },
+];
+
+/** Foliage spheres behind the deck. */
+const SHRUBS = [
+  { x: 900, y: -1000, z: 1500, radiusMm: 900 },
+  { x: 2100, y: -900, z: 1100, radiusMm: 680 },
+  { x: 6500, y: -900, z: 400, radiusMm: 560 },
+  { x: 7000, y: -300, z: 260, radiusMm: 380 },
+  { x: -700, y: 4100, z: 340, radiusMm: 480 },
+];
+
+function createCircle(center: Point, radiusMm: number): Point[] {
+  const pointCount = 64;
+  return Array.from({ length: pointCount }, (_, index) => {
+    const angleRad = (2 * Math.PI * index) / pointCount;
+    return {
+      x: center.x + radiusMm * Math.cos(angleRad),
+      y: center.y + radiusMm * Math.sin(angleRad),
+    };
+  });
+}
+
+/** Returns evenly spaced vertical lines from `start` to `end`, both included. */
+function createUprights(start: Point3, end: Point3, maxSpacingMm: number): Point[][] {
+  const intervalCount = Math.ceil(getDistance(start, end) / maxSpacingMm);
+  return Array.from({ length: intervalCount + 1 }, (_, index) => {
+    const fraction = index / intervalCount;
+    const bottomZ = start.z + (end.z - start.z) * fraction;
+    return projectVerticalLine(
+      interpolatePoints(start, end, fraction),
+      bottomZ,
+      bottomZ + GUARD_HEIGHT_MM,
+    );
+  });
+}
+
+function createGuardLayers(baseline: Point3[]): IllustrationLayer[] {
+  const createLines = (maxSpacingMm: number): Point[][] =>
+    baseline.slice(1).flatMap((end, index) => createUprights(baseline[index], end, maxSpacingMm));
+  const topRail = baseline.map((point) => projectPoint({ ...point, z: point.z + GUARD_HEIGHT_MM }));
+  return [
+    { color: shadeColor(WOOD_COLOR, 0.62), strokeWidth: 22, paths: createLines(210) },
+    { color: shadeColor(WOOD_COLOR, 0.44), strokeWidth: 95, paths: createLines(2100) },
+    { color: shadeColor(WOOD_COLOR, 0.28), strokeWidth: 85, paths: [topRail] },
+  ];
+}
+
+function createStairLayers(): IllustrationLayer[] {
+  const { leftX, rightX, topY, riserCount, runMm } = STAIR;
+  return Array.from({ length: riserCount - 1 }, (_, index) => {
+    const treadZ = DECK_TOP_MM * (1 - (index + 1) / riserCount);
+    const backY = topY + index * runMm;
+    const tread = [
+      { x: leftX, y: backY },
+      { x: rightX, y: backY },
+      { x: rightX, y: backY + runMm },
+      { x: leftX, y: backY + runMm },
+    ];
+    return [
+      {
+        color: shadeColor(WOOD_COLOR, 0.44),
+        paths: [projectVerticalFace(tread[1], tread[2], 0, treadZ)],
+      },
+      {
+        color: shadeColor(WOOD_COLOR, 0.3),
+        paths: [projectVerticalFace(tread[2], tread[3], 0, treadZ)],
+      },
+      { color: WOOD_COLOR, paths: [projectHorizontalPath(tread, treadZ)] },
+    ];
+  }).flat();
+}
+
+/** Draws a decorative L-shaped deck with guards and stairs on a lawn. */
+export function createHeroIllustration(colors: HeroColors): Illustration {
+  const corners = OUTLINE.map((vertex) => createPoint3(vertex, DECK_TOP_MM));
+  const createStairSide = (x: number): Point3[] => [
+    { x, y: STAIR.topY, z: DECK_TOP_MM },
+    {
+      x,
+      y: STAIR.topY + (STAIR.riserCount - 1.3) * STAIR.runMm,
+      z: DECK_TOP_MM / STAIR.riserCount,
+    },
+  ];
+  const layers = [
+    {
+      color: colors.lawn,
+      paths: [projectHorizontalPath(createCircle({ x: 3100, y: 1900 }, 5000), 0)],
+    },
+    ...SHRUBS.map((shrub, index) => ({
+      color: shadeColor(colors.foliage, index % 2 === 0 ? 0.12 : 0),
+      paths: [createCircle(projectPoint(shrub), shrub.radiusMm)],
+    })),
+    ...createPlatformLayers({
+      vertices: OUTLINE,
+      topZ: DECK_TOP_MM,
+      moduleMm: BOARD_WIDTH_MM,
+      deckingColor: WOOD_COLOR,
+      frameColor: WOOD_COLOR,
+    }),
+    ...createGuardLayers([corners[5], corners[0], corners[1]]),
+    ...createGuardLayers([corners[5], corners[4], corners[3]]),
+    ...createStairLayers(),
+    ...createGuardLayers([corners[3], ...createStairSide(STAIR.leftX)]),
+    ...createGuardLayers([corners[1], corners[2], ...createStairSide(STAIR.rightX)]),
+  ];
+  return { layers, bounds: getBounds(layers.flatMap((layer) => layer.paths.flat())) };
+}

@@ -1,0 +1,9 @@
+import type { PdfFile } from './print-service';
+
+export type MailDraft = { subject: string; body: string; attachment: PdfFile };
+
+export type MailService = {
+  canSendMail: () => Promise<boolean>;
+  /** Opens the mail composer. Cancellation resolves normally. */
+  composeMail: (draft: MailDraft) => Promise<void>;
+};

@@ -1,0 +1,15 @@
+export type PdfFile = { uri: string; fileName: string };
+
+export type PdfRequest = {
+  html: string;
+  /** Includes the extension. */
+  fileName: string;
+  pageWidthPt: number;
+  pageHeightPt: number;
+};
+
+export type PrintService = {
+  createPdf: (request: PdfRequest) => Promise<PdfFile>;
+  /** Opens the print dialog. Cancellation resolves normally. */
+  printPdf: (file: PdfFile) => Promise<void>;
+};
