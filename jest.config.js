@@ -3,7 +3,14 @@ function createTransformIgnorePattern(packageNames) {
   return `/node_modules/(?!(${packageNames.join('|')}))`;
 }
 
-const ES_MODULE_PACKAGES = ['three', 'kysely', 'jose', 'fastify-type-provider-zod'];
+const ES_MODULE_PACKAGES = [
+  'fast-check',
+  'pure-rand',
+  'three',
+  'kysely',
+  'jose',
+  'fastify-type-provider-zod',
+];
 const NATIVE_PACKAGES = [
   '@?react-native',
   '@?expo',

@@ -2,10 +2,24 @@ import { z } from 'zod';
 
 import { sendRequest, type HttpRequest } from './http-client';
 import { AUTH_PATHS, sessionSchema, userSchema } from '../protocol/auth-schema';
-import { pullResponseSchema, pushResponseSchema, SYNC_PATHS } from '../protocol/sync-schema';
+import {
+  pullResponseSchema,
+  pushResponseSchema,
+  SYNC_PATHS,
+  type SyncDocument,
+} from '../protocol/sync-schema';
 import type { BackendServices } from '../services/account-services';
 
 const emptySchema = z.void();
+
+const documentKeysSchema = z.object({ id: z.string(), revisionId: z.string() });
+
+/** The repository validates each project when it reads it, so an invalid one blocks no pull. */
+const pullEnvelopeSchema = pullResponseSchema.extend({
+  documents: z.array(
+    z.custom<SyncDocument>((value) => documentKeysSchema.safeParse(value).success),
+  ),
+});
 
 export function createHttpBackendServices(serverUrl: string): BackendServices {
   function callServer<Result>(schema: z.ZodType<Result>, request: HttpRequest): Promise<Result> {
@@ -30,7 +44,7 @@ export function createHttpBackendServices(serverUrl: string): BackendServices {
     },
     sync: {
       pullProjects: (token, body) =>
-        callServer(pullResponseSchema, { method: 'POST', path: SYNC_PATHS.pull, token, body }),
+        callServer(pullEnvelopeSchema, { method: 'POST', path: SYNC_PATHS.pull, token, body }),
       pushProjects: (token, rows) =>
         callServer(pushResponseSchema, {
           method: 'POST',

@@ -1,17 +1,20 @@
-import type { RxReplicationWriteToMasterRow } from 'rxdb';
-import { replicateRxCollection } from 'rxdb/plugins/replication';
+import {
+  getLastCheckpointDoc,
+  setCheckpoint,
+  type RxReplicationWriteToMasterRow,
+  type RxStorageDefaultCheckpoint,
+} from 'rxdb';
+import { replicateRxCollection, type RxReplicationState } from 'rxdb/plugins/replication';
 import { firstValueFrom, merge, mergeMap, Subject, throwError } from 'rxjs';
 
 import type { ProjectDatabase } from './project-database';
 import { projectSchema, type Project } from '../protocol/project-schema';
 import { SYNC_BATCH_SIZE, type Checkpoint, type PushRow } from '../protocol/sync-schema';
+import { BackendError } from '../services/backend-error';
 import type { SyncService } from '../services/sync-service';
 
 /** RxDB stores the checkpoints under this name. A new name uploads every project again. */
 const REPLICATION_IDENTIFIER = 'account-sync';
-
-/** A failed request cancels the replication, so RxDB's own retry never runs. */
-const RETRY_DELAY_MS = 1000;
 
 /** Omits unreadable projects: the server refuses a whole batch for one invalid row. */
 function createPushRows(rows: RxReplicationWriteToMasterRow<Project>[]): PushRow[] {
@@ -21,6 +24,21 @@ function createPushRows(rows: RxReplicationWriteToMasterRow<Project>[]): PushRow
       assumedRevisionId: row.assumedMasterState?.revisionId ?? null,
       document: row.newDocumentState,
     }));
+}
+
+/**
+ * RxDB pushes the documents whose write time (lwt) is after its push checkpoint. When the device's
+ * clock has been set back, that checkpoint is in the future and would skip every new edit.
+ */
+async function resetFutureCheckpoint(
+  replication: RxReplicationState<Project, Checkpoint>,
+): Promise<void> {
+  const state = replication.internalReplicationState;
+  if (!state || replication.isStopped()) return;
+
+  const checkpoint = await getLastCheckpointDoc<Project, RxStorageDefaultCheckpoint>(state, 'up');
+  if (checkpoint && checkpoint.lwt > Date.now())
+    await setCheckpoint(state, 'up', { id: '', lwt: 0 });
 }
 
 /**
@@ -43,7 +61,6 @@ export async function replicateProjects(
   const replication = replicateRxCollection<Project, Checkpoint>({
     collection: database.collection,
     replicationIdentifier: REPLICATION_IDENTIFIER,
-    retryTime: RETRY_DELAY_MS,
     toggleOnDocumentVisible: false,
     pull: {
       batchSize: SYNC_BATCH_SIZE,
@@ -64,7 +81,11 @@ export async function replicateProjects(
   );
   try {
     await firstValueFrom(merge(failure$, replication.awaitInSync('reject')));
+  } catch (error) {
+    // After a storage failure, the next pulled batch would move the checkpoint past the failed one.
+    if (!(error instanceof BackendError)) await replication.cancel();
+    throw error;
   } finally {
-    await replication.cancel();
+    await resetFutureCheckpoint(replication).finally(() => replication.cancel());
   }
 }
