@@ -4,6 +4,7 @@ function createTransformIgnorePattern(packageNames) {
 }
 
 const ES_MODULE_PACKAGES = [
+  'memoize-one',
   'fast-check',
   'pure-rand',
   'three',
