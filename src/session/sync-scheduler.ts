@@ -23,6 +23,10 @@ export type SyncScheduler = {
   stop: () => void;
 };
 
+export function isSyncInterrupted(status: SyncStatus): boolean {
+  return status === 'unreachable' || status === 'failed' || status === 'expired';
+}
+
 function getFailureStatus(error: unknown): SyncStatus {
   const code = getBackendErrorCode(error);
   if (code === 'unauthorized') return 'expired';

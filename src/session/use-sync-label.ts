@@ -1,17 +1,9 @@
 import { useSessionState } from './session-context';
-import type { SyncStatus } from './sync-scheduler';
+import { SYNC_DESCRIPTIONS } from './sync-descriptions';
+import { isSyncInterrupted } from './sync-scheduler';
 
-const LOCAL_LABEL = 'Saved on this device';
-
-const SYNC_LABELS: Record<SyncStatus, string> = {
-  off: LOCAL_LABEL,
-  syncing: 'Syncing…',
-  synced: 'Synced just now',
-  unreachable: LOCAL_LABEL,
-  failed: LOCAL_LABEL,
-  expired: LOCAL_LABEL,
-};
-
+/** SyncBanner explains an interruption, so the label then only says where the edits are. */
 export function useSyncLabel(): string {
-  return useSessionState((state) => SYNC_LABELS[state.syncStatus]);
+  const status = useSessionState((state) => state.syncStatus);
+  return SYNC_DESCRIPTIONS[isSyncInterrupted(status) ? 'off' : status].title;
 }
