@@ -19,7 +19,6 @@ import type { DeckDesign } from '../engine/design/deck-design';
 import { isRegularShape } from '../engine/design/templates';
 import { intersectLines } from '../engine/geometry/line';
 import {
-  getDistance,
   getDotProduct,
   interpolatePoints,
   movePoint,
@@ -27,6 +26,7 @@ import {
   type Point,
 } from '../engine/geometry/point';
 import { getEdges } from '../engine/geometry/polygon';
+import { getAcrossFlatsMm } from '../engine/geometry/regular-polygon';
 import type { Segment } from '../engine/geometry/segment';
 
 export type DragResult = EditResult & { guides: Segment[] };
@@ -55,7 +55,7 @@ function dragRegularShape(
   const center = getOutlineCenter(design);
   const midpoint = interpolatePoints(start, end, 0.5);
   const radius = subtractPoints(target.type === 'vertex' ? start : midpoint, center);
-  const widthMm = 2 * getDistance(center, midpoint);
+  const widthMm = getAcrossFlatsMm(design.vertices);
   const draggedWidthMm =
     widthMm * (1 + getDotProduct(displacement, radius) / getDotProduct(radius, radius));
   const snappedWidthMm = snapSettings

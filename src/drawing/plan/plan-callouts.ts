@@ -5,7 +5,7 @@ import { DIMENSION_GAP, type PlanTheme } from './plan-theme';
 import { formatLumberSize } from '../../engine/design/labels';
 import { isRegularShape } from '../../engine/design/templates';
 import { getBounds, getBoundsCenter } from '../../engine/geometry/bounds';
-import { getExtent } from '../../engine/geometry/convex';
+import { getAcrossFlatsMm } from '../../engine/geometry/regular-polygon';
 import { getDistance, interpolatePoints, movePoint, type Point } from '../../engine/geometry/point';
 import { isPointInPolygon } from '../../engine/geometry/polygon';
 import type { Segment } from '../../engine/geometry/segment';
@@ -111,12 +111,11 @@ export function placeJoistLabel(context: CalloutContext, units: Units): Label | 
 
 /** Labels a regular shape with its width across the flats, which no edge dimension gives. */
 export function placeWidthLabel(context: CalloutContext, units: Units): Label | null {
-  const { design, edges } = context.model;
+  const { design } = context.model;
   if (!isRegularShape(design.shape)) return null;
-  const { min, max } = getExtent(design.vertices, edges[0].outwardNormal);
   return placeDeckNote(
     context,
-    `${formatExactLength(max - min, units)} across`,
+    `${formatExactLength(getAcrossFlatsMm(design.vertices), units)} across`,
     getBoundsCenter(getBounds(design.vertices)),
   );
 }

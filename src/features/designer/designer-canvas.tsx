@@ -1,0 +1,58 @@
+import { useMemo, useRef, type ReactElement } from 'react';
+
+import { AccessibleTargets } from './accessible-targets';
+import { useDesignerState } from './designer-context';
+import { DesignerDrawing } from './designer-drawing';
+import type { DesignerSettings } from './use-designer-settings';
+import { usePointerHandlers } from './use-pointer-handlers';
+import type { EdgeDimension } from '../../drawing/plan/edge-dimensions';
+import { getPlanFitItems } from '../../drawing/plan/plan-fit';
+import { createFitItems } from '../../drawing/viewport';
+import { PlanCanvas } from '../../project/plan-canvas/plan-canvas';
+import { getPlanModel, usePlanOptions } from '../../project/plan-canvas/use-plan-options';
+import type { CanvasInsets, ViewportStore } from '../../project/plan-canvas/viewport-store';
+import { useProjectState } from '../../project/project-context';
+
+type DesignerCanvasProps = {
+  viewportStore: ViewportStore;
+  insets: CanvasInsets;
+  settings: DesignerSettings;
+};
+
+/** The editable plan. It is read-only while Properties is open. */
+export function DesignerCanvas({
+  viewportStore,
+  insets,
+  settings: { layers, isSnapping },
+}: DesignerCanvasProps): ReactElement {
+  const design = useProjectState((state) => state.project.design);
+  const isEditable = useProjectState((state) => !state.isPropertiesOpen);
+  const draftDesign = useDesignerState((state) => state.draftDesign);
+  const { theme, units, highlight } = usePlanOptions();
+  const dimensionsRef = useRef<EdgeDimension[]>([]);
+  const handlers = usePointerHandlers({ viewportStore, dimensionsRef, isSnapping });
+
+  // The committed outline stays in view, so that the first digit of a length does not zoom in.
+  const fitItems = useMemo(() => {
+    const items = getPlanFitItems(getPlanModel(draftDesign ?? design), theme, units, highlight);
+    return draftDesign ? [...items, ...createFitItems(design.vertices)] : items;
+  }, [design, draftDesign, theme, units, highlight]);
+
+  return (
+    <PlanCanvas
+      store={viewportStore}
+      fitItems={fitItems}
+      insets={insets}
+      pointerHandlers={isEditable ? handlers : undefined}
+    >
+      <DesignerDrawing
+        viewportStore={viewportStore}
+        layers={layers}
+        dimensionsRef={dimensionsRef}
+      />
+      {isEditable && (
+        <AccessibleTargets viewportStore={viewportStore} onActivate={handlers.onActivate} />
+      )}
+    </PlanCanvas>
+  );
+}
