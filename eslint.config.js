@@ -68,6 +68,13 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc' },
         },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ExpressionStatement > CallExpression[callee.object.name='fc']",
+          message: 'fast-check runs asynchronously. Without await, the test cannot fail.',
+        },
+      ],
       // The type checker reports unknown namespace members.
       'import/namespace': 'off',
     },

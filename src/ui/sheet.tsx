@@ -80,6 +80,7 @@ export function Sheet({
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       enableOverDrag={false}
+      overDragResistanceFactor={0}
       enablePanDownToClose={!isModal}
       enableContentPanningGesture={false}
       enableBlurKeyboardOnGesture

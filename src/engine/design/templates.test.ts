@@ -21,9 +21,9 @@ test.each([
   expect(formatArea(getArea(vertices), 'imperial')).toBe(expectedArea);
 });
 
-test.each(SHAPES)('the %s template is a valid outline from 4 to 85 ft', (shape) => {
+test.each(SHAPES)('the %s template is a valid outline from 4 to 85 ft', async (shape) => {
   const sizeMm = fc.integer({ min: 1219, max: 25908 });
-  fc.assert(
+  await fc.assert(
     fc.property(sizeMm, sizeMm, (widthMm, depthMm) => {
       const { vertices } = createTemplateDesign({ shape, attachment: 'house', widthMm, depthMm });
       expect(validateOutline(vertices)).toBeNull();

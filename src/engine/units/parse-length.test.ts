@@ -62,8 +62,8 @@ describe.each(UNIT_SYSTEMS)('parseLength in a project with %s units', (units) =>
     expect(parseLength(text, units)).toBeCloseTo(3600);
   });
 
-  test('inverts formatExactLength within 1 mm', () => {
-    fc.assert(
+  test('inverts formatExactLength within 1 mm', async () => {
+    await fc.assert(
       fc.property(fc.double({ min: 0, max: 30480, noNaN: true }), (lengthMm) => {
         const parsedMm = parseLength(formatExactLength(lengthMm, units), units) ?? NaN;
         expect(Math.abs(parsedMm - lengthMm)).toBeLessThan(1);

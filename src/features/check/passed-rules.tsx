@@ -13,36 +13,32 @@ import { createThemedStyles, MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 export function PassedRules({ report }: { report: CheckReport }): ReactElement {
   const styles = useStyles();
   const { design, units } = useProject();
+  const rules = report.passedRules
+    .map((passedRule) => describePassedRule(passedRule, design.properties, units))
+    .sort((a, b) => Number(a.utilization === null) - Number(b.utilization === null));
   return (
     <View>
       <Text variant="label" role="heading" style={styles.heading}>
         Within limits
       </Text>
-      {report.passedRules.map((passedRule) => {
-        const { label, utilization, result } = describePassedRule(
-          passedRule,
-          design.properties,
-          units,
-        );
-        return (
-          <View key={passedRule.rule} accessible style={styles.row}>
-            <Text style={styles.label}>{label}</Text>
-            {utilization === null ? (
-              <Icon icon={Check} color="pass" size={18} />
-            ) : (
-              <Meter utilization={utilization} status="pass" style={styles.meter} />
-            )}
-            <Text
-              variant="caption"
-              color="textMuted"
-              align="right"
-              style={utilization !== null && styles.percentage}
-            >
-              {result}
-            </Text>
-          </View>
-        );
-      })}
+      {rules.map(({ rule, label, utilization, result }) => (
+        <View key={rule} accessible style={styles.row}>
+          <Text style={styles.label}>{label}</Text>
+          {utilization === null ? (
+            <Icon icon={Check} color="pass" size={18} />
+          ) : (
+            <Meter utilization={utilization} status="pass" style={styles.meter} />
+          )}
+          <Text
+            variant="caption"
+            color="textMuted"
+            align="right"
+            style={utilization !== null && styles.percentage}
+          >
+            {result}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }

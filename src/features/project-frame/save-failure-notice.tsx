@@ -7,6 +7,7 @@ import { useProjectActions, useProjectState } from '../../project/project-contex
 import { Banner } from '../../ui/banner';
 import { Dialog } from '../../ui/dialog';
 import { SPACING } from '../../ui/theme';
+import { WRITE_FAILURE_HINT } from '../../ui/write-failure-hint';
 
 /** Reports a failed write, and defers leaving the project until its changes are saved or discarded. */
 export function SaveFailureNotice(): ReactElement | null {
@@ -28,7 +29,7 @@ export function SaveFailureNotice(): ReactElement | null {
         tone="fail"
         icon={CircleAlert}
         title="Your last changes are not saved"
-        message="They are still here. Free up some storage on this device, then try again."
+        message={`They are still here. ${WRITE_FAILURE_HINT}`}
         action={{ label: 'Try again', onPress: retrySave }}
         style={styles.banner}
       />

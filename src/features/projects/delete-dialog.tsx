@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { toast } from 'sonner-native';
 
-import { WRITE_FAILURE_HINT } from './write-failure-hint';
 import type { Project } from '../../protocol/project-schema';
 import { useProjectRepository } from '../../session/use-project-repository';
 import { Dialog } from '../../ui/dialog';
 import { useAsyncAction } from '../../ui/use-async-action';
+import { WRITE_FAILURE_HINT } from '../../ui/write-failure-hint';
 
 type DeleteDialogProps = { project: Project; onClose: () => void };
 

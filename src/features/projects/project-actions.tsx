@@ -4,9 +4,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
 import { DeleteDialog } from './delete-dialog';
-import { RenameDialog } from './rename-dialog';
-import type { Project } from '../../protocol/project-schema';
+import { projectNameSchema, type Project } from '../../protocol/project-schema';
+import { useProjectRepository } from '../../session/use-project-repository';
 import { Menu, type MenuAnchor } from '../../ui/menu';
+import { NameDialog } from '../../ui/name-dialog';
 
 type ProjectActionsProps = {
   project: Project;
@@ -23,7 +24,19 @@ export function ProjectActions({
   onClose,
 }: ProjectActionsProps): ReactElement {
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
-  if (dialog === 'rename') return <RenameDialog project={project} onClose={onClose} />;
+  const repository = useProjectRepository();
+
+  if (dialog === 'rename') {
+    return (
+      <NameDialog
+        title="Rename deck"
+        initialName={project.name}
+        nameSchema={projectNameSchema}
+        onSave={(name) => repository.updateProject(project, { name })}
+        onClose={onClose}
+      />
+    );
+  }
   if (dialog === 'delete') return <DeleteDialog project={project} onClose={onClose} />;
   return (
     <Menu

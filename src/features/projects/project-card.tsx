@@ -1,8 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { memo, useId, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { formatEditDate } from './format-edit-date';
 import { SHAPE_LABELS } from '../../engine/design/labels';
@@ -10,6 +9,7 @@ import { getArea } from '../../engine/geometry/polygon';
 import { formatArea } from '../../engine/units/format';
 import { getCheckBadgeProps } from '../../project/check-badge';
 import { DeckThumbnail } from '../../project/illustration/deck-thumbnail';
+import { LawnBackdrop } from '../../project/illustration/lawn-backdrop';
 import { openProject } from '../../project/project-tabs';
 import type { Project } from '../../protocol/project-schema';
 import { Badge } from '../../ui/badge';
@@ -17,7 +17,7 @@ import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import type { MenuAnchor } from '../../ui/menu';
 import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, SPACING, useColors } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 type ProjectCardProps = {
@@ -25,22 +25,6 @@ type ProjectCardProps = {
   width: number;
   onOpenMenu: (project: Project, anchor: MenuAnchor) => void;
 };
-
-function ThumbnailBackground(): ReactElement {
-  const colors = useColors();
-  const gradientId = useId();
-  return (
-    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors.sky} />
-          <Stop offset="1" stopColor={colors.lawn} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-    </Svg>
-  );
-}
 
 export const ProjectCard = memo(function ProjectCard({
   project,
@@ -66,7 +50,7 @@ export const ProjectCard = memo(function ProjectCard({
         style={styles.target}
       >
         <View style={styles.picture}>
-          <ThumbnailBackground />
+          <LawnBackdrop />
           <DeckThumbnail design={design} style={styles.thumbnail} />
           {isConflictCopy && (
             <View style={styles.conflictBadge}>

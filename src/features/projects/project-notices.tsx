@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../engine/units/format';
 import { FREE_PROJECT_LIMIT } from '../../project/premium/gates';
 import { useProjectLimitGate } from '../../project/premium/use-project-limit-gate';
+import { SyncBanner } from '../../session/sync-banner';
 import { Banner } from '../../ui/banner';
 import { SPACING } from '../../ui/theme';
 
@@ -18,6 +19,7 @@ export function ProjectNotices({
   const { isUnlocked, runWhenUnlocked } = useProjectLimitGate(projectCount);
   return (
     <View style={styles.notices}>
+      <SyncBanner />
       {unreadableCount > 0 && (
         <Banner
           tone="warn"

@@ -12,7 +12,6 @@ import { ProjectNotices } from './project-notices';
 import { ProjectsHeader } from './projects-header';
 import { searchProjects } from './search-projects';
 import { useProjectList } from './use-project-list';
-import { WRITE_FAILURE_HINT } from './write-failure-hint';
 import { HeroIllustration } from '../../project/illustration/hero-illustration';
 import { useProjectLimitGate } from '../../project/premium/use-project-limit-gate';
 import type { Project } from '../../protocol/project-schema';
@@ -26,6 +25,7 @@ import { LoadingState } from '../../ui/loading-state';
 import type { MenuAnchor } from '../../ui/menu';
 import { createThemedStyles } from '../../ui/theme';
 import { useAsyncAction } from '../../ui/use-async-action';
+import { WRITE_FAILURE_HINT } from '../../ui/write-failure-hint';
 
 const EMPTY_LIST = { projects: [], unreadableCount: 0 };
 

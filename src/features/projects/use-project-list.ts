@@ -1,11 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import type { ObservedValueOf } from 'rxjs';
 
 import { useProjectRepository } from '../../session/use-project-repository';
-import type { ProjectRepository } from '../../storage/project-repository';
-
-type ProjectList = ObservedValueOf<ProjectRepository['projectList$']>;
+import type { ProjectList, ProjectRepository } from '../../storage/project-repository';
 
 /**
  * Returns the projects of the current account, or null while they load. Updates pause while the

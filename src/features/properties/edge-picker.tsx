@@ -9,6 +9,8 @@ import { OutlineIcon } from '../../project/outline-icon';
 import { OptionGrid } from '../../ui/option-grid';
 import { SPACING } from '../../ui/theme';
 
+const MAX_SINGLE_ROW_COUNT = 5;
+
 type EdgePickerProps = {
   label: string;
   design: DeckDesign;
@@ -40,14 +42,14 @@ export function EdgePicker({
       labels={edges.map((edge) => `Edge ${edge.index + 1}, ${formatLength(edge.lengthMm, units)}`)}
       value={edgeIndex}
       onChange={onChange}
-      columnCount={offeredEdges.length === 3 ? 3 : 4}
+      columnCount={offeredEdges.length <= MAX_SINGLE_ROW_COUNT ? offeredEdges.length : 4}
       optionStyle={styles.option}
       renderOption={(index) => (
         <OutlineIcon
           vertices={design.vertices}
           houseEdgeIndexes={design.houseEdgeIndexes}
           selectedEdgeIndex={index}
-          width={56}
+          width={46}
           height={40}
         />
       )}

@@ -5,13 +5,18 @@ import { toast } from 'sonner-native';
 
 import { EdgePicker } from './edge-picker';
 import { LengthPropertyField } from './length-property-field';
-import { removeStair, setStairWidth } from '../../editor/stair-edits';
-import type { DeckDesign, Stair } from '../../engine/design/deck-design';
+import { getEditErrorMessage, type EditResult } from '../../editor/edit-result';
+import { setStairEdge } from '../../editor/set-stair-edge';
+import {
+  getMaxStairWidthMm,
+  getStairEdge,
+  moveStair,
+  removeStair,
+  setStairWidth,
+} from '../../editor/stair-edits';
+import type { Stair } from '../../engine/design/deck-design';
 import { STAIR_WIDTH_RANGE_MM } from '../../engine/design/limits';
-import { updateProperties } from '../../engine/design/update-properties';
-import { getEdges } from '../../engine/geometry/polygon';
 import { getRiserCount } from '../../engine/stairs/layout-stairs';
-import { findStairOnEdge } from '../../engine/stairs/stair-placement';
 import { formatCount, formatShortLength } from '../../engine/units/format';
 import { useProject, useProjectActions } from '../../project/project-context';
 import { Card } from '../../ui/card';
@@ -31,20 +36,11 @@ export function StairEditor({
   const { heightMm, stairs } = design.properties;
   const title = stairs.length > 1 ? `Stairs ${stairIndex + 1}` : 'Stairs';
   const riserCount = getRiserCount(heightMm);
-  const edgeLengthMm = getEdges(design.vertices)[stair.edgeIndex].lengthMm;
+  const edgeLengthMm = getStairEdge(design, stairIndex).lengthMm;
 
-  function replaceStair(nextStair: Stair): DeckDesign {
-    return updateProperties(design, {
-      stairs: stairs.map((other) => (other === stair ? nextStair : other)),
-    });
-  }
-
-  function moveToEdge(edgeIndex: number): void {
-    if (edgeIndex === stair.edgeIndex) return;
-    const movedStair = findStairOnEdge(removeStair(design, stairIndex), edgeIndex);
-    if (movedStair)
-      commitDesign(setStairWidth(replaceStair(movedStair), stairIndex, stair.widthMm));
-    else toast.error('There is no room for stairs on that edge');
+  function applyEdit({ design: editedDesign, error }: EditResult): void {
+    if (error) toast.error(getEditErrorMessage(error, units));
+    else commitDesign(editedDesign);
   }
 
   return (
@@ -68,11 +64,11 @@ export function StairEditor({
         units={units}
         minLengthMm={STAIR_WIDTH_RANGE_MM.min}
         edgeIndex={stair.edgeIndex}
-        onChange={moveToEdge}
+        onChange={(edgeIndex) => applyEdit(setStairEdge(design, stairIndex, edgeIndex))}
       />
       <LengthPropertyField
         label="Stair width"
-        range={STAIR_WIDTH_RANGE_MM}
+        range={{ min: STAIR_WIDTH_RANGE_MM.min, max: getMaxStairWidthMm(design, stairIndex) }}
         value={stair.widthMm}
         onChange={(widthMm) => commitDesign(setStairWidth(design, stairIndex, widthMm))}
       />
@@ -81,7 +77,7 @@ export function StairEditor({
         hint="You can also slide the stairs on the plan"
         range={{ min: 0, max: Math.max(0, edgeLengthMm - stair.widthMm) }}
         value={stair.offsetMm}
-        onChange={(offsetMm) => commitDesign(replaceStair({ ...stair, offsetMm }))}
+        onChange={(offsetMm) => applyEdit(moveStair(design, stairIndex, offsetMm))}
       />
     </Card>
   );

@@ -5,6 +5,7 @@ import { toast } from 'sonner-native';
 import { Section } from './section';
 import { StairEditor } from './stair-editor';
 import { useProperty } from './use-property';
+import { getEditErrorMessage } from '../../editor/edit-result';
 import { MAX_STAIR_COUNT } from '../../engine/design/limits';
 import { findBestStair } from '../../engine/stairs/stair-placement';
 import { useProjectStore } from '../../project/project-context';
@@ -16,19 +17,16 @@ export function StairsSection(): ReactElement {
   const stairs = useProperty('stairs');
 
   function addStair(): void {
-    const stair = findBestStair(store.getState().project.design);
+    const { design, units } = store.getState().project;
+    const stair = findBestStair(design);
     if (stair) stairs.onChange([...stairs.value, stair]);
     else if (stairs.value.length < MAX_STAIR_COUNT) toast.error('No edge has room for more stairs');
-    else toast.error(`A deck can have at most ${MAX_STAIR_COUNT} sets of stairs`);
+    else toast.error(getEditErrorMessage('too_many_stairs', units));
   }
 
   return (
     <Section title="Railing and stairs">
-      <SwitchRow
-        label="Railing"
-        hint="Building codes require one above 30 in (76 cm)"
-        {...useProperty('railing')}
-      />
+      <SwitchRow label="Railing" hint="Required above 30 in (76 cm)" {...useProperty('railing')} />
       {stairs.value.map((stair, stairIndex) => (
         <StairEditor key={stairIndex} stair={stair} stairIndex={stairIndex} />
       ))}

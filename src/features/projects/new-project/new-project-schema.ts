@@ -4,11 +4,11 @@ import { ATTACHMENTS, SHAPES } from '../../../engine/design/deck-design';
 import { MAX_DECK_SIZE_MM, MIN_EDGE_LENGTH_MM } from '../../../engine/design/limits';
 import { createTemplateDesign, isRegularShape } from '../../../engine/design/templates';
 import { getOutlineErrorMessage, validateOutline } from '../../../engine/design/validate-outline';
-import { UNIT_SYSTEMS } from '../../../engine/units/units';
+import { MM_PER_FOOT, UNIT_SYSTEMS, type Units } from '../../../engine/units/units';
 import { projectNameSchema } from '../../../protocol/project-schema';
 import { createLengthSchema } from '../../../ui/length-schema';
 
-const SIZE_RANGE_MM = { min: MIN_EDGE_LENGTH_MM, max: MAX_DECK_SIZE_MM };
+const MIN_SIZES_MM: Record<Units, number> = { imperial: MM_PER_FOOT, metric: MIN_EDGE_LENGTH_MM };
 
 /** Converts the typed form to a name and template options. All fields are validated in one pass. */
 export const newProjectSchema = z
@@ -32,7 +32,10 @@ export const newProjectSchema = z
     }
 
     const { shape, attachment, units } = values;
-    const lengthSchema = createLengthSchema(units, SIZE_RANGE_MM);
+    const lengthSchema = createLengthSchema(units, {
+      min: MIN_SIZES_MM[units],
+      max: MAX_DECK_SIZE_MM,
+    });
     const name = parseField('name', projectNameSchema);
     const widthMm = parseField('width', lengthSchema);
     const depthMm = isRegularShape(shape) ? widthMm : parseField('depth', lengthSchema);

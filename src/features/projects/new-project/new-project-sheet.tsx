@@ -19,7 +19,7 @@ import { TextField } from '../../../ui/text-field';
 import { SPACING } from '../../../ui/theme';
 import { UNIT_OPTIONS } from '../../../ui/unit-options';
 import { useAsyncAction } from '../../../ui/use-async-action';
-import { WRITE_FAILURE_HINT } from '../write-failure-hint';
+import { WRITE_FAILURE_HINT } from '../../../ui/write-failure-hint';
 
 /** The height of the form when the sheet has its maximum width. */
 const WIDE_SHEET_HEIGHT = 680;

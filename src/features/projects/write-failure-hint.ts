@@ -1,1 +1,0 @@
-export const WRITE_FAILURE_HINT = 'Free up some storage on this device, then try again.';
