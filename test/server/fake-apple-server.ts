@@ -14,7 +14,7 @@ const IDENTITY_TOKEN_TTL_SECONDS = 600;
 
 type FormRoute = { Body: Record<string, string> };
 
-export type AppleAuthorization = {
+type AppleAuthorization = {
   identityToken: string;
   authorizationCode: string;
   rawNonce: string;

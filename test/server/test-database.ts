@@ -25,7 +25,7 @@ export async function connectClient(url: string): Promise<Client> {
   } catch (cause) {
     await client.end();
     throw new Error(
-      `cannot connect to PostgreSQL at ${client.host}:${client.port} as ${client.user}. ` +
+      `cannot connect to PostgreSQL at ${client.host}:${client.port}. ` +
         'Start PostgreSQL, and set DATABASE_URL to a URL whose role has CREATEDB.',
       { cause },
     );
