@@ -1,68 +1,105 @@
 /** Joins the end of one beam to the side of another, across zones too. */
 import type { Beam, BeamEnd } from './beam';
-import { createCut, getBoardLengthMm, getCenterline } from './board';
+import { createCut, getBoardLengthMm, getCenterline, type Cut } from './board';
 import type { FrameSettings } from './frame-settings';
 import {
   getCrossingStation,
   getLinePoint,
   getStation,
-  intersectLines,
   offsetLine,
   type Line,
 } from '../geometry/line';
 import { getCrossProduct, type Point } from '../geometry/point';
 import { reverseVector } from '../geometry/vector';
+import { FRAMING_THICKNESS_MM } from '../members/lumber';
+import { TOLERANCE_MM } from '../units/units';
 
 /** `beam` ends on the side of `host`; their centerlines cross at `point`. */
 export type Junction = { beam: Beam; host: Beam; point: Point };
 
-/** Beams that meet at less than 20 degrees have no room for a common post. */
-const MIN_JUNCTION_SINE = Math.sin(Math.PI / 9);
+/** Where the ray from a beam's end meets `host`. Stations are measured along that ray. */
+type HostCrossing = {
+  host: Beam;
+  centerlineStationMm: number;
+  faceStationMm: number;
+  cut: Cut | null;
+  /** How far the ray passes beyond the nearer end of the host; 0 between its ends. */
+  missDistanceMm: number;
+};
 
-/** `ray` starts at an end of `beam` and points away from the beam. */
-function findJunction(
-  beam: Beam,
+/** Beams that meet at less than 15 degrees have no room for a common post. */
+const MIN_JUNCTION_SINE = Math.sin(Math.PI / 12);
+
+function findHostCrossing(
   ray: Line,
   reachMm: number,
+  host: Beam,
+  { beamWidthMm }: FrameSettings,
+): HostCrossing | null {
+  const sine = getCrossProduct(ray.direction, host.direction);
+  if (Math.abs(sine) < MIN_JUNCTION_SINE) return null;
+  const centerline = getCenterline(host);
+  const centerlineStationMm = getCrossingStation(ray, centerline);
+  const maxGapMm = beamWidthMm / Math.abs(sine);
+  if (centerlineStationMm < -beamWidthMm || centerlineStationMm > reachMm + maxGapMm) return null;
+
+  const hostStationMm = getStation(centerline, getLinePoint(ray, centerlineStationMm));
+  const missDistanceMm = Math.max(0, -hostStationMm, hostStationMm - getBoardLengthMm(host));
+  if (missDistanceMm > maxGapMm) return null;
+
+  const face = offsetLine(centerline, (Math.sign(sine) * beamWidthMm) / 2);
+  const cut = createCut(face, ray.direction, beamWidthMm);
+  const faceStationMm = getCrossingStation(ray, face);
+  // The beam may give up its last joist only to a host that lies under that joist.
+  if (missDistanceMm > 0 && faceStationMm < -FRAMING_THICKNESS_MM) return null;
+  const crossing = { host, centerlineStationMm, faceStationMm, cut, missDistanceMm };
+  return getShortPointStation(crossing) <= reachMm ? crossing : null;
+}
+
+function getShortPointStation({ faceStationMm, cut }: HostCrossing): number {
+  return faceStationMm - (cut?.overrunMm ?? 0);
+}
+
+/** Moves `end` of `beam` to the face of the beam that it meets within end.reachMm, if any. */
+function joinEnd(
+  beam: Beam,
+  end: BeamEnd,
   beams: readonly Beam[],
   settings: FrameSettings,
 ): Junction | null {
-  let nearest: Junction | null = null;
-  let maxDistanceMm = reachMm;
-  for (const host of beams) {
-    if (Math.abs(getCrossProduct(ray.direction, host.direction)) < MIN_JUNCTION_SINE) continue;
-    const centerline = getCenterline(host);
-    const distanceMm = getCrossingStation(ray, centerline);
-    if (distanceMm < -settings.beamWidthMm || distanceMm > maxDistanceMm) continue;
-    const point = getLinePoint(ray, distanceMm);
-    const stationMm = getStation(centerline, point);
-    if (Math.max(-stationMm, stationMm - getBoardLengthMm(host)) > settings.beamInsetMm) continue;
-    nearest = { beam, host, point };
-    maxDistanceMm = distanceMm;
-  }
-  return nearest;
-}
-
-function cutEndAtHost(end: BeamEnd, ray: Line, host: Beam, beamWidthMm: number): void {
-  const sideSign = Math.sign(getCrossProduct(ray.direction, host.direction));
-  const face = offsetLine(getCenterline(host), (sideSign * beamWidthMm) / 2);
-  end.point = intersectLines(ray, face);
-  end.cut = createCut(face, ray.direction, beamWidthMm);
-}
-
-/** Moves each end of `beams` that has another beam within its reachMm to the face of that beam. */
-export function joinBeams(beams: readonly Beam[], settings: FrameSettings): Junction[] {
-  const junctions: Junction[] = [];
-  const joinEnd = (beam: Beam, end: BeamEnd, direction: Point): void => {
-    const ray = { origin: end.point, direction };
-    const junction = findJunction(beam, ray, end.reachMm, beams, settings);
-    if (!junction) return;
-    cutEndAtHost(end, ray, junction.host, settings.beamWidthMm);
-    junctions.push(junction);
+  const ray = {
+    origin: end.point,
+    direction: end === beam.end ? beam.direction : reverseVector(beam.direction),
   };
-  for (const beam of beams) {
-    if (beam.start.reachMm > 0) joinEnd(beam, beam.start, reverseVector(beam.direction));
-    if (beam.end.reachMm > 0) joinEnd(beam, beam.end, beam.direction);
+  const crossings: HostCrossing[] = [];
+  for (const host of beams) {
+    const crossing = findHostCrossing(ray, end.reachMm, host, settings);
+    if (crossing) crossings.push(crossing);
   }
-  return junctions;
+  if (crossings.length === 0) return null;
+
+  const [crossing, otherCrossing] = crossings.sort(
+    (a, b) =>
+      Math.round(a.missDistanceMm - b.missDistanceMm) ||
+      Math.round(a.centerlineStationMm - b.centerlineStationMm),
+  );
+  // No single cut fits the inside corner between two hosts, so the beam ends square before both.
+  const isInsideCorner =
+    crossings.length > 1 &&
+    otherCrossing.centerlineStationMm > crossing.centerlineStationMm - TOLERANCE_MM;
+  end.point = getLinePoint(
+    ray,
+    isInsideCorner ? Math.min(...crossings.map(getShortPointStation)) : crossing.faceStationMm,
+  );
+  end.cut = isInsideCorner ? null : crossing.cut;
+  return { beam, host: crossing.host, point: getLinePoint(ray, crossing.centerlineStationMm) };
+}
+
+/** Mutates each end of `beams` that meets another beam, and returns those junctions. */
+export function joinBeams(beams: readonly Beam[], settings: FrameSettings): Junction[] {
+  return beams.flatMap((beam) =>
+    [beam.start, beam.end]
+      .filter((end) => end.reachMm > 0)
+      .flatMap((end) => joinEnd(beam, end, beams, settings) ?? []),
+  );
 }

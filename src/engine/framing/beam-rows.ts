@@ -32,6 +32,10 @@ function applySetback(
   return { y: y + Math.sign(beam.direction.x) * (setbackMm - settings.beamInsetMm), beam };
 }
 
+function getMaxUnassistedSpanMm({ properties }: FrameSettings): number {
+  return getMaxJoistSpanMm(properties) * MAX_UNASSISTED_UTILIZATION;
+}
+
 function getSpanMm({ first, last }: JoistSpan): number {
   return last.y - first.y;
 }
@@ -75,7 +79,7 @@ function planRows(
   const rowYs: number[] = [];
   for (let y = minY + ((longest.first.y - minY) % pitchMm); y < maxY; y += pitchMm) rowYs.push(y);
 
-  const tableSpanMm = getMaxJoistSpanMm(settings.properties) * MAX_UNASSISTED_UTILIZATION;
+  const tableSpanMm = getMaxUnassistedSpanMm(settings);
   const maxSpanMm =
     Math.max(pitchMm, Math.min(tableSpanMm, pitchMm * MAX_PITCH_RATIO)) + TOLERANCE_MM;
   for (const span of spans) {
@@ -101,7 +105,9 @@ function isBackSpanPermitted(
   settings: FrameSettings,
 ): boolean {
   const setbackMm = support.beam && setbacks.get(support.beam);
-  return !setbackMm || isSetbackPermitted(setbackMm, Math.abs(nextSupportY - support.y), settings);
+  if (!support.beam || !setbackMm) return true;
+  const backSpanMm = (nextSupportY - support.y) * Math.sign(support.beam.direction.x);
+  return isSetbackPermitted(setbackMm, backSpanMm, settings);
 }
 
 /** Returns true when `span`, which does not need the row at `y`, may be split over it anyway. */
@@ -116,6 +122,24 @@ export function canSplitSpan(
   return (
     (splitYs.some((splitY) => splitY < y) || isBackSpanPermitted(first, y, setbacks, settings)) &&
     (splitYs.some((splitY) => splitY > y) || isBackSpanPermitted(last, y, setbacks, settings))
+  );
+}
+
+/** Returns true when the tables permit `span` without the row at `y`, which is one of its splitYs. */
+export function canOmitRow(
+  span: JoistSpan,
+  y: number,
+  setbacks: Setbacks,
+  settings: FrameSettings,
+): boolean {
+  const { first, last, splitYs } = span;
+  const index = splitYs.indexOf(y);
+  const previousY = splitYs[index - 1] ?? first.y;
+  const nextY = splitYs[index + 1] ?? last.y;
+  return (
+    nextY - previousY <= getMaxUnassistedSpanMm(settings) &&
+    (previousY > first.y || isBackSpanPermitted(first, nextY, setbacks, settings)) &&
+    (nextY < last.y || isBackSpanPermitted(last, previousY, setbacks, settings))
   );
 }
 

@@ -28,6 +28,9 @@ export type SupportedBeam = { beam: Beam; posts: Post[] };
 /** Exceeds the distance from a shared edge to the centerline of the next zone's beam. */
 export const SHARED_EDGE_REACH_MM = 300;
 
+/** Distance from the house at which a post's footing clears the wall. */
+export const HOUSE_CLEARANCE_MM = 200;
+
 /** The preferred cantilever of a free end. */
 export const BEAM_CANTILEVER_MM = 12 * MM_PER_INCH;
 

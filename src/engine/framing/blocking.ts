@@ -3,7 +3,7 @@ import type { Beam } from './beam';
 import { HALF_THICKNESS_MM } from './frame-settings';
 import type { JoistSpan } from './joist-spans';
 import type { Face } from './perimeter';
-import { findRowCrossings, hasCrossing } from './row-crossings';
+import { findRowCrossings, hasCrossing, isJoistInRow } from './row-crossings';
 import type { Interval } from '../geometry/clipping';
 import type { Segment } from '../geometry/segment';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
@@ -15,6 +15,12 @@ type ClearSpan = Interval & { joist: JoistSpan };
 const MAX_UNBLOCKED_SPAN_MM = 8 * MM_PER_FOOT;
 /** A shorter block splits when it is nailed. */
 const MIN_BLOCK_LENGTH_MM = 4 * MM_PER_INCH;
+const MIN_RIM_DISTANCE_MM = 4 * MM_PER_INCH;
+
+/** The rim restrains a joist this close to its end. */
+function isNearJoistEnd({ line }: JoistSpan, y: number): boolean {
+  return y - line.start.y < MIN_RIM_DISTANCE_MM || line.end.y - y < MIN_RIM_DISTANCE_MM;
+}
 
 /** Returns a block at `y` for each bay between adjacent `joists` that `isBayBlocked` accepts. */
 function layoutBlockRow(
@@ -23,17 +29,13 @@ function layoutBlockRow(
   y: number,
   isBayBlocked: (left: JoistSpan, right: JoistSpan) => boolean,
 ): Segment[] {
-  const minY = y - HALF_THICKNESS_MM;
-  const maxY = y + HALF_THICKNESS_MM;
-  const rowJoists = joists.filter(
-    ({ line: { start, end } }) => start.y - start.taperMm < maxY && end.y + end.taperMm > minY,
-  );
+  const rowJoists = joists.filter(({ line }) => isJoistInRow(line, y, HALF_THICKNESS_MM));
   const crossings = findRowCrossings(faces, y, HALF_THICKNESS_MM);
   const blocks: Segment[] = [];
   for (let index = 1; index < rowJoists.length; index++) {
     const left = rowJoists[index - 1];
     const right = rowJoists[index];
-    if (!isBayBlocked(left, right)) continue;
+    if (!isBayBlocked(left, right) || isNearJoistEnd(left, y) || isNearJoistEnd(right, y)) continue;
     const startX = left.line.x + HALF_THICKNESS_MM;
     const endX = right.line.x - HALF_THICKNESS_MM;
     if (

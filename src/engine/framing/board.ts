@@ -51,7 +51,7 @@ export function getBoardLengthMm(board: Board): number {
 }
 
 /** Returns the stations of the two long points. */
-function getLongPointStations(board: Board): Interval {
+export function getLongPointStations(board: Board): Interval {
   return {
     min: -(board.start.cut?.overrunMm ?? 0),
     max: getBoardLengthMm(board) + (board.end.cut?.overrunMm ?? 0),

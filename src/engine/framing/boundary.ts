@@ -23,6 +23,10 @@ export function getTurnSine(edge: { direction: Point }, next: { direction: Point
   return getCrossProduct(edge.direction, next.direction);
 }
 
+export function getHouseEdges(edges: readonly BoundaryEdge[]): BoundaryEdge[] {
+  return edges.filter((edge) => edge.kind === 'house');
+}
+
 /** Removes each corner that lies on a straight run of one edge kind. */
 function removeStraightCorners(corners: readonly Corner[]): Corner[] {
   const remaining = [...corners];

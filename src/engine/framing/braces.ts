@@ -42,6 +42,9 @@ const POST_BASE_HEIGHT_MM = 3 * MM_PER_INCH;
 /** A post further than this from a corner of the outline is not a corner post. */
 const MAX_CORNER_DISTANCE_MM = 36 * MM_PER_INCH;
 
+/** Two braces that are less than 40 degrees apart in plan would touch. */
+const MIN_BRACE_SINE = Math.sin((40 * Math.PI) / 180);
+
 function getMaxDropMm({ beamHeights }: FrameSettings): number {
   return Math.min(MAX_DROP_MM, beamHeights.min - FOOTING_TOP_MM - POST_BASE_HEIGHT_MM);
 }
@@ -219,7 +222,8 @@ export function addBraces(
     for (const end of ends) addBeamBrace(builder, end, settings);
     // A post under two beams already has a brace in two directions.
     const [{ beam }] = ends;
-    if (beam.spanDirection && ends.every((end) => end.beam === beam)) {
+    if (!beam.spanDirection || ends.some((end) => end.beam !== beam)) continue;
+    if (Math.abs(getCrossProduct(beam.direction, beam.spanDirection)) >= MIN_BRACE_SINE) {
       addJoistBrace(builder, post, beam.spanDirection, floor, settings);
     }
   }

@@ -1,6 +1,7 @@
 /** The beams along the edges of a zone, in local coordinates and before any setback. */
 import {
   BEAM_CANTILEVER_MM,
+  HOUSE_CLEARANCE_MM,
   SHARED_EDGE_REACH_MM,
   type Beam,
   type BeamEnd,
@@ -30,10 +31,12 @@ import {
   getDistance,
   getDotProduct,
   getPerpendicular,
+  movePoint,
   subtractPoints,
   type Point,
 } from '../geometry/point';
 import { reverseVector } from '../geometry/vector';
+import { FRAMING_THICKNESS_MM } from '../members/lumber';
 
 export type EdgeBeam = Beam & {
   /** True for a dropped beam that is square to the joists and lies between two sides. */
@@ -43,26 +46,46 @@ export type EdgeBeam = Beam & {
 /** A corner of the zone, seen from `edge`. `first` and `second` are its edges in boundary order. */
 type BeamCorner = { edge: ZoneEdge; neighbor: ZoneEdge; first: ZoneEdge; second: ZoneEdge };
 
-/** The end of a centerline, and the line along which the beam is cut there. */
-type EndPosition = { point: Point; cutLine?: Line; overrunMm?: number };
+/** The end of a centerline. The beam is cut along cutLine, or square with a corner off at trimLine. */
+type EndPosition = { point: Point; cutLine?: Line; trimLine?: Line };
 
 /** How far a steep beam runs on under the end joist that it carries. */
 const END_JOIST_SEAT_MM = 100;
-/** Distance from the house at which a post's footing clears the wall. */
-const HOUSE_CLEARANCE_MM = 200;
+
+/** A square end that is closer than this to the miter would touch the ledger. */
+const MIN_RETRACTION_MM = 150;
+/** A corner is acute below 80 degrees. */
+const MIN_ACUTE_COSINE = Math.cos((80 * Math.PI) / 180);
 /** A corner post is at most this far from the end of its beam's centerline. */
-const MAX_CORNER_OVERHANG_MM = 135;
+const MAX_CORNER_OVERHANG_MM = 125;
+/** A beam within 30 degrees of square to the joists ends in one cut along the side. */
+const MAX_FULL_CUT_SINE = 0.51;
 /** A post is square to its beam at a corner within 25 degrees of a right angle. */
 const MIN_SQUARE_CORNER_SINE = 0.9;
 
 /** Few joists end on a steep edge, so its beam lies directly under the rim to carry it. */
 function getInsetMm(edge: ZoneEdge, settings: FrameSettings): number {
-  return edge.isSteep ? settings.beamWidthMm / 2 : settings.beamInsetMm;
+  return edge.isSteep
+    ? Math.max(settings.beamWidthMm / 2, FRAMING_THICKNESS_MM)
+    : settings.beamInsetMm;
 }
 
-function findEndAtBeam({ first, second }: BeamCorner, settings: FrameSettings): EndPosition {
-  const firstInsetMm = getInsetMm(first, settings);
-  const secondInsetMm = getInsetMm(second, settings);
+/** Returns the direction from the corner along `edge`. */
+function getInwardDirection({ edge, second }: BeamCorner): Point {
+  return edge === second ? edge.direction : reverseVector(edge.direction);
+}
+
+function isAcuteCorner({ first, second }: BeamCorner): boolean {
+  return (
+    getTurnSine(first, second) > 0 &&
+    getDotProduct(first.direction, second.direction) < -MIN_ACUTE_COSINE
+  );
+}
+
+function findEndAtBeam(corner: BeamCorner, settings: FrameSettings): EndPosition {
+  const { first, second } = corner;
+  const firstInsetMm = isAcuteCorner(corner) ? settings.beamInsetMm : getInsetMm(first, settings);
+  const secondInsetMm = isAcuteCorner(corner) ? settings.beamInsetMm : getInsetMm(second, settings);
   const bisector = createBisector(first.end, first.direction, second.direction);
   const point = isNearlyStraight(first, second)
     ? intersectLines(offsetLine(first, Math.max(firstInsetMm, secondInsetMm)), bisector)
@@ -71,49 +94,63 @@ function findEndAtBeam({ first, second }: BeamCorner, settings: FrameSettings): 
 }
 
 /** The beam stops at the ledger's miter, or earlier where its first post must clear the house. */
-function findEndAtLedger(
-  { edge, neighbor, first, second }: BeamCorner,
-  centerline: Line,
-): EndPosition {
+function findEndAtLedger(corner: BeamCorner, centerline: Line): EndPosition {
+  const { edge, neighbor, first, second } = corner;
   const cutLine = createBisector(first.end, first.direction, second.direction);
   const point = intersectLines(centerline, cutLine);
-  const isAcute =
-    getTurnSine(first, second) > 0 && getDotProduct(first.direction, second.direction) < 0;
-  if (!isAcute) return { point, cutLine };
+  if (!isAcuteCorner(corner)) return { point, cutLine };
 
   const inward = {
     origin: point,
-    direction: edge === second ? edge.direction : reverseVector(edge.direction),
+    direction: getInwardDirection(corner),
   };
   const retractionMm =
     getCrossingStation(inward, offsetLine(neighbor, HOUSE_CLEARANCE_MM)) - BEAM_CANTILEVER_MM;
-  return { point: getLinePoint(inward, Math.max(0, retractionMm)) };
+  return retractionMm > MIN_RETRACTION_MM
+    ? { point: getLinePoint(inward, retractionMm) }
+    : { point, cutLine };
 }
 
-function findEndAtSide(
-  { edge, neighbor, first, second }: BeamCorner,
+/** At an inside corner the beam stops at the face of the end joist, which runs on past it. */
+function findEndAtInsideCorner(
+  { edge, neighbor, first }: BeamCorner,
   centerline: Line,
 ): EndPosition {
-  const isConvex = getTurnSine(first, second) > 0;
-  const isOutOfReach = isSideOutOfReach(edge, neighbor, isConvex);
-  if (!isConvex) {
-    return {
-      point: isOutOfReach
-        ? projectPoint(centerline, first.end)
-        : intersectLines(centerline, neighbor),
-    };
+  const facePoint = intersectLines(centerline, neighbor);
+  if (!edge.isSteep) return { point: facePoint, cutLine: neighbor };
+  const cornerPoint = projectPoint(centerline, first.end);
+  const isFaceTooFar =
+    isSideOutOfReach(edge, neighbor, false) ||
+    getDistance(cornerPoint, facePoint) > getDistance(edge.start, edge.end) / 2;
+  return { point: isFaceTooFar ? cornerPoint : facePoint };
+}
+
+/** At an outside corner the beam runs under the end joist and is trimmed to the outline. */
+function findEndAtOutsideCorner(corner: BeamCorner, centerline: Line): EndPosition {
+  const { edge, neighbor, first } = corner;
+  if (Math.abs(edge.direction.y) < MAX_FULL_CUT_SINE) {
+    return { point: intersectLines(centerline, neighbor), cutLine: neighbor };
   }
-  if (!edge.isSteep) return { point: intersectLines(centerline, neighbor), cutLine: neighbor };
-  const point = isOutOfReach
-    ? projectPoint(centerline, first.end)
-    : intersectLines(centerline, offsetLine(neighbor, HALF_THICKNESS_MM));
-  return { point, cutLine: neighbor, overrunMm: END_JOIST_SEAT_MM };
+  const inward = getInwardDirection(corner);
+  const point = isSideOutOfReach(edge, neighbor, true)
+    ? movePoint(projectPoint(centerline, first.end), inward, -END_JOIST_SEAT_MM)
+    : movePoint(
+        intersectLines(centerline, offsetLine(neighbor, HALF_THICKNESS_MM)),
+        inward,
+        -HALF_THICKNESS_MM,
+      );
+  return { point, trimLine: neighbor };
 }
 
 function findDroppedEnd(corner: BeamCorner, settings: FrameSettings): EndPosition {
   const { edge, neighbor, first, second } = corner;
   const centerline = offsetLine(edge, getInsetMm(edge, settings));
-  if (neighbor.role === 'side') return findEndAtSide(corner, centerline);
+  if (neighbor.role === 'side') {
+    const isConvex = getTurnSine(first, second) > 0;
+    return isConvex
+      ? findEndAtOutsideCorner(corner, centerline)
+      : findEndAtInsideCorner(corner, centerline);
+  }
   if (isSharpNotch(first, second)) return { point: projectPoint(centerline, first.end) };
   return neighbor.role === 'ledger'
     ? findEndAtLedger(corner, centerline)
@@ -135,12 +172,9 @@ function createDroppedBoard(
   if (lengthMm < settings.beamWidthMm) return undefined;
 
   const direction = getDirection(start.point, end.point);
-  const createEnd = ({ point, cutLine, overrunMm }: EndPosition): BoardEnd => {
-    if (!cutLine) return { point, cut: null };
-    const cut = overrunMm
-      ? { line: cutLine, overrunMm }
-      : createCut(cutLine, direction, settings.beamWidthMm);
-    return { point, cut };
+  const createEnd = ({ point, cutLine, trimLine }: EndPosition): BoardEnd => {
+    if (trimLine) return { point, cut: { line: trimLine, overrunMm: 0 } };
+    return { point, cut: cutLine ? createCut(cutLine, direction, settings.beamWidthMm) : null };
   };
   return { start: createEnd(start), end: createEnd(end), direction };
 }
@@ -155,9 +189,9 @@ function findCornerPostCenter(
   if (neighbor.role === 'beam') return isSharpNotch(first, second) ? null : endPoint;
   const isConvex = getTurnSine(first, second) > 0;
   if (neighbor.role === 'ledger' || neighbor.isShared || !isConvex || edge.isSquare) return null;
-  if (isSideOutOfReach(edge, neighbor, isConvex)) return endPoint;
 
   const centerline = { origin: endPoint, direction: edge.direction };
+  if (isSideOutOfReach(edge, neighbor, isConvex)) return projectPoint(centerline, first.end);
   const center = intersectLines(centerline, offsetLine(neighbor, settings.beamInsetMm));
   return getDistance(center, endPoint) <= MAX_CORNER_OVERHANG_MM ? center : null;
 }
@@ -170,11 +204,19 @@ function createCornerPost(
   const center = findCornerPostCenter(corner, endPoint, settings);
   if (!center) return null;
   const { first, second } = corner;
-  const widthDirection =
-    Math.abs(getTurnSine(first, second)) > MIN_SQUARE_CORNER_SINE
-      ? getPerpendicular(first.direction)
-      : createBisector(center, first.direction, second.direction).direction;
-  return { center, widthDirection };
+  const bisector = createBisector(center, first.direction, second.direction);
+  if (isAcuteCorner(corner) && corner.neighbor.role === 'beam') {
+    // The corner is too narrow for a post under the miter, so the miter is at the post's face.
+    const shiftMm = settings.hasPosts ? settings.postSection.widthMm / 2 : 0;
+    return { center: getLinePoint(bisector, shiftMm), widthDirection: bisector.direction };
+  }
+  const isSquareCorner = Math.abs(getTurnSine(first, second)) > MIN_SQUARE_CORNER_SINE;
+  const alignedEdge =
+    [first, second].find((edge) => edge.isSteep) ?? (isSquareCorner ? first : null);
+  return {
+    center,
+    widthDirection: alignedEdge ? getPerpendicular(alignedEdge.direction) : bisector.direction,
+  };
 }
 
 function createBeamEnd(

@@ -26,8 +26,6 @@ type JoistPiece = { x: number; start: PieceEnd; end: PieceEnd };
 
 /** A joist with a smaller taper is cut square. */
 const MIN_TAPER_MM = 0.1;
-/** In a sharp corner that no beam reaches, a piece up to this long is nailed in as blocking. */
-const MAX_CORNER_BLOCK_MM = 610;
 
 /** A ledger is at least a 2x8 (IRC R507.9.1.1). */
 function selectLedgerSize(joistSize: FramingSize): FramingSize {
@@ -165,10 +163,9 @@ export function addFloorMembers(
   const splitYsByLine = new Map(joistSpans.map(({ line, splitYs }) => [line, splitYs]));
   for (const line of joistLines) {
     const splitYs = splitYsByLine.get(line);
-    // A longer line without two supports stays a joist, which the structural check fails.
-    const isCornerBlock = !splitYs && line.end.y - line.start.y <= MAX_CORNER_BLOCK_MM;
+
     for (const piece of splitJoist(line, splitYs ?? [], perimeter.faces, settings)) {
-      addJoistPiece(builder, isCornerBlock ? blockKind : joistKind, piece, axis, settings);
+      addJoistPiece(builder, splitYs ? joistKind : blockKind, piece, axis, settings);
     }
   }
 

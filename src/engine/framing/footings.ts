@@ -19,8 +19,11 @@ const MAX_SHARED_DIAMETER_MM = 48 * MM_PER_INCH;
 /** Half the size of the anchor under a beam that bears directly on a pier. */
 const BEAM_ANCHOR_RADIUS_MM = 1.5 * MM_PER_INCH;
 
+/** Concrete beyond the face of a post; enough to carry its corners at any rotation. */
+const CONCRETE_MARGIN_MM = 1.5 * MM_PER_INCH;
+
 function getBearingRadiusMm({ post }: BearingLoad): number {
-  return post ? Math.hypot(post.widthMm, post.depthMm) / 2 : BEAM_ANCHOR_RADIUS_MM;
+  return post ? post.widthMm / 2 : BEAM_ANCHOR_RADIUS_MM;
 }
 
 /** Returns the radius of the smallest circle around `center` that contains every bearing. */
@@ -49,7 +52,8 @@ function createGroup(
   const tributaryAreaMm2 = bearings.reduce((sum, bearing) => sum + bearing.tributaryAreaMm2, 0);
   const size = selectFootingSize(properties, tributaryAreaMm2);
   let center = getLoadCenter(bearings, tributaryAreaMm2);
-  const enclosingDiameterIn = Math.ceil((2 * getEnclosingRadiusMm(center, bearings)) / MM_PER_INCH);
+  const minRadiusMm = getEnclosingRadiusMm(center, bearings) + CONCRETE_MARGIN_MM;
+  const enclosingDiameterIn = Math.ceil((2 * minRadiusMm - TOLERANCE_MM) / MM_PER_INCH);
   const diameterMm = Math.max(size.diameterMm, MIN_DIAMETER_MM, enclosingDiameterIn * MM_PER_INCH);
 
   // The footing moves out from under a house wall, as far as it still carries every bearing.

@@ -10,7 +10,7 @@ import {
 } from '../members/lumber';
 import type { MemberType } from '../members/member';
 import type { MemberKind } from '../members/member-builder';
-import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
+import { MM_PER_INCH } from '../units/units';
 
 /** The dimensions that every stage of the layout derives from the properties. */
 export type FrameSettings = {

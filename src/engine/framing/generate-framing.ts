@@ -1,7 +1,7 @@
 import { convertBeamToDesign } from './beam';
 import { joinBeams } from './beam-junctions';
 import { addBeamMembers } from './beam-members';
-import { createDeckBoundary } from './boundary';
+import { createDeckBoundary, getHouseEdges } from './boundary';
 import { addBraces } from './braces';
 import { addFloorMembers } from './floor-members';
 import { layoutFootings } from './footings';
@@ -10,7 +10,7 @@ import type { Framing } from './framing';
 import { FOOTING_TOP_MM } from './levels';
 import { layoutPosts } from './posts';
 import { layoutZone } from './zone-layout';
-import { getHouseEdges, splitIntoZones } from './zones';
+import { splitIntoZones } from './zones';
 import type { DeckDesign } from '../design/deck-design';
 import { isBracingRequired } from '../loads/bracing';
 import { measureLoadPath } from '../loads/measure-load-path';

@@ -1,12 +1,13 @@
 /** Turns the rows that single joists need into beams under runs of adjacent joists. */
 import { createFreeEnd, SHARED_EDGE_REACH_MM, type Beam, type BeamEnd } from './beam';
-import { canSplitSpan, type RowPlan } from './beam-rows';
+import { canOmitRow, canSplitSpan, type RowPlan } from './beam-rows';
 import { HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
 import type { JoistSpan } from './joist-spans';
-import { findRowCrossings, type RowCrossing } from './row-crossings';
+import { findRowCrossings, isJoistInRow, type RowCrossing } from './row-crossings';
 import type { ZoneEdge } from './zone-edges';
+import type { Interval } from '../geometry/clipping';
 import type { Segment } from '../geometry/segment';
-import { TOLERANCE_MM } from '../units/units';
+import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
 
 /** An edge of the zone or the centerline of an edge beam. No interior beam crosses one. */
 type Obstacle = Segment & { isShared: boolean };
@@ -18,6 +19,12 @@ type Run = { firstIndex: number; lastIndex: number };
 const MAX_EXTENSION_MM = 1500;
 /** A shorter beam is lengthened where possible, so that its two posts stand apart. */
 const MIN_BEAM_LENGTH_MM = 1500;
+/** A beam under so few joists is built only where the span table demands it. */
+const MAX_STUB_JOIST_COUNT = 3;
+/** A beam under a single joist projects this far on each side, to fill the cap of its post. */
+const STUB_PROJECTION_MM = 6 * MM_PER_INCH;
+/** Beside a miter, a row meets the centerline of a beam this far beyond the nearest obstacle. */
+const MITER_REACH_MM = 200;
 
 /** Returns each maximal range of true values. */
 function findRuns(flags: readonly boolean[]): Run[] {
@@ -59,14 +66,40 @@ function selectRuns(
     }
     isSplit.fill(true, firstIndex, lastIndex + 1);
   }
-  return findRuns(isSplit);
+  return findRuns(isSplit).filter(({ firstIndex, lastIndex }) => {
+    const runSpans = spans.slice(firstIndex, lastIndex + 1);
+    const isRowRequired = (span: JoistSpan): boolean =>
+      span.splitYs.includes(y) && !canOmitRow(span, y, plan.setbacks, settings);
+    return runSpans.length > MAX_STUB_JOIST_COUNT || runSpans.some(isRowRequired);
+  });
 }
 
 /** `crossing` is the obstacle beyond the end, or null when a joist lies before that obstacle. */
 function createRowEnd(x: number, y: number, crossing: RowCrossing<Obstacle> | null): BeamEnd {
-  if (!crossing) return createFreeEnd({ x, y });
-  const overreachMm = crossing.obstacle.isShared ? SHARED_EDGE_REACH_MM : TOLERANCE_MM;
+  if (!crossing) return createFreeEnd({ x, y }, TOLERANCE_MM);
+  const overreachMm = crossing.obstacle.isShared ? SHARED_EDGE_REACH_MM : MITER_REACH_MM;
   return createFreeEnd({ x, y }, Math.abs(crossing.x - x) + overreachMm);
+}
+
+/** Returns the x range of the beam under `run`: to the outer faces of its first and last joist. */
+function getRunExtent(spans: readonly JoistSpan[], { firstIndex, lastIndex }: Run): Interval {
+  const firstX = spans[firstIndex].line.x;
+  const lastX = spans[lastIndex].line.x;
+  const getProjectionMm = (x: number, neighbor?: JoistSpan): number =>
+    neighbor && lastX - firstX < STUB_PROJECTION_MM
+      ? Math.min(STUB_PROJECTION_MM, Math.abs(neighbor.line.x - x) - HALF_THICKNESS_MM)
+      : HALF_THICKNESS_MM;
+  return {
+    min: firstX - getProjectionMm(firstX, spans[firstIndex - 1]),
+    max: lastX + getProjectionMm(lastX, spans[lastIndex + 1]),
+  };
+}
+
+function updateSplitYs(span: JoistSpan, y: number, isSplit: boolean): void {
+  if (span.splitYs.includes(y) === isSplit) return;
+  span.splitYs = isSplit
+    ? [...span.splitYs, y].sort((a, b) => a - b)
+    : span.splitYs.filter((splitY) => splitY !== y);
 }
 
 function layoutRow(
@@ -75,22 +108,24 @@ function layoutRow(
   obstacles: readonly Obstacle[],
   settings: FrameSettings,
 ): Beam[] {
-  const rowSpans = plan.spans.filter(({ line }) => line.start.y < y && line.end.y > y);
+  const rowSpans = plan.spans.filter(({ line }) => isJoistInRow(line, y, settings.beamWidthMm / 2));
   const crossings = findRowCrossings(obstacles, y, settings.beamWidthMm);
   return crossings.slice(1).flatMap((right, index) => {
     const left = crossings[index];
     const spans = rowSpans.filter(({ line }) => line.x > left.x && line.x <= right.x);
-    return selectRuns(spans, y, plan, settings).map(({ firstIndex, lastIndex }): Beam => {
-      for (const { splitYs } of spans.slice(firstIndex, lastIndex + 1)) {
-        if (splitYs.includes(y)) continue;
-        splitYs.push(y);
-        splitYs.sort((a, b) => a - b);
-      }
-      const startX = spans[firstIndex].line.x - HALF_THICKNESS_MM;
-      const endX = spans[lastIndex].line.x + HALF_THICKNESS_MM;
+    const runs = selectRuns(spans, y, plan, settings);
+    spans.forEach((span, spanIndex) => {
+      updateSplitYs(
+        span,
+        y,
+        runs.some((run) => run.firstIndex <= spanIndex && spanIndex <= run.lastIndex),
+      );
+    });
+    return runs.map((run): Beam => {
+      const { min, max } = getRunExtent(spans, run);
       return {
-        start: createRowEnd(startX, y, firstIndex === 0 ? left : null),
-        end: createRowEnd(endX, y, lastIndex === spans.length - 1 ? right : null),
+        start: createRowEnd(min, y, run.firstIndex === 0 ? left : null),
+        end: createRowEnd(max, y, run.lastIndex === spans.length - 1 ? right : null),
         direction: { x: 1, y: 0 },
         spanDirection: null,
       };
@@ -98,7 +133,7 @@ function layoutRow(
   });
 }
 
-/** Also adds each beam's y to the splitYs of every span in `plan` that the beam passes under. */
+/** Also updates the splitYs of every span in `plan` to the beams that pass under that span. */
 export function layoutInteriorBeams(
   plan: RowPlan,
   edges: readonly ZoneEdge[],

@@ -9,7 +9,7 @@ import { getCrossProduct, subtractPoints, type Point } from '../geometry/point';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
 import { TOLERANCE_MM } from '../units/units';
 
-/** Where a joist's centerline meets a face. Its long and short points are taperMm from y. */
+/** Where a joist's centerline meets a face. Its long point is taperMm beyond y. */
 export type JoistEnd = { y: number; faceIndex: number; taperMm: number };
 
 /** start.y is less than end.y. */
@@ -17,6 +17,8 @@ export type JoistLine = { x: number; start: JoistEnd; end: JoistEnd };
 
 /** Where the boards of a corner are closer than this, they carry the decking without a joist. */
 const MIN_JOIST_LENGTH_MM = 150;
+/** The tip of a longer taper is cut off square. */
+const MAX_TAPER_MM = 75;
 const BOTH_SIGNS = [-1, 1];
 const UNBOUNDED_RANGE: Interval = { min: -Infinity, max: Infinity };
 
@@ -32,7 +34,7 @@ function clipJoistLine(faces: readonly Face[], x: number): JoistLine[] {
     const { start, end } = faces[faceIndex];
     if (start.x > x === end.x > x) continue;
     const slope = (end.y - start.y) / (end.x - start.x);
-    const taperMm = Math.abs(slope) * HALF_THICKNESS_MM;
+    const taperMm = Math.min(MAX_TAPER_MM, Math.abs(slope) * HALF_THICKNESS_MM);
     crossings.push({ y: start.y + slope * (x - start.x), faceIndex, taperMm });
   }
   crossings.sort((a, b) => a.y - b.y);

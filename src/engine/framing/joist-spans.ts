@@ -18,8 +18,11 @@ export type JoistSpan = {
 
 type BeamRange = { beam: EdgeBeam; minX: number; maxX: number };
 
-function createBeamRange(beam: EdgeBeam): BeamRange {
-  const marginMm = HALF_THICKNESS_MM - 2 * TOLERANCE_MM;
+/** In a sharp corner that no beam reaches, a piece up to this long is nailed in as blocking. */
+const MAX_CORNER_BLOCK_MM = 610;
+
+function createBeamRange(beam: EdgeBeam, beamWidthMm: number): BeamRange {
+  const marginMm = (Math.abs(beam.direction.y) * beamWidthMm) / 2 + HALF_THICKNESS_MM / 2;
   return {
     beam,
     minX: Math.min(beam.start.point.x, beam.end.point.x) - marginMm,
@@ -32,22 +35,28 @@ function findBeamSupport(
   beam: EdgeBeam,
   beamWidthMm: number,
 ): JoistSupport | null {
-  const { start, direction } = beam;
-  const y = start.point.y + ((line.x - start.point.x) * direction.y) / direction.x;
+  const { start, end, direction } = beam;
+  const fraction = (line.x - start.point.x) / (end.point.x - start.point.x);
+  const riseMm = end.point.y - start.point.y;
+  const nearestY = start.point.y + riseMm * Math.min(1, Math.max(0, fraction));
   const reachMm = (beamWidthMm / 2 + TOLERANCE_MM) / Math.abs(direction.x);
-  if (y < line.start.y - reachMm || y > line.end.y + reachMm) return null;
+  if (nearestY < line.start.y - reachMm || nearestY > line.end.y + reachMm) return null;
+  const y = Math.min(
+    Math.max(start.point.y + riseMm * fraction, nearestY - beamWidthMm),
+    nearestY + beamWidthMm,
+  );
   // The centerline of a steep beam crosses the joist's far beyond the point where they meet.
   return { y: Math.min(Math.max(y, line.start.y - beamWidthMm), line.end.y + beamWidthMm), beam };
 }
 
-/** A line with fewer than two supports gets no span. */
+/** A line that is nailed in as blocking gets no span. */
 export function findJoistSpans(
   lines: readonly JoistLine[],
   faces: readonly Face[],
   beams: readonly EdgeBeam[],
   beamWidthMm: number,
 ): JoistSpan[] {
-  const ranges = beams.map(createBeamRange);
+  const ranges = beams.map((beam) => createBeamRange(beam, beamWidthMm));
   const spans: JoistSpan[] = [];
   for (const line of lines) {
     const supports: JoistSupport[] = [];
@@ -59,7 +68,11 @@ export function findJoistSpans(
       const support = findBeamSupport(line, range.beam, beamWidthMm);
       if (support) supports.push(support);
     }
-    if (supports.length < 2) continue;
+    if (supports.length < 2) {
+      if (line.end.y - line.start.y <= MAX_CORNER_BLOCK_MM) continue;
+      // The joist ends on a miter. The structural check measures whether it bears there.
+      supports.push({ y: line.start.y, beam: null }, { y: line.end.y, beam: null });
+    }
     supports.sort((a, b) => a.y - b.y);
     spans.push({ line, first: supports[0], last: supports[supports.length - 1], splitYs: [] });
   }

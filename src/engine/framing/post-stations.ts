@@ -5,8 +5,6 @@ import { divideEvenly } from '../geometry/divide-evenly';
 import { MAX_CANTILEVER_RATIO } from '../tables/joist-limits';
 import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
 
-/** An overhang up to this length lies within the post cap or the miter. */
-const MAX_CAP_OVERHANG_MM = 6 * MM_PER_INCH;
 /** Beyond a shared post, a beam may overhang this far rather than get a second post beside it. */
 const MAX_SHARED_POST_OVERHANG_MM = 24 * MM_PER_INCH;
 /** Center distance at which two posts of the largest size, one of them rotated, do not touch. */
@@ -34,7 +32,7 @@ function spaceFreeBeam({ min, max }: Interval, maxSpacingMm: number): number[] {
 /** Returns the distances from a fixed post to the posts under the overhang of lengthMm beyond it. */
 function spaceOverhang(lengthMm: number, backSpanMm: number, maxSpacingMm: number): number[] {
   const maxCantileverMm = Math.min(MAX_SHARED_POST_OVERHANG_MM, backSpanMm * MAX_CANTILEVER_RATIO);
-  if (lengthMm <= Math.max(MAX_CAP_OVERHANG_MM, maxCantileverMm)) return [];
+  if (lengthMm <= Math.max(MIN_POST_DISTANCE_MM, maxCantileverMm)) return [];
   const lastPostMm = Math.max(
     MIN_POST_DISTANCE_MM,
     lengthMm - getCantileverMm(lengthMm, 1, maxSpacingMm),

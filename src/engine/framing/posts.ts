@@ -1,9 +1,9 @@
 /** Positions the posts of all zones, in design coordinates. */
-import type { Beam, BeamEnd, Post, SupportedBeam } from './beam';
+import { HOUSE_CLEARANCE_MM, type Beam, type BeamEnd, type Post, type SupportedBeam } from './beam';
 import type { Junction } from './beam-junctions';
-import { getBoardLengthMm, getCenterline } from './board';
+import { getBoardLengthMm, getCenterline, getLongPointStations } from './board';
 import type { FrameSettings } from './frame-settings';
-import { selectPostStations } from './post-stations';
+import { MIN_POST_DISTANCE_MM, selectPostStations } from './post-stations';
 import { getLinePoint, getOffset, getStation } from '../geometry/line';
 import {
   getCrossProduct,
@@ -14,21 +14,27 @@ import {
   movePoint,
   type Point,
 } from '../geometry/point';
-import type { Edge } from '../geometry/polygon';
+import { getHouseEdges, type BoundaryEdge } from './boundary';
 import { getDistanceToSegment } from '../geometry/segment';
-import { FRAMING_THICKNESS_MM, type LumberSection } from '../members/lumber';
+import { FRAMING_THICKNESS_MM } from '../members/lumber';
 
 /** A junction closer than this to a post gets no post, and its beam keeps a free end. */
 const MIN_JUNCTION_DISTANCE_MM = 450;
 /** A post moves off the centerline of its beam by at most this fraction of its width. */
 const MAX_POST_SHIFT_RATIO = 0.42;
+/** The cap of a shared post carries a beam that ends this far before the post's center. */
+const MAX_CAP_REACH_MM = 90;
+/** An overhang up to this length lies within the post cap or the miter. */
+const MAX_CAP_OVERHANG_MM = 150;
 
 /** Returns `post` moved, as far as its beams allow, until it no longer projects beyond `outline`. */
 function movePostInside(
   post: Post,
-  outline: readonly Edge[],
-  { widthMm, thicknessMm }: LumberSection,
+  outline: readonly BoundaryEdge[],
+  { hasPosts, postSection }: FrameSettings,
 ): Post {
+  if (!hasPosts) return post;
+  const { widthMm, thicknessMm } = postSection;
   const { widthDirection } = post;
   let { center } = post;
   for (let index = 0; index < outline.length; index++) {
@@ -40,8 +46,9 @@ function movePostInside(
       (Math.abs(getDotProduct(widthDirection, outwardNormal)) * widthMm +
         Math.abs(getCrossProduct(widthDirection, outwardNormal)) * thicknessMm) /
       2;
-    const projectionMm = reachMm - getDistanceToSegment(center, edge);
-    if (projectionMm > 0) center = movePoint(center, outwardNormal, -projectionMm);
+    if (depthMm < reachMm && getDistanceToSegment(center, edge) < widthMm * Math.SQRT1_2) {
+      center = movePoint(center, outwardNormal, depthMm - reachMm);
+    }
   }
   const shiftRatio = getDistance(post.center, center) / (widthMm * MAX_POST_SHIFT_RATIO);
   return {
@@ -51,50 +58,59 @@ function movePostInside(
 }
 
 function isPostUnderBeam({ center }: Post, beam: Beam, { postSection }: FrameSettings): boolean {
+  const centerline = getCenterline(beam);
+  const stationMm = getStation(centerline, center);
+  const { min, max } = getLongPointStations(beam);
   return (
-    Math.abs(getOffset(getCenterline(beam), center)) <= postSection.widthMm * MAX_POST_SHIFT_RATIO
+    Math.abs(getOffset(centerline, center)) <= postSection.widthMm / 2 &&
+    Math.max(min - stationMm, stationMm - max) <= MAX_CAP_REACH_MM
   );
+}
+
+/** Beyond a post at `point`, such an overhang is a cantilever but has no room for another post. */
+function isOverhangUnsupportable(end: BeamEnd, point: Point): boolean {
+  const overhangMm = getDistance(end.point, point);
+  const longPointMm = overhangMm + (end.cut?.overrunMm ?? 0);
+  return !end.cornerPost && longPointMm > MAX_CAP_OVERHANG_MM && overhangMm < MIN_POST_DISTANCE_MM;
 }
 
 /** Returns the corner and junction posts of each beam. */
 function layoutFixedPosts(
   beams: readonly Beam[],
   junctions: readonly Junction[],
-  outline: readonly Edge[],
+  outline: readonly BoundaryEdge[],
   settings: FrameSettings,
 ): Map<Beam, Set<Post>> {
   const postsByBeam = new Map(beams.map((beam) => [beam, new Set<Post>()]));
   const posts: Post[] = [];
-  const findNearbyPost = (point: Point, distanceMm: number): Post | undefined =>
-    posts.find(
+  const findOrAddPost = (candidate: Post, minDistanceMm: number): Post => {
+    const post = movePostInside(candidate, outline, settings);
+    const existing = posts.find(
       ({ center }) =>
-        Math.abs(center.x - point.x) < distanceMm && getDistance(center, point) < distanceMm,
+        Math.abs(center.x - post.center.x) < minDistanceMm &&
+        getDistance(center, post.center) < minDistanceMm,
     );
-  const createPost = (candidate: Post): Post => {
-    const post = movePostInside(candidate, outline, settings.postSection);
-    posts.push(post);
-    return post;
+    if (!existing) posts.push(post);
+    return existing ?? post;
   };
 
-  postsByBeam.forEach((beamPosts, { start, end }) => {
-    for (const { cornerPost } of [start, end]) {
+  const postDiagonalMm = Math.hypot(settings.postSection.widthMm, settings.postSection.thicknessMm);
+  postsByBeam.forEach((beamPosts, beam) => {
+    for (const { cornerPost } of [beam.start, beam.end]) {
       if (!cornerPost) continue;
-      beamPosts.add(
-        findNearbyPost(cornerPost.center, settings.beamInsetMm) ?? createPost(cornerPost),
-      );
+      const post = findOrAddPost(cornerPost, postDiagonalMm);
+      if (isPostUnderBeam(post, beam, settings)) beamPosts.add(post);
     }
   });
+  const walls = getHouseEdges(outline);
   for (const { beam, host, point } of junctions) {
-    const post =
-      findNearbyPost(point, MIN_JUNCTION_DISTANCE_MM) ??
-      createPost({ center: point, widthDirection: getPerpendicular(host.direction) });
-    if (
-      getDistance(post.center, point) > settings.beamInsetMm ||
-      !isPostUnderBeam(post, beam, settings)
-    )
+    if (walls.some((wall) => getDistanceToSegment(point, wall) < HOUSE_CLEARANCE_MM)) continue;
+    if (isOverhangUnsupportable(host.start, point) || isOverhangUnsupportable(host.end, point))
       continue;
-    postsByBeam.get(beam)?.add(post);
-    postsByBeam.get(host)?.add(post);
+    const candidate = { center: point, widthDirection: getPerpendicular(host.direction) };
+    const post = findOrAddPost(candidate, MIN_JUNCTION_DISTANCE_MM);
+    if (isPostUnderBeam(post, host, settings)) postsByBeam.get(host)?.add(post);
+    if (isPostUnderBeam(post, beam, settings)) postsByBeam.get(beam)?.add(post);
   }
   return postsByBeam;
 }
@@ -107,10 +123,10 @@ function getMeanOverrunMm({ cut }: BeamEnd, beamWidthMm: number): number {
 export function layoutPosts(
   beams: readonly Beam[],
   junctions: readonly Junction[],
-  outline: readonly Edge[],
+  outline: readonly BoundaryEdge[],
   settings: FrameSettings,
 ): SupportedBeam[] {
-  const { beamWidthMm, postSection, properties } = settings;
+  const { beamWidthMm, properties } = settings;
   return Array.from(layoutFixedPosts(beams, junctions, outline, settings), ([beam, fixedPosts]) => {
     const centerline = getCenterline(beam);
     const comparePosts = (a: Post, b: Post): number =>
@@ -129,7 +145,7 @@ export function layoutPosts(
     )) {
       const post = { center: getLinePoint(centerline, stationMm), widthDirection };
       // Only the shift across the beam applies, so that the spacing stays even.
-      const offsetMm = getOffset(centerline, movePostInside(post, outline, postSection).center);
+      const offsetMm = getOffset(centerline, movePostInside(post, outline, settings).center);
       posts.push({ center: getLinePoint(centerline, stationMm, offsetMm), widthDirection });
     }
     return { beam, posts: posts.sort(comparePosts) };

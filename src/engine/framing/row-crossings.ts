@@ -1,3 +1,4 @@
+import type { JoistLine } from './joist-lines';
 import type { Segment } from '../geometry/segment';
 
 export type RowCrossing<Obstacle> = { x: number; obstacle: Obstacle };
@@ -15,11 +16,20 @@ export function findRowCrossings<Obstacle extends Segment>(
     const obstacle = obstacles[index];
     const { start, end } = obstacle;
     if ((start.y < minY && end.y < minY) || (start.y > maxY && end.y > maxY)) continue;
-    const fraction = start.y === end.y ? 0 : (y - start.y) / (end.y - start.y);
+    if (start.y >= minY && start.y <= maxY && end.y >= minY && end.y <= maxY) {
+      crossings.push({ x: start.x, obstacle }, { x: end.x, obstacle });
+      continue;
+    }
+    const fraction = (y - start.y) / (end.y - start.y);
     const x = start.x + (end.x - start.x) * Math.min(1, Math.max(0, fraction));
     crossings.push({ x, obstacle });
   }
   return crossings.sort((a, b) => a.x - b.x);
+}
+
+/** Returns true when the joist, up to its long points, enters the strip around the line at `y`. */
+export function isJoistInRow({ start, end }: JoistLine, y: number, halfWidthMm: number): boolean {
+  return start.y - start.taperMm < y + halfWidthMm && end.y + end.taperMm > y - halfWidthMm;
 }
 
 export function hasCrossing(

@@ -3,7 +3,7 @@ import type { BoundaryEdge } from './boundary';
 import type { Line } from '../geometry/line';
 import { getCrossProduct, getDotProduct, getPerpendicular, type Point } from '../geometry/point';
 import type { Segment } from '../geometry/segment';
-import { TOLERANCE_MM } from '../units/units';
+import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
 
 /** An edge in local coordinates. The interior is at positive offsets from its line. */
 export type ZoneEdge = Segment &
@@ -19,8 +19,9 @@ export type ZoneEdge = Segment &
   };
 
 const MAX_STEEP_ANGLE_RAD = (25 * Math.PI) / 180;
-/** An edge is parallel to an axis when its ends differ by at most this value on the other axis. */
-const MAX_SKEW_MM = 2.5 * TOLERANCE_MM;
+/** Decking may overhang an end joist this far, so an edge skewed by no more needs no beam. */
+const MAX_SIDE_SKEW_MM = 1.25 * MM_PER_INCH;
+const MAX_SQUARE_SKEW_MM = 2.5 * TOLERANCE_MM;
 /** Below cos(45 degrees), so that rounding cannot flip the axis of a diagonal zone. */
 const MIN_AXIS_COMPONENT = 0.7;
 
@@ -44,7 +45,7 @@ export function createZoneEdge(edge: BoundaryEdge, axis: Point): ZoneEdge {
   const start = convertToLocal(axis, edge.start);
   const end = convertToLocal(axis, edge.end);
   const isShared = edge.kind === 'shared';
-  if (Math.abs(end.x - start.x) <= MAX_SKEW_MM) {
+  if (Math.abs(end.x - start.x) <= MAX_SIDE_SKEW_MM) {
     const direction = { x: 0, y: end.y > start.y ? 1 : -1 };
     const innerX = direction.y > 0 ? Math.min(start.x, end.x) : Math.max(start.x, end.x);
     const origin = { x: innerX, y: start.y };
@@ -62,6 +63,6 @@ export function createZoneEdge(edge: BoundaryEdge, axis: Point): ZoneEdge {
   const direction = convertToLocal(axis, edge.direction);
   const role = edge.kind === 'house' ? 'ledger' : 'beam';
   const isSteep = Math.abs(direction.x) < Math.sin(MAX_STEEP_ANGLE_RAD);
-  const isSquare = Math.abs(end.y - start.y) <= MAX_SKEW_MM;
+  const isSquare = Math.abs(end.y - start.y) <= MAX_SQUARE_SKEW_MM;
   return { start, end, origin: start, direction, role, isShared, isSteep, isSquare };
 }

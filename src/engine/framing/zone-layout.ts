@@ -11,6 +11,7 @@ import { createZoneEdge, getLayoutAxis } from './zone-edges';
 import type { ZoneBoundary } from './zones';
 import { getDistance, type Point } from '../geometry/point';
 import type { Segment } from '../geometry/segment';
+import { reverseVector } from '../geometry/vector';
 import { TOLERANCE_MM } from '../units/units';
 
 /** The frame of one zone, in the local coordinates of `axis`. */
@@ -36,10 +37,21 @@ function setBackBeam(beam: EdgeBeam, setbackMm: number, settings: FrameSettings)
   };
 }
 
-/** Joins `beams`, which all run toward +x, where one starts at the end of another. */
+function orientBeam({ start, end, direction, spanDirection }: Beam): Beam {
+  return direction.x > 0
+    ? { start, end, direction, spanDirection }
+    : { start: end, end: start, direction: reverseVector(direction), spanDirection };
+}
+
+function isBeamSquare({ start, end }: Beam): boolean {
+  return Math.abs(end.point.y - start.point.y) <= TOLERANCE_MM;
+}
+
+/** Joins the beams that are square to the joists where one starts at the end of another. */
 function mergeCollinearBeams(beams: readonly Beam[]): Beam[] {
+  const squareBeams = beams.filter(isBeamSquare).map(orientBeam);
   const merged: Beam[] = [];
-  for (const beam of [...beams].sort((a, b) => Math.round(a.start.point.x - b.start.point.x))) {
+  for (const beam of squareBeams.sort((a, b) => Math.round(a.start.point.x - b.start.point.x))) {
     const previous = merged.find(
       ({ end }) => getDistance(end.point, beam.start.point) <= TOLERANCE_MM,
     );
@@ -47,10 +59,10 @@ function mergeCollinearBeams(beams: readonly Beam[]): Beam[] {
       previous.end = beam.end;
       previous.spanDirection ??= beam.spanDirection;
     } else {
-      merged.push({ ...beam });
+      merged.push(beam);
     }
   }
-  return merged;
+  return [...merged, ...beams.filter((beam) => !isBeamSquare(beam))];
 }
 
 export function layoutZone(zone: ZoneBoundary, settings: FrameSettings): ZoneLayout {
@@ -75,7 +87,7 @@ export function layoutZone(zone: ZoneBoundary, settings: FrameSettings): ZoneLay
     [...insetBeams, ...setbackBeams],
     settings,
   );
-  const rowBeams = mergeCollinearBeams([...setbackBeams, ...interiorBeams]);
+  const rowBeams = [...setbackBeams, ...interiorBeams];
 
   // Hangers restrain the joists at a flush beam, and the rim does so over an inset beam.
   const blockedBeams = settings.isFlush ? [] : rowBeams;
@@ -88,7 +100,7 @@ export function layoutZone(zone: ZoneBoundary, settings: FrameSettings): ZoneLay
     perimeter,
     joistLines,
     joistSpans: plan.spans,
-    beams: [...insetBeams, ...rowBeams],
+    beams: mergeCollinearBeams([...insetBeams, ...rowBeams]),
     blocks,
   };
 }

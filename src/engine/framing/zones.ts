@@ -1,6 +1,7 @@
 import {
   createBoundary,
   getCyclicItem,
+  getHouseEdges,
   getTurnSine,
   type BoundaryEdge,
   type Corner,
@@ -25,10 +26,6 @@ const MIN_WING_SIZE_MM = 900;
 function selectLongerEdge(a: BoundaryEdge, b: BoundaryEdge): BoundaryEdge {
   if (Math.abs(a.lengthMm - b.lengthMm) > TOLERANCE_MM) return a.lengthMm > b.lengthMm ? a : b;
   return Math.abs(b.end.x - b.start.x) > Math.abs(a.end.x - a.start.x) + TOLERANCE_MM ? b : a;
-}
-
-export function getHouseEdges(edges: readonly BoundaryEdge[]): BoundaryEdge[] {
-  return edges.filter((edge) => edge.kind === 'house');
 }
 
 function selectJoistDirection(edges: readonly BoundaryEdge[]): Point {
