@@ -1,0 +1,101 @@
+import { ShapeUtils, Vector2 } from 'three';
+
+import {
+  getCrossProduct3,
+  getDotProduct3,
+  movePoint3,
+  normalizeVector3,
+  scaleVector3,
+  subtractPoints3,
+  UP,
+} from './vector3';
+import type { Interval } from '../../engine/geometry/clipping';
+import { createPoint3, type Point, type Point3 } from '../../engine/geometry/point';
+import type { Prism } from '../../engine/members/member-prism';
+
+/**
+ * A planar polygon. `indexes` holds three indexes into `points` for each triangle, ordered so that
+ * the cross product of the triangle's consecutive edges points along the unit vector `normal`.
+ */
+export type Face = { points: Point3[]; normal: Point3; indexes: readonly number[] };
+
+export const QUAD_INDEXES = [0, 1, 2, 0, 2, 3];
+
+const X_AXIS: Point3 = { x: 1, y: 0, z: 0 };
+const MIN_LEVEL_NORMAL_Z = 0.9999;
+
+/** Returns a horizontal unit vector that is perpendicular to `normal`. */
+export function getLevelTangent(normal: Point3): Point3 {
+  return Math.abs(normal.z) > MIN_LEVEL_NORMAL_Z
+    ? X_AXIS
+    : normalizeVector3(getCrossProduct3(UP, normal));
+}
+
+/** Newell's method, which is also correct for a concave polygon. */
+function getPolygonNormal(points: Point3[]): Point3 {
+  const sum = { x: 0, y: 0, z: 0 };
+  let previous = points[points.length - 1];
+  for (const point of points) {
+    sum.x += (previous.y - point.y) * (previous.z + point.z);
+    sum.y += (previous.z - point.z) * (previous.x + point.x);
+    sum.z += (previous.x - point.x) * (previous.y + point.y);
+    previous = point;
+  }
+  return normalizeVector3(sum);
+}
+
+/** Returns true when the diagonal from point 0 to point 2 lies inside the quadrilateral. */
+function hasInteriorDiagonal(quad: Point3[], normal: Point3): boolean {
+  const across = getCrossProduct3(normal, subtractPoints3(quad[2], quad[0]));
+  const diagonalOffset = getDotProduct3(quad[0], across);
+  return (
+    getDotProduct3(quad[1], across) <= diagonalOffset &&
+    getDotProduct3(quad[3], across) >= diagonalOffset
+  );
+}
+
+function triangulatePolygon(points: Point3[], normal: Point3): readonly number[] {
+  if (points.length === 4 && hasInteriorDiagonal(points, normal)) return QUAD_INDEXES;
+  const tangent = getLevelTangent(normal);
+  const bitangent = getCrossProduct3(normal, tangent);
+  const contour = points.map(
+    (point) => new Vector2(getDotProduct3(point, tangent), getDotProduct3(point, bitangent)),
+  );
+  return ShapeUtils.triangulateShape(contour, []).flat();
+}
+
+/** Returns the side of `polygon`, of either winding, that is visible from the direction `facing`. */
+export function createFace(polygon: Point3[], facing: Point3): Face {
+  const windingNormal = getPolygonNormal(polygon);
+  const isReversed = getDotProduct3(windingNormal, facing) < 0;
+  const points = isReversed ? polygon.slice().reverse() : polygon;
+  const normal = isReversed ? scaleVector3(windingNormal, -1) : windingNormal;
+  return { points, normal, indexes: triangulatePolygon(points, normal) };
+}
+
+/** Returns the outward faces of `prism`. */
+export function getPrismFaces({ base, extrusion }: Prism): Face[] {
+  const { points, normal, indexes } = createFace(base, extrusion);
+  const sweptPoints = points.map((point) => movePoint3(point, extrusion, 1));
+  const faces: Face[] = [
+    { points: sweptPoints, normal, indexes },
+    { points, normal: scaleVector3(normal, -1), indexes: indexes.slice().reverse() },
+  ];
+  for (let index = 0; index < points.length; index++) {
+    const nextIndex = (index + 1) % points.length;
+    const edge = subtractPoints3(points[nextIndex], points[index]);
+    faces.push({
+      points: [points[index], points[nextIndex], sweptPoints[nextIndex], sweptPoints[index]],
+      normal: normalizeVector3(getCrossProduct3(edge, extrusion)),
+      indexes: QUAD_INDEXES,
+    });
+  }
+  return faces;
+}
+
+export function createVerticalPrism(footprint: Point[], heights: Interval): Prism {
+  return {
+    base: footprint.map((point) => createPoint3(point, heights.min)),
+    extrusion: scaleVector3(UP, heights.max - heights.min),
+  };
+}

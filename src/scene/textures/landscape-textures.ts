@@ -1,0 +1,89 @@
+import { Color, MathUtils } from 'three';
+
+import { createNoise } from './noise';
+import { CHANNEL_COUNT, createBitmap, setPixel, type Bitmap } from '../bitmap';
+
+const GRASS = { size: 256, bladeCount: 9000, bladeLength: 7 };
+const LEAVES = { size: 128, count: 75, length: 17, halfWidth: 4.5, backgroundValue: 150 };
+const SKY = {
+  width: 512,
+  height: 96,
+  horizonColor: new Color('#dcebf5'),
+  zenithColor: new Color('#4f93dc'),
+};
+
+/** Short strokes over a mottled ground. Its color makes it a lawn or bark mulch. */
+export function createGrassBitmap(): Bitmap {
+  const { size, bladeCount, bladeLength } = GRASS;
+  const bitmap = createBitmap(size, size);
+  const tufts = createNoise(bitmap, { columnCount: 18, rowCount: 18, seed: 10 });
+  for (let index = 0; index < tufts.length; index++) {
+    const brightness = 0.36 + 0.2 * tufts[index];
+    setPixel(bitmap, index, brightness, brightness, brightness);
+  }
+  for (let bladeIndex = 0; bladeIndex < bladeCount; bladeIndex++) {
+    const rootIndex = Math.floor(MathUtils.seededRandom() * tufts.length);
+    const angleRad = MathUtils.seededRandom() * Math.PI;
+    const stepX = Math.cos(angleRad);
+    const stepY = Math.sin(angleRad);
+    const brightness = 0.42 + 0.42 * MathUtils.seededRandom() + 0.16 * tufts[rootIndex];
+    const dryness = 0.85 + 0.35 * MathUtils.seededRandom();
+    for (let step = 0; step < bladeLength; step++) {
+      const index =
+        rootIndex + tufts.length + Math.round(step * stepY) * size + Math.round(step * stepX);
+      setPixel(bitmap, index % tufts.length, brightness * dryness, brightness, brightness);
+    }
+  }
+  return bitmap;
+}
+
+/** A round cluster of leaves on a transparent background. */
+export function createLeafBitmap(): Bitmap {
+  const { size, count, length, halfWidth } = LEAVES;
+  const bitmap = createBitmap(size, size);
+  // Filtering blends the color of transparent pixels into the leaves, so it must not be black.
+  bitmap.pixels.fill(LEAVES.backgroundValue);
+  for (let offset = CHANNEL_COUNT - 1; offset < bitmap.pixels.length; offset += CHANNEL_COUNT)
+    bitmap.pixels[offset] = 0;
+
+  for (let leafIndex = 0; leafIndex < count; leafIndex++) {
+    const bearingRad = MathUtils.seededRandom(leafIndex) * 2 * Math.PI;
+    const distance = Math.sqrt(MathUtils.seededRandom()) * (size / 2 - length - 2);
+    const stemX = size / 2 + Math.cos(bearingRad) * distance;
+    const stemY = size / 2 + Math.sin(bearingRad) * distance;
+    const angleRad = bearingRad + 2 * MathUtils.seededRandom() - 1;
+    const [cosine, sine] = [Math.cos(angleRad), Math.sin(angleRad)];
+    const leafBrightness = 0.45 + 0.55 * MathUtils.seededRandom();
+    // A step below 1 / sqrt(2) leaves no pixel of a rotated leaf uncovered.
+    for (let along = 0; along < length; along += 0.7) {
+      const maxAcross = halfWidth * Math.sin((Math.PI * along) / length);
+      for (let across = -maxAcross; across < maxAcross; across += 0.7) {
+        const x = Math.round(stemX + along * cosine - across * sine);
+        const y = Math.round(stemY + along * sine + across * cosine);
+        const brightness = across < 0 ? leafBrightness : 0.82 * leafBrightness;
+        setPixel(bitmap, y * size + x, brightness, brightness, brightness);
+      }
+    }
+  }
+  return bitmap;
+}
+
+/** A panorama from the horizon to the zenith, with thin clouds. */
+export function createSkyBitmap(): Bitmap {
+  const { width, height } = SKY;
+  const bitmap = createBitmap(width, height);
+  const banks = createNoise(bitmap, { columnCount: 18, rowCount: 17, seed: 11 });
+  const wisps = createNoise(bitmap, { columnCount: 70, rowCount: 48, seed: 12 });
+  for (let y = 0; y < height; y++) {
+    const elevationFraction = y / (height - 1);
+    const { r, g, b } = SKY.zenithColor
+      .clone()
+      .lerp(SKY.horizonColor, (1 - elevationFraction) ** 7);
+    for (let index = y * width; index < (y + 1) * width; index++) {
+      const density = 0.72 * banks[index] + 0.28 * wisps[index];
+      const cloud = MathUtils.smoothstep(density, 0.52, 0.85) * (1 - elevationFraction) ** 2;
+      setPixel(bitmap, index, r + (1 - r) * cloud, g + (1 - g) * cloud, b + (1 - b) * cloud);
+    }
+  }
+  return bitmap;
+}
