@@ -99,7 +99,9 @@ export class EntitlementController {
         );
       } catch (error) {
         const entitlement = applyExpiry(this.entitlement, Date.now());
-        if (entitlement !== this.entitlement) await this.saveEntitlement(entitlement);
+        // An unchanged value restarts the expiry timer, but must not replace an unread cache.
+        if (entitlement === this.entitlement) this.entitlement$.next(entitlement);
+        else await this.saveEntitlement(entitlement);
         throw error;
       }
     });
