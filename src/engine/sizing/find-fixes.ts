@@ -1,3 +1,5 @@
+import memoize from 'memoize-one';
+
 import { describePropertyChanges } from './describe-changes';
 import {
   evaluateDesign,
@@ -11,6 +13,7 @@ import { FIX_STRATEGIES, type FixCandidate } from './fix-strategies';
 import { formatUtilization } from '../checks/describe-report';
 import type { IssueGroup } from '../checks/issue';
 import { RULES } from '../checks/rules/all-rules';
+import type { DeckDesign } from '../design/deck-design';
 import { formatCount } from '../units/format';
 import type { Units } from '../units/units';
 
@@ -23,15 +26,30 @@ export type Fix = FixCandidate & {
 /** A failing rule may not get worse by more than this utilization, which is rounding. */
 const UTILIZATION_TOLERANCE = 0.005;
 
-function isVerifiedFix(current: Evaluation, group: IssueGroup, result: Evaluation): boolean {
-  const isCleared = !result.report.issueGroups.some(
+// The issue groups of one design share most of their candidates, so each is framed only once.
+const getCandidateCache = memoize((_design: DeckDesign) => new Map<string, Evaluation>());
+const getFixAllResult = memoize(fixAllIssues);
+
+function evaluateCandidate({ design }: Evaluation, { changes }: FixCandidate): Evaluation {
+  const cache = getCandidateCache(design);
+  const key = JSON.stringify(changes);
+  const evaluation = cache.get(key) ?? evaluateDesign(design, changes);
+  cache.set(key, evaluation);
+  return evaluation;
+}
+
+function hasIssueGroup({ report }: Evaluation, group: IssueGroup): boolean {
+  return report.issueGroups.some(
     ({ rule, severity }) => rule === group.rule && severity === group.severity,
   );
+}
+
+function isVerifiedFix(current: Evaluation, group: IssueGroup, result: Evaluation): boolean {
   const isExistingFailure = ({ rule, utilization }: IssueGroup): boolean => {
     const existing = findFailure(current, rule);
     return existing !== undefined && utilization <= existing.utilization + UTILIZATION_TOLERANCE;
   };
-  return isCleared && getFailures(result).every(isExistingFailure);
+  return !hasIssueGroup(result, group) && getFailures(result).every(isExistingFailure);
 }
 
 function describeEffect(current: Evaluation, group: IssueGroup, result: Evaluation): string {
@@ -49,9 +67,13 @@ function describeEffect(current: Evaluation, group: IssueGroup, result: Evaluati
 
 /** Returns the first verified candidate that leaves no warning, or else the first verified one. */
 function selectFix(current: Evaluation, group: IssueGroup, candidates: FixCandidate[]): Fix | null {
+  const largestChange = candidates.at(-1);
+  if (!largestChange || hasIssueGroup(evaluateCandidate(current, largestChange), group))
+    return null;
+
   let fixWithWarning: Fix | null = null;
   for (const candidate of candidates) {
-    const result = evaluateDesign(current.design, candidate.changes);
+    const result = evaluateCandidate(current, candidate);
     if (!isVerifiedFix(current, group, result)) continue;
     const fix = { ...candidate, effect: describeEffect(current, group, result) };
     if (!result.report.issueGroups.some(({ rule }) => rule === group.rule)) return fix;
@@ -61,7 +83,7 @@ function selectFix(current: Evaluation, group: IssueGroup, candidates: FixCandid
 }
 
 function findCombinedFix(current: Evaluation, group: IssueGroup, units: Units): Fix[] {
-  const result = fixAllIssues(current.design);
+  const result = getFixAllResult(current.design);
   if (!isVerifiedFix(current, group, result)) return [];
   const changes = result.design.properties;
   const effect = describePropertyChanges(current.design.properties, changes, units).join(' · ');

@@ -9,7 +9,7 @@ import { repairDetails, sizeStructure } from './size-structure';
 import type { DeckDesign } from '../design/deck-design';
 
 export const UNRESOLVED_FAILURE_MESSAGE =
-  'No framing in the tables makes this deck pass. Change its shape or height, or ask an engineer.';
+  'No framing in the tables makes this deck pass. Change its shape, height or stairs, or ask an engineer.';
 
 /**
  * Resolves every issue that properties can resolve, and keeps the sizes that already suffice.

@@ -81,7 +81,11 @@ const thickenDecking: FixStrategy = () => [
   { title: 'Use 2×6 wood decking', changes: { deckingType: 'wood_2x6' } },
 ];
 
-const addRailing: FixStrategy = () => [{ title: 'Add a railing', changes: { railing: true } }];
+const addRailing: FixStrategy = ({ design }) => [
+  design.properties.joistSize === '2x6'
+    ? { title: 'Add a railing on 2×8 joists', changes: { railing: true, joistSize: '2x8' } }
+    : { title: 'Add a railing', changes: { railing: true } },
+];
 
 function formatStairTitle(verb: string, stairCount: number): string {
   return stairCount === 1 ? `${verb} the stair` : `${verb} ${stairCount} stairs`;
@@ -111,6 +115,7 @@ const removeAllStairs: FixStrategy = ({ design }) => [
 /** At most three strategies for each rule that properties can resolve, in a builder's order. */
 export const FIX_STRATEGIES: Partial<Record<RuleId, FixStrategy[]>> = {
   member_unsupported: [resetCantilever, addInteriorBeams],
+  // Shallower members need more supports, so only the combined fix applies.
   ground_clearance: [],
   joist_span: [deepenJoists, reduceJoistSpacing, addInteriorBeams],
   joist_cantilever: [resetCantilever, deepenJoists],
