@@ -1,4 +1,5 @@
 /** Decides the setback of each edge beam and the interior beam rows that each joist needs. */
+import { isBeamSquare } from './beam';
 import type { EdgeBeam } from './edge-beams';
 import type { FrameSettings } from './frame-settings';
 import type { JoistSpan, JoistSupport } from './joist-spans';
@@ -16,6 +17,8 @@ export type RowPlan = { setbacks: Setbacks; spans: JoistSpan[]; rowYs: number[] 
 /** An interior beam is at least this far from the other supports of its joists. */
 const MIN_SUPPORT_GAP_MM = 600;
 const SETBACK_STEP_MM = 25;
+/** A row moves this far to continue the line of an edge beam. */
+const MAX_ROW_SHIFT_MM = 150;
 /** A joist does without a row when it then uses at most this fraction of its allowed span. */
 const MAX_UNASSISTED_UTILIZATION = 0.88;
 /** It may exceed the pitch by this factor, which keeps every row under the longest joists. */
@@ -55,6 +58,19 @@ function selectRequiredRows(
   return ys;
 }
 
+/** Returns the y of each edge beam that is square to the joists and has no setback. */
+function findFixedBeamYs(spans: readonly JoistSpan[], setbacks: Setbacks): number[] {
+  const ys = new Set<number>();
+  const addSupport = ({ y, beam }: JoistSupport): void => {
+    if (beam && !setbacks.has(beam) && isBeamSquare(beam)) ys.add(y);
+  };
+  for (const { first, last } of spans) {
+    addSupport(first);
+    addSupport(last);
+  }
+  return [...ys];
+}
+
 function planRows(
   baseSpans: readonly JoistSpan[],
   setbacks: Setbacks,
@@ -76,8 +92,11 @@ function planRows(
   const pitchMm = getSpanMm(longest) / Math.min(interiorBeamCount + 1, maxBayCount);
   const minY = Math.min(...spans.map((span) => span.first.y));
   const maxY = Math.max(...spans.map((span) => span.last.y));
+  const fixedYs = findFixedBeamYs(spans, setbacks);
   const rowYs: number[] = [];
-  for (let y = minY + ((longest.first.y - minY) % pitchMm); y < maxY; y += pitchMm) rowYs.push(y);
+  for (let y = minY + ((longest.first.y - minY) % pitchMm); y < maxY; y += pitchMm) {
+    rowYs.push(fixedYs.find((fixedY) => Math.abs(fixedY - y) <= MAX_ROW_SHIFT_MM) ?? y);
+  }
 
   const tableSpanMm = getMaxUnassistedSpanMm(settings);
   const maxSpanMm =

@@ -1,7 +1,8 @@
 import { convertEndToDesign, type BoardEnd } from './board';
-import { convertToDesign } from './zone-edges';
+import { convertToDesign, convertVectorToDesign } from './zone-edges';
+import type { Line } from '../geometry/line';
 import type { Point } from '../geometry/point';
-import { MM_PER_INCH } from '../units/units';
+import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
 
 /** A post or pier. The wider face of a post is parallel to widthDirection. */
 export type Post = { center: Point; widthDirection: Point };
@@ -39,20 +40,25 @@ export function createFreeEnd(point: Point, reachMm = 0): BeamEnd {
   return { point, cut: null, cornerPost: null, reachMm };
 }
 
-function convertBeamEndToDesign(axis: Point, end: BeamEnd): BeamEnd {
+/** Returns true when `beam`, in local coordinates, is perpendicular to the joists. */
+export function isBeamSquare({ start, end }: Beam): boolean {
+  return Math.abs(end.point.y - start.point.y) <= TOLERANCE_MM;
+}
+
+function convertBeamEndToDesign(axis: Line, end: BeamEnd): BeamEnd {
   const { point, cut } = convertEndToDesign(axis, end);
   const cornerPost = end.cornerPost && {
     center: convertToDesign(axis, end.cornerPost.center),
-    widthDirection: convertToDesign(axis, end.cornerPost.widthDirection),
+    widthDirection: convertVectorToDesign(axis, end.cornerPost.widthDirection),
   };
   return { point, cut, cornerPost, reachMm: end.reachMm };
 }
 
-export function convertBeamToDesign(axis: Point, beam: Beam): Beam {
+export function convertBeamToDesign(axis: Line, beam: Beam): Beam {
   return {
     start: convertBeamEndToDesign(axis, beam.start),
     end: convertBeamEndToDesign(axis, beam.end),
-    direction: convertToDesign(axis, beam.direction),
-    spanDirection: beam.spanDirection && convertToDesign(axis, beam.spanDirection),
+    direction: convertVectorToDesign(axis, beam.direction),
+    spanDirection: beam.spanDirection && convertVectorToDesign(axis, beam.spanDirection),
   };
 }

@@ -16,18 +16,20 @@ const MAX_UNBLOCKED_SPAN_MM = 8 * MM_PER_FOOT;
 /** A shorter block splits when it is nailed. */
 const MIN_BLOCK_LENGTH_MM = 4 * MM_PER_INCH;
 const MIN_RIM_DISTANCE_MM = 4 * MM_PER_INCH;
+/** Blocks on each side of a bay that is too narrow for one are still in the same run. */
+const MAX_ROW_GAP_MM = MIN_BLOCK_LENGTH_MM + 2 * FRAMING_THICKNESS_MM;
 
 /** The rim restrains a joist this close to its end. */
 function isNearJoistEnd({ line }: JoistSpan, y: number): boolean {
   return y - line.start.y < MIN_RIM_DISTANCE_MM || line.end.y - y < MIN_RIM_DISTANCE_MM;
 }
 
-/** Returns a block at `y` for each bay between adjacent `joists` that `isBayBlocked` accepts. */
+/** Returns a block at `y` for each bay between two adjacent `joists` that `isBlocked` accepts. */
 function layoutBlockRow(
   joists: readonly JoistSpan[],
   faces: readonly Face[],
   y: number,
-  isBayBlocked: (left: JoistSpan, right: JoistSpan) => boolean,
+  isBlocked: (joist: JoistSpan) => boolean,
 ): Segment[] {
   const rowJoists = joists.filter(({ line }) => isJoistInRow(line, y, HALF_THICKNESS_MM));
   const crossings = findRowCrossings(faces, y, HALF_THICKNESS_MM);
@@ -35,7 +37,8 @@ function layoutBlockRow(
   for (let index = 1; index < rowJoists.length; index++) {
     const left = rowJoists[index - 1];
     const right = rowJoists[index];
-    if (!isBayBlocked(left, right) || isNearJoistEnd(left, y) || isNearJoistEnd(right, y)) continue;
+    if (!isBlocked(left) || !isBlocked(right)) continue;
+    if (isNearJoistEnd(left, y) || isNearJoistEnd(right, y)) continue;
     const startX = left.line.x + HALF_THICKNESS_MM;
     const endX = right.line.x - HALF_THICKNESS_MM;
     if (
@@ -57,12 +60,8 @@ export function layoutBeamBlocking(
   // The margin includes an end joist that passes beside the end of the beam.
   const minX = beam.start.point.x - FRAMING_THICKNESS_MM;
   const maxX = beam.end.point.x + FRAMING_THICKNESS_MM;
-  return layoutBlockRow(
-    joists,
-    faces,
-    beam.start.point.y,
-    (left, right) => left.line.x > minX && right.line.x < maxX,
-  );
+  const beamJoists = joists.filter(({ line }) => line.x > minX && line.x < maxX);
+  return layoutBlockRow(beamJoists, faces, beam.start.point.y, () => true);
 }
 
 function findLongSpans(joist: JoistSpan): ClearSpan[] {
@@ -77,13 +76,25 @@ function isInMiddleHalf({ min, max }: Interval, y: number): boolean {
   return Math.abs(y - (min + max) / 2) <= (max - min) / 4;
 }
 
+/** A single block at the tip of a row stiffens nothing, so it is omitted. */
+function hasAdjacentBlock(
+  { start, end }: Segment,
+  index: number,
+  row: readonly Segment[],
+): boolean {
+  const isPreviousAdjacent = index > 0 && start.x - row[index - 1].end.x < MAX_ROW_GAP_MM;
+  return (
+    isPreviousAdjacent ||
+    (index + 1 < row.length && row[index + 1].start.x - end.x < MAX_ROW_GAP_MM)
+  );
+}
+
 /** Returns rows of blocks in the middle half of every span over MAX_UNBLOCKED_SPAN_MM. */
 export function layoutMidSpanBlocking(
   joists: readonly JoistSpan[],
   faces: readonly Face[],
 ): Segment[] {
-  const longSpansByJoist = new Map(joists.map((joist) => [joist, findLongSpans(joist)]));
-  const longSpans = [...longSpansByJoist.values()].flat();
+  const longSpans = joists.flatMap(findLongSpans);
   // The longest spans set the rows and shorter spans join them, so that each row is straight.
   longSpans.sort((a, b) => Math.round(b.max - b.min - (a.max - a.min)));
   const rows: { y: number; joists: Set<JoistSpan> }[] = [];
@@ -93,19 +104,7 @@ export function layoutMidSpanBlocking(
     else rows.push({ y: (span.min + span.max) / 2, joists: new Set([span.joist]) });
   }
 
-  return rows.flatMap((row) => {
-    const hasLongSpan = (joist: JoistSpan): boolean =>
-      longSpansByJoist
-        .get(joist)
-        ?.some(
-          ({ min, max }) =>
-            min + FRAMING_THICKNESS_MM * 2 < row.y && max - FRAMING_THICKNESS_MM * 2 > row.y,
-        ) ?? false;
-    return layoutBlockRow(
-      joists,
-      faces,
-      row.y,
-      (left, right) => row.joists.has(left) && hasLongSpan(right),
-    );
-  });
+  return rows.flatMap((row) =>
+    layoutBlockRow(joists, faces, row.y, (joist) => row.joists.has(joist)).filter(hasAdjacentBlock),
+  );
 }

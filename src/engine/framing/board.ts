@@ -1,5 +1,5 @@
 import { HALF_THICKNESS_MM } from './frame-settings';
-import { convertToDesign } from './zone-edges';
+import { convertToDesign, convertVectorToDesign } from './zone-edges';
 import { clipPolygonToHalfPlane, type Interval } from '../geometry/clipping';
 import { getLinePoint, getStation, type Line } from '../geometry/line';
 import { getCrossProduct, getDotProduct, type Point } from '../geometry/point';
@@ -58,13 +58,13 @@ export function getLongPointStations(board: Board): Interval {
   };
 }
 
-export function convertEndToDesign(axis: Point, { point, cut }: BoardEnd): BoardEnd {
+export function convertEndToDesign(axis: Line, { point, cut }: BoardEnd): BoardEnd {
   return {
     point: convertToDesign(axis, point),
     cut: cut && {
       line: {
         origin: convertToDesign(axis, cut.line.origin),
-        direction: convertToDesign(axis, cut.line.direction),
+        direction: convertVectorToDesign(axis, cut.line.direction),
       },
       overrunMm: cut.overrunMm,
     },

@@ -11,7 +11,7 @@ import { createMemberKind, HALF_THICKNESS_MM, type FrameSettings } from './frame
 import type { JoistEnd, JoistLine } from './joist-lines';
 import { getFlushHeights } from './levels';
 import type { EdgeBoard, Face } from './perimeter';
-import { convertToDesign } from './zone-edges';
+import { convertToDesign, convertVectorToDesign } from './zone-edges';
 import type { ZoneLayout } from './zone-layout';
 import type { FramingSize } from '../design/deck-design';
 import { getOffset, type Line } from '../geometry/line';
@@ -59,7 +59,7 @@ function addPerimeterBoard(
   const designBoard = {
     start: convertEndToDesign(axis, board.start),
     end: convertEndToDesign(axis, board.end),
-    direction: convertToDesign(axis, board.direction),
+    direction: convertVectorToDesign(axis, board.direction),
   };
   addPly(builder, designBoard, {
     kind: createMemberKind(settings, isLedger ? 'ledger' : 'rim', size),
@@ -131,13 +131,13 @@ function addJoistPiece(
   builder: MemberBuilder,
   kind: MemberKind,
   piece: JoistPiece,
-  axis: Point,
+  axis: Line,
   { joistHeights }: FrameSettings,
 ): void {
   const { x, start, end } = piece;
   if (start.cutLines.length + end.cutLines.length > 0) {
     const footprint = createJoistFootprint(piece).map((point) => convertToDesign(axis, point));
-    builder.addFootprint(kind, footprint, getPerpendicular(axis), joistHeights);
+    builder.addFootprint(kind, footprint, getPerpendicular(axis.direction), joistHeights);
     return;
   }
   const centerline = {

@@ -7,7 +7,7 @@ import { getBounds } from '../geometry/bounds';
 import type { Interval } from '../geometry/clipping';
 import { getCrossProduct, subtractPoints, type Point } from '../geometry/point';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
-import { TOLERANCE_MM } from '../units/units';
+import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
 
 /** Where a joist's centerline meets a face. Its long point is taperMm beyond y. */
 export type JoistEnd = { y: number; faceIndex: number; taperMm: number };
@@ -19,6 +19,8 @@ export type JoistLine = { x: number; start: JoistEnd; end: JoistEnd };
 const MIN_JOIST_LENGTH_MM = 150;
 /** The tip of a longer taper is cut off square. */
 const MAX_TAPER_MM = 75;
+/** Leaves 4 in beside an end joist, for the flanges of two hangers and for a block. */
+const MIN_LAYOUT_PITCH_MM = FRAMING_THICKNESS_MM + 4 * MM_PER_INCH;
 const BOTH_SIGNS = [-1, 1];
 const UNBOUNDED_RANGE: Interval = { min: -Infinity, max: Infinity };
 
@@ -76,12 +78,14 @@ function findStraddledPoint(
   );
 }
 
-function findOverlappingJoist(
+/** Returns a joist that runs beside `line` with less than pitchMm between their centerlines. */
+function findAdjacentJoist(
   { x, start, end }: JoistLine,
   joists: readonly JoistLine[],
+  pitchMm: number,
 ): JoistLine | undefined {
-  const minX = x - FRAMING_THICKNESS_MM + TOLERANCE_MM / 2;
-  const maxX = x + FRAMING_THICKNESS_MM - TOLERANCE_MM / 2;
+  const minX = x - pitchMm + TOLERANCE_MM / 2;
+  const maxX = x + pitchMm - TOLERANCE_MM / 2;
   return joists.find(
     (joist) => joist.x > minX && joist.x < maxX && joist.start.y < end.y && joist.end.y > start.y,
   );
@@ -100,7 +104,12 @@ export function layoutJoistLines(
    * Adds the joists at `x` that overlap yRange. An obstructed joist moves aside in the directions
    * of shiftSigns instead of being omitted, so no bay is wider than spacingMm.
    */
-  function addJoists(x: number, yRange: Interval, shiftSigns: readonly number[]): void {
+  function addJoists(
+    x: number,
+    yRange: Interval,
+    shiftSigns: readonly number[],
+    minPitchMm = FRAMING_THICKNESS_MM,
+  ): void {
     for (const line of clipJoistLine(faces, x)) {
       if (line.end.y <= yRange.min || line.start.y >= yRange.max) continue;
       const range = {
@@ -112,15 +121,16 @@ export function layoutJoistLines(
         for (const sign of shiftSigns) addJoists(point.x + sign * HALF_THICKNESS_MM, range, [sign]);
         continue;
       }
-      const other = findOverlappingJoist(line, joists);
+      const other = findAdjacentJoist(line, joists, minPitchMm);
       if (!other) {
         joists.push(line);
         continue;
       }
       const sign = Math.sign(x - other.x);
-      if (Math.abs(x - other.x) > TOLERANCE_MM && shiftSigns.includes(sign)) {
-        addJoists(other.x + sign * FRAMING_THICKNESS_MM, range, [sign]);
-      }
+      const distanceMm = Math.abs(x - other.x);
+      if (distanceMm <= TOLERANCE_MM || !shiftSigns.includes(sign)) continue;
+      const isSistered = distanceMm <= FRAMING_THICKNESS_MM + TOLERANCE_MM;
+      addJoists(other.x + sign * (isSistered ? FRAMING_THICKNESS_MM : minPitchMm), range, [sign]);
     }
   }
 
@@ -133,7 +143,7 @@ export function layoutJoistLines(
 
   const { minX, maxX } = getBounds(edges.map((edge) => edge.start));
   for (let index = 1; minX + index * spacingMm < maxX - HALF_THICKNESS_MM; index++) {
-    addJoists(minX + index * spacingMm, UNBOUNDED_RANGE, BOTH_SIGNS);
+    addJoists(minX + index * spacingMm, UNBOUNDED_RANGE, BOTH_SIGNS, MIN_LAYOUT_PITCH_MM);
   }
   return joists.sort((a, b) =>
     Math.abs(a.x - b.x) > TOLERANCE_MM ? a.x - b.x : a.start.y - b.start.y,

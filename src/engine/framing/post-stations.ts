@@ -5,6 +5,8 @@ import { divideEvenly } from '../geometry/divide-evenly';
 import { MAX_CANTILEVER_RATIO } from '../tables/joist-limits';
 import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
 
+/** A cantilever exceeds BEAM_CANTILEVER_MM, up to this length, where that saves a post. */
+const MAX_FREE_END_CANTILEVER_MM = 15 * MM_PER_INCH;
 /** Beyond a shared post, a beam may overhang this far rather than get a second post beside it. */
 const MAX_SHARED_POST_OVERHANG_MM = 24 * MM_PER_INCH;
 /** Center distance at which two posts of the largest size, one of them rotated, do not touch. */
@@ -12,15 +14,12 @@ export const MIN_POST_DISTANCE_MM = 225;
 
 /** Returns the cantilever at each of the freeEndCount free ends of a beam part of lengthMm. */
 function getCantileverMm(lengthMm: number, freeEndCount: number, maxSpacingMm: number): number {
-  const supportedMm = lengthMm - freeEndCount * BEAM_CANTILEVER_MM;
-  const spanCount = Math.max(1, Math.ceil((supportedMm - TOLERANCE_MM) / maxSpacingMm));
-  const cantileverMm = lengthMm / (spanCount / MAX_CANTILEVER_RATIO + freeEndCount);
-  if (cantileverMm >= BEAM_CANTILEVER_MM) return BEAM_CANTILEVER_MM;
-  // A shorter cantilever lengthens the spans, which can then exceed maxSpacingMm.
-  const isSpacingExceeded = cantileverMm / MAX_CANTILEVER_RATIO > maxSpacingMm;
-  return isSpacingExceeded
-    ? lengthMm / ((spanCount + 1) / MAX_CANTILEVER_RATIO + freeEndCount)
-    : cantileverMm;
+  const maxCantileverMm = Math.min(MAX_FREE_END_CANTILEVER_MM, maxSpacingMm * MAX_CANTILEVER_RATIO);
+  const supportedMm = lengthMm - freeEndCount * maxCantileverMm;
+  const spanCount = Math.max(1, Math.ceil((supportedMm - TOLERANCE_MM / 2) / maxSpacingMm));
+  const requiredMm = (lengthMm - spanCount * maxSpacingMm) / freeEndCount;
+  const quarterSpanMm = lengthMm / (spanCount / MAX_CANTILEVER_RATIO + freeEndCount);
+  return Math.min(Math.max(BEAM_CANTILEVER_MM, requiredMm), quarterSpanMm);
 }
 
 function spaceFreeBeam({ min, max }: Interval, maxSpacingMm: number): number[] {

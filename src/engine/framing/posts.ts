@@ -2,6 +2,7 @@
 import { HOUSE_CLEARANCE_MM, type Beam, type BeamEnd, type Post, type SupportedBeam } from './beam';
 import type { Junction } from './beam-junctions';
 import { getBoardLengthMm, getCenterline, getLongPointStations } from './board';
+import { getHouseEdges, type BoundaryEdge } from './boundary';
 import type { FrameSettings } from './frame-settings';
 import { MIN_POST_DISTANCE_MM, selectPostStations } from './post-stations';
 import { getLinePoint, getOffset, getStation } from '../geometry/line';
@@ -14,7 +15,6 @@ import {
   movePoint,
   type Point,
 } from '../geometry/point';
-import { getHouseEdges, type BoundaryEdge } from './boundary';
 import { getDistanceToSegment } from '../geometry/segment';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
 

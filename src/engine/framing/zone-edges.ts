@@ -1,7 +1,8 @@
 /** A zone is framed in local coordinates, rotated so that its joists are parallel to y. */
 import type { BoundaryEdge } from './boundary';
-import type { Line } from '../geometry/line';
-import { getCrossProduct, getDotProduct, getPerpendicular, type Point } from '../geometry/point';
+import type { ZoneBoundary } from './zones';
+import { getLinePoint, getOffset, getStation, type Line } from '../geometry/line';
+import { getDirection, getPerpendicular, type Point } from '../geometry/point';
 import type { Segment } from '../geometry/segment';
 import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
 
@@ -24,24 +25,32 @@ const MAX_SIDE_SKEW_MM = 1.25 * MM_PER_INCH;
 const MAX_SQUARE_SKEW_MM = 2.5 * TOLERANCE_MM;
 /** Below cos(45 degrees), so that rounding cannot flip the axis of a diagonal zone. */
 const MIN_AXIS_COMPONENT = 0.7;
+const STEPS_PER_MM = 1e7;
 
 /** Returns the local x axis. It points toward +x or +y, so layout starts at the minimum coordinate. */
-export function getLayoutAxis(joistDirection: Point): Point {
+export function createLayoutAxis({ edges, joistDirection }: ZoneBoundary): Line {
   const { x, y } = getPerpendicular(joistDirection);
   const sign = Math.sign(Math.abs(x) > MIN_AXIS_COMPONENT ? x : y);
-  return { x: x * sign, y: y * sign };
+  return { origin: edges[0].start, direction: { x: x * sign, y: y * sign } };
 }
 
-function convertToLocal(axis: Point, point: Point): Point {
-  return { x: getDotProduct(axis, point), y: getCrossProduct(axis, point) };
+/** Rounding makes the local coordinates, and so every comparison, independent of translation. */
+function convertToLocal(axis: Line, point: Point): Point {
+  return {
+    x: Math.round(getStation(axis, point) * STEPS_PER_MM) / STEPS_PER_MM,
+    y: Math.round(getOffset(axis, point) * STEPS_PER_MM) / STEPS_PER_MM,
+  };
 }
 
-/** Converts a position or vector from the local coordinates of `axis` to design coordinates. */
-export function convertToDesign(axis: Point, { x, y }: Point): Point {
-  return { x: axis.x * x - axis.y * y, y: axis.y * x + axis.x * y };
+export function convertToDesign(axis: Line, { x, y }: Point): Point {
+  return getLinePoint(axis, x, y);
 }
 
-export function createZoneEdge(edge: BoundaryEdge, axis: Point): ZoneEdge {
+export function convertVectorToDesign({ direction }: Line, { x, y }: Point): Point {
+  return { x: direction.x * x - direction.y * y, y: direction.y * x + direction.x * y };
+}
+
+export function createZoneEdge(edge: BoundaryEdge, axis: Line): ZoneEdge {
   const start = convertToLocal(axis, edge.start);
   const end = convertToLocal(axis, edge.end);
   const isShared = edge.kind === 'shared';
@@ -60,7 +69,7 @@ export function createZoneEdge(edge: BoundaryEdge, axis: Point): ZoneEdge {
       isSquare: false,
     };
   }
-  const direction = convertToLocal(axis, edge.direction);
+  const direction = getDirection(start, end);
   const role = edge.kind === 'house' ? 'ledger' : 'beam';
   const isSteep = Math.abs(direction.x) < Math.sin(MAX_STEEP_ANGLE_RAD);
   const isSquare = Math.abs(end.y - start.y) <= MAX_SQUARE_SKEW_MM;

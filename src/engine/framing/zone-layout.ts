@@ -1,4 +1,4 @@
-import { createFreeEnd, type Beam } from './beam';
+import { createFreeEnd, isBeamSquare, type Beam } from './beam';
 import { planBeamRows } from './beam-rows';
 import { layoutBeamBlocking, layoutMidSpanBlocking } from './blocking';
 import { layoutEdgeBeams, type EdgeBeam } from './edge-beams';
@@ -7,16 +7,17 @@ import { layoutInteriorBeams } from './interior-beams';
 import { layoutJoistLines, type JoistLine } from './joist-lines';
 import { findJoistSpans, type JoistSpan } from './joist-spans';
 import { layoutPerimeter, type Perimeter } from './perimeter';
-import { createZoneEdge, getLayoutAxis } from './zone-edges';
+import { createZoneEdge, createLayoutAxis } from './zone-edges';
 import type { ZoneBoundary } from './zones';
-import { getDistance, type Point } from '../geometry/point';
+import type { Line } from '../geometry/line';
+import { getDirection, getDistance } from '../geometry/point';
 import type { Segment } from '../geometry/segment';
 import { reverseVector } from '../geometry/vector';
 import { TOLERANCE_MM } from '../units/units';
 
 /** The frame of one zone, in the local coordinates of `axis`. */
 export type ZoneLayout = {
-  axis: Point;
+  axis: Line;
   perimeter: Perimeter;
   joistLines: JoistLine[];
   joistSpans: JoistSpan[];
@@ -43,10 +44,6 @@ function orientBeam({ start, end, direction, spanDirection }: Beam): Beam {
     : { start: end, end: start, direction: reverseVector(direction), spanDirection };
 }
 
-function isBeamSquare({ start, end }: Beam): boolean {
-  return Math.abs(end.point.y - start.point.y) <= TOLERANCE_MM;
-}
-
 /** Joins the beams that are square to the joists where one starts at the end of another. */
 function mergeCollinearBeams(beams: readonly Beam[]): Beam[] {
   const squareBeams = beams.filter(isBeamSquare).map(orientBeam);
@@ -57,6 +54,7 @@ function mergeCollinearBeams(beams: readonly Beam[]): Beam[] {
     );
     if (previous) {
       previous.end = beam.end;
+      previous.direction = getDirection(previous.start.point, beam.end.point);
       previous.spanDirection ??= beam.spanDirection;
     } else {
       merged.push(beam);
@@ -66,7 +64,7 @@ function mergeCollinearBeams(beams: readonly Beam[]): Beam[] {
 }
 
 export function layoutZone(zone: ZoneBoundary, settings: FrameSettings): ZoneLayout {
-  const axis = getLayoutAxis(zone.joistDirection);
+  const axis = createLayoutAxis(zone);
   const edges = zone.edges.map((edge) => createZoneEdge(edge, axis));
   const perimeter = layoutPerimeter(edges, settings);
   const { boards, faces } = perimeter;

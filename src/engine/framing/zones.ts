@@ -21,6 +21,8 @@ type RayHit = { edge: BoundaryEdge; point: Point; distanceMm: number };
 const MIN_CORNER_SINE = Math.sin(Math.PI / 3);
 /** A shorter wall is a jog in the house, and a narrower wing is too small for its own joists. */
 const MIN_WING_SIZE_MM = 900;
+/** A cut that ends this close to a vertex ends on it, so that it leaves no sliver of an edge. */
+const CUT_SNAP_MM = 140;
 
 /** Lengths within TOLERANCE_MM are a tie, which the edge nearer to the x axis wins. */
 function selectLongerEdge(a: BoundaryEdge, b: BoundaryEdge): BoundaryEdge {
@@ -106,12 +108,15 @@ function splitBoundary(
   const wingSizeMm = Math.min(previous.lengthMm, next.lengthMm, hit.distanceMm);
   if (wingSizeMm < MIN_WING_SIZE_MM - TOLERANCE_MM) return null;
 
+  const cutEnd =
+    [hit.edge.start, hit.edge.end].find((vertex) => getDistance(vertex, hit.point) < CUT_SNAP_MM) ??
+    hit.point;
   const nextPart = createPart([
     ...sliceEdges(edges, next.index, hit.edge.index),
-    { start: hit.point, kind: isPreviousLonger ? 'shared' : 'open' },
+    { start: cutEnd, kind: isPreviousLonger ? 'shared' : 'open' },
   ]);
   const previousPart = createPart([
-    { start: hit.point, kind: hit.edge.kind },
+    { start: cutEnd, kind: hit.edge.kind },
     ...sliceEdges(edges, hit.edge.index + 1, previous.index),
     { start: next.start, kind: isPreviousLonger ? 'open' : 'shared' },
   ]);

@@ -1,0 +1,122 @@
+/** A knee brace that rises between two joists and ends on the face of a block between them. */
+import type { Post } from './beam';
+import {
+  addBrace,
+  BRACE_CUT_LENGTH_MM,
+  getMaxBraceDropMm,
+  getPostFaceStation,
+  MIN_BRACE_DROP_MM,
+} from './brace-geometry';
+import { createMemberKind, HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
+import type { Interval } from '../geometry/clipping';
+import { getLinePoint, getOffset, getStation, offsetLine, type Line } from '../geometry/line';
+import { getCrossProduct, interpolatePoints, type Point } from '../geometry/point';
+import type { Segment } from '../geometry/segment';
+import { FRAMING_THICKNESS_MM } from '../members/lumber';
+import type { MemberBuilder } from '../members/member-builder';
+import { TOLERANCE_MM } from '../units/units';
+
+/** Centerlines in design coordinates. The obstacles are the beams and the edges of the outline. */
+export type BraceSurroundings = { joists: Segment[]; blocks: Segment[]; obstacles: Segment[] };
+
+/** Returns the `segments` that enter the strip of halfWidthMm around `line`. */
+function selectSegmentsInStrip(
+  segments: readonly Segment[],
+  line: Line,
+  halfWidthMm: number,
+): Segment[] {
+  const { x, y } = line.direction;
+  const minMm = getCrossProduct(line.direction, line.origin) - halfWidthMm;
+  const maxMm = minMm + 2 * halfWidthMm;
+  const selected: Segment[] = [];
+  // This test runs for every brace and member, so the offsets are inlined: Hermes has no JIT.
+  for (let index = 0; index < segments.length; index++) {
+    const { start, end } = segments[index];
+    const startMm = x * start.y - y * start.x;
+    const endMm = x * end.y - y * end.x;
+    if ((startMm > maxMm && endMm > maxMm) || (startMm < minMm && endMm < minMm)) continue;
+    selected.push(segments[index]);
+  }
+  return selected;
+}
+
+/** Returns the least station above minStationMm at which one of `segments` meets a brace on `line`. */
+function findNextCrossing(line: Line, segments: readonly Segment[], minStationMm: number): number {
+  let nearestMm = Infinity;
+  for (const { start, end } of selectSegmentsInStrip(
+    segments,
+    line,
+    HALF_THICKNESS_MM - TOLERANCE_MM,
+  )) {
+    const startOffsetMm = Math.abs(getOffset(line, start));
+    const fraction = startOffsetMm / (startOffsetMm + Math.abs(getOffset(line, end)));
+    const stationMm = getStation(line, interpolatePoints(start, end, fraction));
+    if (stationMm > minStationMm && stationMm < nearestMm) nearestMm = stationMm;
+  }
+  return nearestMm;
+}
+
+/** Returns the offsets of the joist faces on each side of `line` at stationMm, if a brace fits. */
+function findBay(
+  line: Line,
+  joists: readonly Segment[],
+  stationMm: number,
+  spacingMm: number,
+): Interval | null {
+  const bay = { min: -Infinity, max: Infinity };
+  for (const { start, end } of selectSegmentsInStrip(joists, line, spacingMm + TOLERANCE_MM)) {
+    if (getStation(line, start) > stationMm === getStation(line, end) > stationMm) continue;
+    const offsetMm = getOffset(line, start);
+    if (offsetMm > TOLERANCE_MM) bay.max = Math.min(bay.max, offsetMm - HALF_THICKNESS_MM);
+    else bay.min = Math.max(bay.min, offsetMm + HALF_THICKNESS_MM);
+  }
+  const widthMm = bay.max - bay.min;
+  return widthMm > 2 * FRAMING_THICKNESS_MM + TOLERANCE_MM && widthMm < spacingMm ? bay : null;
+}
+
+/** Adds the brace if it has room, and its block, which is also appended to surroundings.blocks. */
+export function addJoistBrace(
+  builder: MemberBuilder,
+  post: Post,
+  direction: Point,
+  surroundings: BraceSurroundings,
+  settings: FrameSettings,
+): void {
+  const { beamHeights, joistHeights, joistSpacingMm, postSection } = settings;
+  const beamDepthMm = beamHeights.max - beamHeights.min;
+  const axis = { origin: post.center, direction };
+  const bay = findBay(axis, surroundings.joists, postSection.widthMm + beamDepthMm, joistSpacingMm);
+  if (!bay) return;
+
+  const plane = offsetLine(
+    axis,
+    Math.min(Math.max(0, bay.min + HALF_THICKNESS_MM), bay.max - HALF_THICKNESS_MM),
+  );
+  const faceMm = getPostFaceStation(post, plane, settings);
+  // The other half of the distance to the next beam is left for a brace on that beam.
+  const maxBlockMm = Math.min(
+    faceMm + beamDepthMm + getMaxBraceDropMm(settings) + HALF_THICKNESS_MM,
+    findNextCrossing(plane, surroundings.obstacles, postSection.widthMm) / 2,
+  );
+  const existingBlockMm = findNextCrossing(plane, surroundings.blocks, postSection.widthMm);
+  const hasBlock = existingBlockMm < maxBlockMm + 2 * FRAMING_THICKNESS_MM;
+  const blockMm = hasBlock ? existingBlockMm : maxBlockMm;
+  const runMm = blockMm - HALF_THICKNESS_MM - faceMm;
+  if (runMm - beamDepthMm < MIN_BRACE_DROP_MM - TOLERANCE_MM) return;
+
+  if (!hasBlock) {
+    const block = {
+      start: getLinePoint(axis, blockMm, bay.min),
+      end: getLinePoint(axis, blockMm, bay.max),
+    };
+    const kind = createMemberKind(settings, 'blocking', settings.properties.joistSize);
+    surroundings.blocks.push(builder.addBox(kind, block, FRAMING_THICKNESS_MM, joistHeights));
+  }
+  const profile = [
+    { x: faceMm, y: joistHeights.min - runMm },
+    { x: faceMm + runMm, y: joistHeights.min },
+    { x: faceMm + runMm, y: joistHeights.min + BRACE_CUT_LENGTH_MM },
+    { x: faceMm, y: joistHeights.min - runMm + BRACE_CUT_LENGTH_MM },
+  ];
+  addBrace(builder, plane, profile, settings);
+}
