@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
@@ -17,15 +17,12 @@ import { PremiumBadge } from '../../project/premium/premium-badge';
 import { useEntitlement } from '../../project/premium/use-entitlement';
 import { Badge } from '../../ui/badge';
 import { SPACING } from '../../ui/theme';
-
-function closePaywall(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
+import { useCloseScreen } from '../../ui/use-close-screen';
 
 export function PaywallScreen(): ReactElement {
   const params = useLocalSearchParams();
   const feature = GATED_FEATURES.find((name) => name === params.feature);
+  const closePaywall = useCloseScreen();
   const checkout = useCheckout();
   const entitlement = useEntitlement();
   const [wasInitiallyPremium] = useState(entitlement.isPremium);

@@ -6,10 +6,10 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PaywallButton } from './paywall-button';
-import { PaywallLinks } from './paywall-links';
 import { PlanPicker } from './plan-picker';
 import type { Checkout, CheckoutStatus } from './use-checkout';
 import { usePrices } from './use-prices';
+import { LegalLinkRow } from '../../project/legal-link-row';
 import {
   NOTHING_TO_RESTORE_TEXT,
   STORE_UNAVAILABLE_TEXT,
@@ -18,6 +18,7 @@ import { PLAN_LABELS } from '../../project/premium/describe-entitlement';
 import { YEARLY_PRODUCT_ID, type Prices, type ProductId } from '../../services/billing-service';
 import { Banner } from '../../ui/banner';
 import { Text } from '../../ui/text';
+import { TextLink } from '../../ui/text-link';
 import { SPACING } from '../../ui/theme';
 
 /** 'user_canceled' has no notice: closing the payment sheet is not an error. */
@@ -92,7 +93,14 @@ export function PurchaseForm({ checkout }: { checkout: Checkout }): ReactElement
           </>
         )}
       </View>
-      <PaywallLinks checkout={checkout} />
+      <LegalLinkRow>
+        <TextLink
+          role="button"
+          label="Restore purchases"
+          isDisabled={checkout.isBusy}
+          onPress={checkout.restorePurchases}
+        />
+      </LegalLinkRow>
     </View>
   );
 }

@@ -15,9 +15,7 @@ import { ManageSubscriptionButton } from './manage-subscription-button';
 import { openPaywall } from './open-paywall';
 import { useEntitlement, useEntitlementController } from './use-entitlement';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { IconTile } from '../../ui/icon-tile';
-import { Text } from '../../ui/text';
+import { StatusCard } from '../../ui/status-card';
 import { SPACING, type Tone } from '../../ui/theme';
 import { useAsyncAction } from '../../ui/use-async-action';
 
@@ -36,7 +34,6 @@ export function SubscriptionSection(): ReactElement {
   const controller = useEntitlementController();
   const entitlement = useEntitlement();
   const { productId, status } = entitlement;
-  const { title, message } = describeEntitlement(entitlement);
 
   const { runAction: restorePurchases, isRunning: isRestoring } = useAsyncAction(
     async () => {
@@ -50,14 +47,7 @@ export function SubscriptionSection(): ReactElement {
   );
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.summary}>
-        <IconTile {...STATUS_ICONS[status]} />
-        <View style={styles.text}>
-          <Text variant="subheading">{title}</Text>
-          <Text color="textMuted">{message}</Text>
-        </View>
-      </View>
+    <StatusCard {...STATUS_ICONS[status]} {...describeEntitlement(entitlement)}>
       <View style={styles.actions}>
         {productId === null || status === 'expired' ? (
           <Button
@@ -77,14 +67,11 @@ export function SubscriptionSection(): ReactElement {
           style={styles.action}
         />
       </View>
-    </Card>
+    </StatusCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg, padding: SPACING.lg },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1, maxWidth: '100%' },
 });
