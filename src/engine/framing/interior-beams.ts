@@ -1,9 +1,10 @@
 /** Turns the rows that single joists need into beams under runs of adjacent joists. */
 import { createFreeEnd, SHARED_EDGE_REACH_MM, type Beam, type BeamEnd } from './beam';
-import { canOmitRow, canSplitSpan, type RowPlan } from './beam-rows';
+import type { RowPlan } from './beam-rows';
 import { HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
 import type { JoistSpan } from './joist-spans';
 import { findRowCrossings, isJoistInRow, type RowCrossing } from './row-crossings';
+import { canOmitRow, canSplitSpan } from './setbacks';
 import type { ZoneEdge } from './zone-edges';
 import type { Interval } from '../geometry/clipping';
 import type { Segment } from '../geometry/segment';

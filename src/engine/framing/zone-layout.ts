@@ -1,5 +1,4 @@
 import { createFreeEnd, isBeamSquare, type Beam } from './beam';
-import { planBeamRows } from './beam-rows';
 import { layoutBeamBlocking, layoutMidSpanBlocking } from './blocking';
 import { layoutEdgeBeams, type EdgeBeam } from './edge-beams';
 import type { FrameSettings } from './frame-settings';
@@ -7,6 +6,7 @@ import { layoutInteriorBeams } from './interior-beams';
 import { layoutJoistLines, type JoistLine } from './joist-lines';
 import { findJoistSpans, type JoistSpan } from './joist-spans';
 import { layoutPerimeter, type Perimeter } from './perimeter';
+import { planBeamRows } from './setbacks';
 import { createZoneEdge, createLayoutAxis } from './zone-edges';
 import type { ZoneBoundary } from './zones';
 import type { Line } from '../geometry/line';
@@ -70,10 +70,8 @@ export function layoutZone(zone: ZoneBoundary, settings: FrameSettings): ZoneLay
   const { boards, faces } = perimeter;
   const edgeBeams = layoutEdgeBeams(edges, boards, settings);
   const joistLines = layoutJoistLines(edges, faces, settings.joistSpacingMm);
-  const plan = planBeamRows(
-    findJoistSpans(joistLines, faces, edgeBeams, settings.beamWidthMm),
-    settings,
-  );
+  const spans = findJoistSpans(joistLines, faces, edgeBeams, settings.beamWidthMm);
+  const plan = planBeamRows(spans, edgeBeams, settings);
 
   const insetBeams = edgeBeams.filter((beam) => !plan.setbacks.has(beam));
   const setbackBeams = Array.from(plan.setbacks, ([beam, setbackMm]) =>

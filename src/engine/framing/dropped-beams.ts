@@ -1,0 +1,136 @@
+/** Positions a dropped beam under its edge, and ends it according to each adjacent edge. */
+import { BEAM_CANTILEVER_MM, HOUSE_CLEARANCE_MM } from './beam';
+import { getInwardDirection, isAcuteCorner, type BeamCorner } from './beam-corner';
+import { createCut, type Board, type BoardEnd } from './board';
+import { getTurnSine } from './boundary';
+import { HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
+import { createBisector, isNearlyStraight, isSharpNotch, isSideOutOfReach } from './perimeter';
+import type { ZoneEdge } from './zone-edges';
+import {
+  getCrossingStation,
+  getLinePoint,
+  intersectLines,
+  offsetLine,
+  projectPoint,
+  type Line,
+} from '../geometry/line';
+import {
+  getDirection,
+  getDistance,
+  getDotProduct,
+  movePoint,
+  subtractPoints,
+  type Point,
+} from '../geometry/point';
+import { FRAMING_THICKNESS_MM } from '../members/lumber';
+
+/** The end of a centerline. The beam is cut along cutLine, or square with a corner off at trimLine. */
+type EndPosition = { point: Point; cutLine?: Line; trimLine?: Line };
+
+/** How far a steep beam runs on under the end joist that it carries. */
+const END_JOIST_SEAT_MM = 100;
+/** A square end that is closer than this to the miter would touch the ledger. */
+const MIN_RETRACTION_MM = 150;
+/** A beam within 30 degrees of square to the joists ends in one cut along the side. */
+const MAX_FULL_CUT_SINE = 0.51;
+
+/** Few joists end on a steep edge, so its beam lies directly under the rim to carry it. */
+function getInsetMm(edge: ZoneEdge, settings: FrameSettings): number {
+  return edge.isSteep
+    ? Math.max(settings.beamWidthMm / 2, FRAMING_THICKNESS_MM)
+    : settings.beamInsetMm;
+}
+
+function findEndAtBeam(corner: BeamCorner, settings: FrameSettings): EndPosition {
+  const { first, second } = corner;
+  const firstInsetMm = isAcuteCorner(corner) ? settings.beamInsetMm : getInsetMm(first, settings);
+  const secondInsetMm = isAcuteCorner(corner) ? settings.beamInsetMm : getInsetMm(second, settings);
+  const bisector = createBisector(first.end, first.direction, second.direction);
+  const point = isNearlyStraight(first, second)
+    ? intersectLines(offsetLine(first, Math.max(firstInsetMm, secondInsetMm)), bisector)
+    : intersectLines(offsetLine(first, firstInsetMm), offsetLine(second, secondInsetMm));
+  return { point, cutLine: { origin: point, direction: bisector.direction } };
+}
+
+/** The beam stops at the ledger's miter, or earlier where its first post must clear the house. */
+function findEndAtLedger(corner: BeamCorner, centerline: Line): EndPosition {
+  const { neighbor, first, second } = corner;
+  const cutLine = createBisector(first.end, first.direction, second.direction);
+  const point = intersectLines(centerline, cutLine);
+  if (!isAcuteCorner(corner)) return { point, cutLine };
+
+  const inward = { origin: point, direction: getInwardDirection(corner) };
+  const retractionMm =
+    getCrossingStation(inward, offsetLine(neighbor, HOUSE_CLEARANCE_MM)) - BEAM_CANTILEVER_MM;
+  return retractionMm > MIN_RETRACTION_MM
+    ? { point: getLinePoint(inward, retractionMm) }
+    : { point, cutLine };
+}
+
+/** At an inside corner the beam stops at the face of the end joist, which runs on past it. */
+function findEndAtInsideCorner(
+  { edge, neighbor, first }: BeamCorner,
+  centerline: Line,
+): EndPosition {
+  const facePoint = intersectLines(centerline, neighbor);
+  if (!edge.isSteep) return { point: facePoint, cutLine: neighbor };
+  const cornerPoint = projectPoint(centerline, first.end);
+  const isFaceTooFar =
+    isSideOutOfReach(edge, neighbor, false) ||
+    getDistance(cornerPoint, facePoint) > getDistance(edge.start, edge.end) / 2;
+  return { point: isFaceTooFar ? cornerPoint : facePoint };
+}
+
+/** At an outside corner the beam runs under the end joist and is trimmed to the outline. */
+function findEndAtOutsideCorner(corner: BeamCorner, centerline: Line): EndPosition {
+  const { edge, neighbor, first } = corner;
+  if (Math.abs(edge.direction.y) < MAX_FULL_CUT_SINE) {
+    return { point: intersectLines(centerline, neighbor), cutLine: neighbor };
+  }
+  const inward = getInwardDirection(corner);
+  const point = isSideOutOfReach(edge, neighbor, true)
+    ? movePoint(projectPoint(centerline, first.end), inward, -END_JOIST_SEAT_MM)
+    : movePoint(
+        intersectLines(centerline, offsetLine(neighbor, HALF_THICKNESS_MM)),
+        inward,
+        -HALF_THICKNESS_MM,
+      );
+  return { point, trimLine: neighbor };
+}
+
+function findDroppedEnd(corner: BeamCorner, settings: FrameSettings): EndPosition {
+  const { edge, neighbor, first, second } = corner;
+  const centerline = offsetLine(edge, getInsetMm(edge, settings));
+  if (neighbor.role === 'side') {
+    const isConvex = getTurnSine(first, second) > 0;
+    return isConvex
+      ? findEndAtOutsideCorner(corner, centerline)
+      : findEndAtInsideCorner(corner, centerline);
+  }
+  if (isSharpNotch(first, second)) return { point: projectPoint(centerline, first.end) };
+  return neighbor.role === 'ledger'
+    ? findEndAtLedger(corner, centerline)
+    : findEndAtBeam(corner, settings);
+}
+
+/** Returns undefined when the edge is so short that its two corners leave no room for a beam. */
+export function createDroppedBoard(
+  startCorner: BeamCorner,
+  endCorner: BeamCorner,
+  settings: FrameSettings,
+): Board | undefined {
+  const start = findDroppedEnd(startCorner, settings);
+  const end = findDroppedEnd(endCorner, settings);
+  const lengthMm = getDotProduct(
+    subtractPoints(end.point, start.point),
+    startCorner.edge.direction,
+  );
+  if (lengthMm < settings.beamWidthMm) return undefined;
+
+  const direction = getDirection(start.point, end.point);
+  const createEnd = ({ point, cutLine, trimLine }: EndPosition): BoardEnd => {
+    if (trimLine) return { point, cut: { line: trimLine, overrunMm: 0 } };
+    return { point, cut: cutLine ? createCut(cutLine, direction, settings.beamWidthMm) : null };
+  };
+  return { start: createEnd(start), end: createEnd(end), direction };
+}
