@@ -1,5 +1,5 @@
 import type { Label, LabelStyle, ViewPoint } from './drawing';
-import { doBoundsOverlap, type Bounds } from '../engine/geometry/bounds';
+import type { Bounds } from '../engine/geometry/bounds';
 
 /** Advance widths of Inter SemiBold in em, rounded up. */
 const CHARACTER_GROUPS: [characters: string, widthEm: number][] = [
@@ -62,8 +62,22 @@ export class LabelLayout {
     this.occupiedBounds = [...obstacles];
   }
 
+  clone(): LabelLayout {
+    return new LabelLayout(this.occupiedBounds);
+  }
+
   isFree(bounds: Bounds): boolean {
-    return !this.occupiedBounds.some((other) => doBoundsOverlap(bounds, other, LABEL_CLEARANCE));
+    const minX = bounds.minX - LABEL_CLEARANCE;
+    const minY = bounds.minY - LABEL_CLEARANCE;
+    const maxX = bounds.maxX + LABEL_CLEARANCE;
+    const maxY = bounds.maxY + LABEL_CLEARANCE;
+    // This loop runs thousands of times per drag step, and Hermes does not inline calls.
+    for (let index = 0; index < this.occupiedBounds.length; index++) {
+      const other = this.occupiedBounds[index];
+      if (minX < other.maxX && maxX > other.minX && minY < other.maxY && maxY > other.minY)
+        return false;
+    }
+    return true;
   }
 
   reserveBounds(bounds: Bounds): void {

@@ -1,6 +1,7 @@
 import type { DeckDesign } from '../engine/design/deck-design';
+import { getBounds, getBoundsCenter } from '../engine/geometry/bounds';
 import { createEdgeRectangle } from '../engine/geometry/edge-coordinates';
-import { getDistance, type Point } from '../engine/geometry/point';
+import { getDistance, interpolatePoints, type Point } from '../engine/geometry/point';
 import { getEdges, isPointInPolygon, type Edge } from '../engine/geometry/polygon';
 import { getClosestPoint, getDistanceToSegment } from '../engine/geometry/segment';
 import { layoutStairs } from '../engine/stairs/layout-stairs';
@@ -10,6 +11,9 @@ export type EditTarget = { type: 'vertex' | 'edge' | 'stair'; index: number };
 
 /** Each vertex takes at most this part of an edge, so the middle of a short edge selects the edge. */
 const MAX_VERTEX_FRACTION = 1 / 3;
+
+/** This part of the radius beyond an edge selects the edge even where a stair descends from it. */
+const STAIR_CLEARANCE_FRACTION = 1 / 3;
 
 function findOutlineTarget(edges: Edge[], point: Point, radiusMm: number): EditTarget | null {
   const distancesMm = edges.map((edge) => getDistanceToSegment(point, edge));
@@ -22,6 +26,14 @@ function findOutlineTarget(edges: Edge[], point: Point, radiusMm: number): EditT
   if (alongMm >= edge.lengthMm - vertexRangeMm)
     return { type: 'vertex', index: (edge.index + 1) % edges.length };
   return { type: 'edge', index: edge.index };
+}
+
+export function getTargetCenter(design: DeckDesign, { type, index }: EditTarget): Point {
+  const { vertices } = design;
+  if (type === 'vertex') return vertices[index];
+  if (type === 'edge')
+    return interpolatePoints(vertices[index], vertices[(index + 1) % vertices.length], 0.5);
+  return getBoundsCenter(getBounds(layoutStairs(design)[index].footprint));
 }
 
 /** Returns the target within `radiusMm` of `point`: a vertex before a stair before an edge. */
@@ -42,7 +54,7 @@ export function findEditTarget(
         createEdgeRectangle(
           edges[edgeIndex],
           { min: offsetMm, max: offsetMm + widthMm },
-          { min: 0, max: runMm },
+          { min: radiusMm * STAIR_CLEARANCE_FRACTION, max: runMm },
         ),
       );
     },

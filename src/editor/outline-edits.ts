@@ -1,6 +1,7 @@
 import type { EditError, EditResult } from './edit-result';
 import { fitStairsToEdges } from './stair-edits';
 import type { DeckDesign, Stair } from '../engine/design/deck-design';
+import { MIN_EDGE_LENGTH_MM } from '../engine/design/limits';
 import { isRegularShape } from '../engine/design/templates';
 import { updateProperties } from '../engine/design/update-properties';
 import { validateOutline } from '../engine/design/validate-outline';
@@ -141,6 +142,7 @@ export function moveVertex(design: DeckDesign, vertexIndex: number, position: Po
 
 /** Keeps the start of the edge and moves the next edge parallel to itself. */
 export function setEdgeLength(design: DeckDesign, edgeIndex: number, lengthMm: number): EditResult {
+  if (lengthMm < MIN_EDGE_LENGTH_MM) return { design, error: 'edge_too_short' };
   const edges = getEdges(design.vertices);
   const edge = edges[edgeIndex];
   if (isRegularShape(design.shape)) return scaleOutline(design, lengthMm / edge.lengthMm);

@@ -20,8 +20,9 @@ import {
 import type { PlanModel } from './plan-model';
 import { DIMENSION_GAP, type PlanTheme } from './plan-theme';
 import { drawStairArrows, drawTreads } from './stair-layers';
-import { drawDecking, drawFootings, drawMembers, filterMembers } from './structure-layers';
-import type { MemberType } from '../../engine/members/member';
+import { drawDecking, drawFootings, drawMembers } from './structure-layers';
+import { FRAMING_THICKNESS_MM } from '../../engine/members/lumber';
+import type { FramingMember, MemberType } from '../../engine/members/member';
 import type { Units } from '../../engine/units/units';
 import { drawDimensionLines, drawExtensionLines } from '../dimension-lines';
 import type { Drawing, DrawingPath } from '../drawing';
@@ -53,38 +54,48 @@ function drawDeck(
   { theme: { colors }, layers }: PlanOptions,
 ): DrawingPath[] {
   const { members, footings } = layers.framing ? framing : { members: [], footings: [] };
+  const membersByType: Partial<Record<MemberType, FramingMember[]>> = {};
+  for (const member of members) (membersByType[member.type] ??= []).push(member);
   // The stroke keeps a member visible at a scale where it is less than a point wide.
   const drawLumber = (color: string, ...types: MemberType[]): DrawingPath =>
-    drawMembers(filterMembers(members, ...types), viewport, {
-      fill: color,
-      stroke: color,
-      strokeWidth: 0.5,
-    });
+    drawMembers(
+      types.flatMap((type) => membersByType[type] ?? []),
+      viewport,
+      {
+        fill: color,
+        stroke: color,
+        strokeWidth: 0.75,
+      },
+    );
   const deckingZones = layers.decking ? framing.zones : [];
   return [
     drawPolygons([design.vertices], viewport, { fill: colors.deckFill }),
+    drawPolygons(
+      framing.stairFlights.map((flight) => flight.footprint),
+      viewport,
+      { fill: colors.deckFill },
+    ),
     drawFootings(footings, viewport, {
       fill: colors.fill,
       stroke: colors.textMuted,
       strokeWidth: 1,
       strokeDasharray: '3 3',
     }),
-    drawLumber(colors.text, 'stair_post'),
+
     drawTreads(framing.stairFlights, viewport, {
-      fill: colors.deckFill,
-      fillOpacity: 0.8,
       stroke: colors.textMuted,
       strokeWidth: 1,
     }),
     drawStairArrows(framing.stairFlights, viewport, { stroke: colors.text, strokeWidth: 1.25 }),
-    drawMembers(filterMembers(members, 'blocking'), viewport, {
-      fill: colors.joist,
-      fillOpacity: 0.6,
+    drawSegments(membersByType.blocking ?? [], viewport, {
+      stroke: colors.joist,
+      strokeOpacity: 0.6,
+      strokeWidth: FRAMING_THICKNESS_MM * viewport.scale,
     }),
     drawLumber(colors.beam, 'beam'),
     drawLumber(colors.joist, 'joist', 'rim'),
-    { ...drawLumber(colors.ledger, 'ledger'), strokeWidth: 3 },
-    drawLumber(colors.text, 'post'),
+    { ...drawLumber(colors.ledger, 'ledger'), strokeWidth: 5 },
+    drawLumber(colors.text, 'post', 'stair_post'),
     drawPolygons(
       deckingZones.map((zone) => zone.vertices),
       viewport,

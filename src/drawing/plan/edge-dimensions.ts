@@ -1,5 +1,5 @@
 import type { PlanModel } from './plan-model';
-import { doBoundsOverlap, getBounds, type Bounds } from '../../engine/geometry/bounds';
+import { getBounds, type Bounds } from '../../engine/geometry/bounds';
 import { getEdgePoint } from '../../engine/geometry/edge-coordinates';
 import {
   getDotProduct,
@@ -25,7 +25,7 @@ export type EdgeDimensionOptions = {
   gap: number;
   /** An edge of fewer points has no dimension, unless it has priority. Default: 0. */
   minEdgeLength?: number;
-  /** These edges are placed first, in this order. The others follow by descending length. */
+  /** Where labels compete for space, these edges get theirs, in this order. */
   priorityEdgeIndexes?: readonly number[];
 };
 
@@ -36,6 +36,19 @@ const LABEL_FRACTIONS = [0.5, 0.3, 0.7];
 /** Returns half the size of the box of `label`, measured along the unit vector `axis`. */
 function getHalfExtent({ width, height }: Label, axis: Point): number {
   return (Math.abs(axis.x) * width + Math.abs(axis.y) * height) / 2;
+}
+
+function doesLabelCrossBorder(label: Label, borders: { edge: Edge; bounds: Bounds }[]): boolean {
+  const { minX, minY, maxX, maxY } = getLabelBounds(label);
+  for (let index = 0; index < borders.length; index++) {
+    const { bounds } = borders[index];
+    if (minX >= bounds.maxX || maxX <= bounds.minX || minY >= bounds.maxY || maxY <= bounds.minY)
+      continue;
+    const { edge } = borders[index];
+    const distance = getDotProduct(subtractPoints(label.center, edge.start), edge.outwardNormal);
+    if (Math.abs(distance) < getHalfExtent(label, edge.outwardNormal)) return true;
+  }
+  return false;
 }
 
 function getStairRunMm({ framing }: PlanModel, edge: Edge): number {
@@ -58,8 +71,8 @@ export function getDimensionFitItems(model: PlanModel, options: EdgeDimensionOpt
 }
 
 /**
- * Places a dimension outside each edge and beyond its stairs, or else inside the edge. A label
- * touches no other label, edge or stair; an edge without room for its label is omitted.
+ * Places a dimension outside each edge and its stairs, else a row further out, else inside.
+ * A label touches no other label, edge or stair; an edge without room for its label is omitted.
  */
 export function layoutEdgeDimensions(
   model: PlanModel,
@@ -76,27 +89,19 @@ export function layoutEdgeDimensions(
     .flatMap(getEdges)
     .map((edge) => ({ edge, bounds: getBounds([edge.start, edge.end]) }));
 
-  function isLabelClear(label: Label, isInside: boolean): boolean {
-    const labelBounds = getLabelBounds(label);
-    const isOnBorder = ({ edge, bounds }: { edge: Edge; bounds: Bounds }): boolean =>
-      doBoundsOverlap(labelBounds, bounds) &&
-      Math.abs(getDotProduct(subtractPoints(label.center, edge.start), edge.outwardNormal)) <
-        getHalfExtent(label, edge.outwardNormal);
-    return (
-      layout.isFree(labelBounds) &&
-      !borders.some(isOnBorder) &&
-      isPointInPolygon(label.center, outline) === isInside &&
-      !stairs.some((stair) => isPointInPolygon(label.center, stair))
-    );
-  }
+  const isLabelClear = (label: Label, isInside: boolean): boolean =>
+    !doesLabelCrossBorder(label, borders) &&
+    isPointInPolygon(label.center, outline) === isInside &&
+    !stairs.some((stair) => isPointInPolygon(label.center, stair));
 
-  function placeDimension(edge: Edge): EdgeDimension | null {
+  function placeDimension(edge: Edge, trialLayout: LabelLayout): EdgeDimension | null {
     const { index: edgeIndex, outwardNormal } = edge;
     const measured = { start: outline[edgeIndex], end: outline[(edgeIndex + 1) % outline.length] };
     const relativeLabel = createEdgeLabel(edge, options);
     const nearOffset = getDotProduct(relativeLabel.center, outwardNormal);
     const farOffset = nearOffset + getStairRunMm(model, edge) * viewport.scale;
-    for (const offset of [farOffset, -nearOffset]) {
+    const rowPitch = relativeLabel.height + options.gap;
+    for (const offset of [farOffset, farOffset + rowPitch, -nearOffset]) {
       const line = {
         start: movePoint(measured.start, outwardNormal, offset),
         end: movePoint(measured.end, outwardNormal, offset),
@@ -106,21 +111,32 @@ export function layoutEdgeDimensions(
           ...relativeLabel,
           center: interpolatePoints(line.start, line.end, fraction),
         };
-        if (!isLabelClear(label, offset < 0)) continue;
-        layout.reserveBounds(getLabelBounds(label));
+        const bounds = getLabelBounds(label);
+        if (!trialLayout.isFree(bounds) || !isLabelClear(label, offset < 0)) continue;
+        trialLayout.reserveBounds(bounds);
         return { edgeIndex, measured, line, label };
       }
     }
     return null;
   }
 
-  const otherEdges = model.edges
+  function placeDimensions(orderedEdges: Edge[]): EdgeDimension[] {
+    const trialLayout = layout.clone();
+    return orderedEdges.flatMap((edge) => placeDimension(edge, trialLayout) ?? []);
+  }
+
+  // Short edges are placed first, because they have the fewest positions to choose from.
+  const priorityEdges = priorityEdgeIndexes.map((edgeIndex) => model.edges[edgeIndex]);
+  const edges = model.edges
     .filter(
-      ({ index, lengthMm }) =>
-        !priorityEdgeIndexes.includes(index) && lengthMm * viewport.scale >= minEdgeLength,
+      (edge) => priorityEdges.includes(edge) || edge.lengthMm * viewport.scale >= minEdgeLength,
     )
-    .sort((a, b) => Math.round(b.lengthMm - a.lengthMm) || a.index - b.index);
-  return [...priorityEdgeIndexes.map((edgeIndex) => model.edges[edgeIndex]), ...otherEdges].flatMap(
-    (edge) => placeDimension(edge) ?? [],
-  );
+    .sort((a, b) => Math.round(a.lengthMm - b.lengthMm) || a.index - b.index);
+  let dimensions = placeDimensions(edges);
+  const placedIndexes = dimensions.map(({ edgeIndex }) => edgeIndex);
+  if (!priorityEdgeIndexes.every((edgeIndex) => placedIndexes.includes(edgeIndex))) {
+    dimensions = placeDimensions([...new Set([...priorityEdges, ...edges])]);
+  }
+  for (const { label } of dimensions) layout.reserveBounds(getLabelBounds(label));
+  return dimensions;
 }

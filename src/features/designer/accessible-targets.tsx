@@ -5,18 +5,15 @@ import { useStore } from 'zustand';
 
 import { useDesignerState } from './designer-context';
 import { convertToView } from '../../drawing/viewport';
-import type { EditTarget } from '../../editor/hit-test';
-import { interpolatePoints, type Point } from '../../engine/geometry/point';
+import { getTargetCenter, type EditTarget } from '../../editor/hit-test';
 import { getEdges, type Edge } from '../../engine/geometry/polygon';
-import { layoutStairs } from '../../engine/stairs/layout-stairs';
-import { getFlightPoint } from '../../engine/stairs/stair-dimensions';
 import { formatExactLength } from '../../engine/units/format';
 import type { ViewportStore } from '../../project/plan-canvas/viewport-store';
 import { useProject } from '../../project/project-context';
 import type { Project } from '../../protocol/project-schema';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
 
-type TargetDescription = { target: EditTarget; position: Point; label: string };
+type TargetDescription = { target: EditTarget; label: string };
 
 /** In steps of 45 degrees from +x toward +y. */
 const SIDE_NAMES = [
@@ -41,18 +38,18 @@ function describeTargets({ design, units }: Project): TargetDescription[] {
     const houseSuffix = design.houseEdgeIndexes.includes(edge.index) ? ', against the house' : '';
     return {
       target: { type: 'edge', index: edge.index },
-      position: interpolatePoints(edge.start, edge.end, 0.5),
+
       label: `Edge ${edge.index + 1}, ${getSideName(edge)}, ${formatExactLength(edge.lengthMm, units)}${houseSuffix}`,
     };
   });
-  const stairs = layoutStairs(design).map((flight, index): TargetDescription => ({
-    target: { type: 'stair', index },
-    position: getFlightPoint(flight, flight.widthMm / 2, flight.totalRunMm / 2),
-    label: `Stairs on edge ${flight.edgeIndex + 1}, ${formatExactLength(flight.widthMm, units)} wide`,
-  }));
-  const corners = design.vertices.map((position, index): TargetDescription => ({
+  const stairs = design.properties.stairs.map(
+    ({ edgeIndex, widthMm }, index): TargetDescription => ({
+      target: { type: 'stair', index },
+      label: `Stairs on edge ${edgeIndex + 1}, ${formatExactLength(widthMm, units)} wide`,
+    }),
+  );
+  const corners = design.vertices.map((_, index): TargetDescription => ({
     target: { type: 'vertex', index },
-    position,
     label: `Corner ${index + 1}`,
   }));
   return [...edges, ...stairs, ...corners];
@@ -71,8 +68,8 @@ export function AccessibleTargets({
   const project = useProject();
   const selection = useDesignerState((state) => state.selection);
   const viewport = useStore(viewportStore, (state) => state.settledViewport);
-  return describeTargets(project).map(({ target, position, label }) => {
-    const { x, y } = convertToView(position, viewport);
+  return describeTargets(project).map(({ target, label }) => {
+    const { x, y } = convertToView(getTargetCenter(project.design, target), viewport);
     const isSelected = isEqual(target, selection);
     return (
       <View

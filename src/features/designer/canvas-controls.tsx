@@ -2,10 +2,11 @@ import Layers from 'lucide-react-native/icons/layers';
 import Magnet from 'lucide-react-native/icons/magnet';
 import Scan from 'lucide-react-native/icons/scan';
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { ContextCard } from './context-card';
 import { useDesignerState } from './designer-context';
+import { selectLengthTarget } from './designer-store';
 import { LayersPopover } from './layers-popover';
 import { Legend } from './legend';
 import { LengthEntry } from './length-entry';
@@ -14,7 +15,7 @@ import type { DesignerLayout } from './use-designer-layout';
 import type { DesignerSettings } from './use-designer-settings';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
-import { createThemedStyles, RADII, SPACING } from '../../ui/theme';
+import { BACKDROP_COLOR, createThemedStyles, RADII, SPACING } from '../../ui/theme';
 
 type CanvasControlsProps = {
   layout: DesignerLayout;
@@ -26,7 +27,7 @@ type CanvasControlsProps = {
 export function CanvasControls({ layout, settings, onFit }: CanvasControlsProps): ReactElement {
   const styles = useStyles();
   const [isPopoverOpen, setIsPopoverOpen] = useState(false);
-  const lengthTarget = useDesignerState((state) => (state.draftDesign ? state.selection : null));
+  const lengthTarget = useDesignerState(selectLengthTarget);
   const { layers, isSnapping, updateSettings } = settings;
   const closePopover = (): void => setIsPopoverOpen(false);
 
@@ -45,7 +46,7 @@ export function CanvasControls({ layout, settings, onFit }: CanvasControlsProps)
             role="button"
             aria-label="Close layers"
             onPress={closePopover}
-            style={StyleSheet.absoluteFill}
+            style={styles.backdrop}
           />
           <LayersPopover settings={settings} onClose={closePopover} />
         </>
@@ -78,6 +79,8 @@ export function CanvasControls({ layout, settings, onFit }: CanvasControlsProps)
 
 const useStyles = createThemedStyles((colors) => ({
   overlay: { position: 'absolute', inset: 0, gap: SPACING.sm, pointerEvents: 'box-none' },
+  // On Android, react-native-gesture-handler passes touches through a view without a background.
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: BACKDROP_COLOR, opacity: 0.08 },
   bottomAligned: { justifyContent: 'flex-end' },
   toolRow: {
     flexDirection: 'row',

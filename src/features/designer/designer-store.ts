@@ -43,6 +43,11 @@ export function selectPreviewDesign({ gesture, draftDesign }: DesignerState): De
     : draftDesign;
 }
 
+/** Returns the target whose length is being typed, or null. */
+export function selectLengthTarget({ draftDesign, selection }: DesignerState): EditTarget | null {
+  return draftDesign ? selection : null;
+}
+
 function haveSameTargets(a: DeckDesign, b: DeckDesign): boolean {
   return (
     a.vertices.length === b.vertices.length &&

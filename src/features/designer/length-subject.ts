@@ -3,12 +3,7 @@ import type { EditTarget } from '../../editor/hit-test';
 import { scaleOutline, setEdgeLength } from '../../editor/outline-edits';
 import { getMaxStairWidthMm, setStairWidth } from '../../editor/stair-edits';
 import type { DeckDesign } from '../../engine/design/deck-design';
-import {
-  MAX_DECK_SIZE_MM,
-  MIN_EDGE_LENGTH_MM,
-  STAIR_WIDTH_RANGE_MM,
-  type InputRange,
-} from '../../engine/design/limits';
+import { STAIR_WIDTH_RANGE_MM, type InputRange } from '../../engine/design/limits';
 import { getEdges } from '../../engine/geometry/polygon';
 import { getAcrossFlatsMm } from '../../engine/geometry/regular-polygon';
 
@@ -20,7 +15,8 @@ type LengthSubject = {
   setLength: (lengthMm: number) => EditResult;
 };
 
-const EDGE_RANGE_MM: InputRange = { min: MIN_EDGE_LENGTH_MM, max: MAX_DECK_SIZE_MM };
+/** The limits of an outline depend on its other edges, so its edit reports them. */
+const OUTLINE_RANGE_MM: InputRange = { min: 0, max: Infinity };
 
 /** A vertex has a length only in a regular shape, where it stands for the whole outline. */
 export function getLengthSubject(design: DeckDesign, { type, index }: EditTarget): LengthSubject {
@@ -29,7 +25,7 @@ export function getLengthSubject(design: DeckDesign, { type, index }: EditTarget
       return {
         label: 'Edge length',
         lengthMm: getEdges(design.vertices)[index].lengthMm,
-        range: EDGE_RANGE_MM,
+        range: OUTLINE_RANGE_MM,
         setLength: (lengthMm) => setEdgeLength(design, index, lengthMm),
       };
     case 'stair':
@@ -44,7 +40,7 @@ export function getLengthSubject(design: DeckDesign, { type, index }: EditTarget
       return {
         label: 'Width across',
         lengthMm: acrossFlatsMm,
-        range: EDGE_RANGE_MM,
+        range: OUTLINE_RANGE_MM,
         setLength: (widthMm) => scaleOutline(design, widthMm / acrossFlatsMm),
       };
     }

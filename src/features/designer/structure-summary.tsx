@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LAYOUT_SPACINGS_MM } from '../../engine/members/lumber';
 import {
   DECKING_LABELS,
   formatBeamSize,
   formatLumberSize,
   SPECIES_LABELS,
 } from '../../engine/design/labels';
+import { LAYOUT_SPACINGS_MM } from '../../engine/members/lumber';
 import type { StairFlight } from '../../engine/stairs/stair-flight';
 import { formatCount, formatLength, formatShortLength } from '../../engine/units/format';
 import type { Units } from '../../engine/units/units';

@@ -6,12 +6,14 @@ import { useStore } from 'zustand';
 import { usePlanGesture, type PointerHandlers } from './use-plan-gesture';
 import type { CanvasInsets, ViewportStore } from './viewport-store';
 import type { FitItem, ViewSize } from '../../drawing/viewport';
+import type { Point } from '../../engine/geometry/point';
 
 type PlanCanvasProps = {
   store: ViewportStore;
-  /** `fitItems` and `insets` must keep their identity while they are unchanged. */
+  /** `fitItems`, `insets` and `focus` must keep their identity while they are unchanged. */
   fitItems: FitItem[];
   insets: CanvasInsets;
+  focus?: Point;
   pointerHandlers?: PointerHandlers;
   /** Mounted once the viewport is fitted. */
   children: ReactNode;
@@ -22,6 +24,7 @@ export function PlanCanvas({
   store,
   fitItems,
   insets,
+  focus,
   pointerHandlers,
   children,
 }: PlanCanvasProps): ReactElement {
@@ -30,8 +33,8 @@ export function PlanCanvas({
   const gesture = usePlanGesture(store, pointerHandlers);
 
   useLayoutEffect(() => {
-    if (size) store.getState().actions.setContent({ size, insets, items: fitItems });
-  }, [store, size, insets, fitItems]);
+    if (size) store.getState().actions.setContent({ size, insets, items: fitItems, focus });
+  }, [store, size, insets, fitItems, focus]);
 
   return (
     <GestureDetector gesture={gesture}>

@@ -1,4 +1,4 @@
-import memoizeOne from 'memoize-one';
+import memoize from 'memoize-one';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -19,7 +19,7 @@ import { useProject, useProjectState } from '../project-context';
 /** Larger dimension labels would leave no room for the deck between them on a phone. */
 const MAX_LABEL_FONT_SCALE = 1.5;
 
-export const getPlanModel = memoizeOne((design: DeckDesign): PlanModel =>
+export const getPlanModel = memoize((design: DeckDesign): PlanModel =>
   createPlanModel(design, getFraming(design)),
 );
 

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ViewPoint } from '../../drawing/drawing';
@@ -13,6 +14,7 @@ import {
 } from '../../drawing/viewport';
 import { getBoundsCenter, type Bounds } from '../../engine/geometry/bounds';
 import { clampValue } from '../../engine/geometry/clamp-value';
+import type { Point } from '../../engine/geometry/point';
 
 /** Points per mm: 100 ft in 120 points, and 1 in in 15 points. */
 const MIN_SCALE = 0.004;
@@ -28,7 +30,13 @@ const MAX_OVERFLOW = 4;
 /** The space at each side of the canvas that fitted content leaves free. */
 export type CanvasInsets = { top: number; right: number; bottom: number; left: number };
 
-export type CanvasContent = { size: ViewSize; insets: CanvasInsets; items: FitItem[] };
+export type CanvasContent = {
+  size: ViewSize;
+  insets: CanvasInsets;
+  items: FitItem[];
+  /** A plan point to center when the size or insets change under a view that the user chose. */
+  focus?: Point;
+};
 
 type ViewportState = {
   /** null until the canvas has a size. */
@@ -58,12 +66,10 @@ function getFrame({ size, insets }: CanvasContent): Bounds {
   };
 }
 
-function getFittedViewport(items: FitItem[], frame: Bounds): Viewport {
-  return centerViewport(
-    items,
-    frame,
-    clampValue(getFitScale(items, frame), MIN_SCALE, MAX_FIT_SCALE),
-  );
+function getFittedViewport(content: CanvasContent): Viewport {
+  const frame = getFrame(content);
+  const scale = clampValue(getFitScale(content.items, frame), MIN_SCALE, MAX_FIT_SCALE);
+  return centerViewport(content.items, frame, scale);
 }
 
 function isFitOutdated(content: CanvasContent, viewport: Viewport): boolean {
@@ -76,8 +82,7 @@ function isFitOutdated(content: CanvasContent, viewport: Viewport): boolean {
     bounds.maxY - frame.maxY,
   );
   return (
-    overflow > MAX_OVERFLOW ||
-    getFittedViewport(content.items, frame).scale > viewport.scale * MAX_FIT_RATIO
+    overflow > MAX_OVERFLOW || getFittedViewport(content).scale > viewport.scale * MAX_FIT_RATIO
   );
 }
 
@@ -136,16 +141,19 @@ export function createViewportStore(transitionDurationMs: number): ViewportStore
       const { content: previous, settledViewport } = get();
       const frame = getFrame(content);
       set({ content });
-      if (!previous || previous.size.width !== content.size.width) isFitted = true;
-      const isResized =
-        previous?.size.width !== content.size.width || previous.size.height !== content.size.height;
-      if (isFitted && (isResized || previous.insets !== content.insets)) {
-        startTransition(getFittedViewport(content.items, frame), 0);
-      } else if (isFitted && isFitOutdated(content, settledViewport)) {
-        startTransition(getFittedViewport(content.items, frame), transitionDurationMs);
-      } else if (previous && isResized) {
-        const center = convertToPlan(getBoundsCenter(getFrame(previous)), settledViewport);
-        startTransition(alignViewport(center, getBoundsCenter(frame), settledViewport.scale), 0);
+      if (previous?.size.width !== content.size.width) {
+        isFitted = true;
+        startTransition(getFittedViewport(content), 0);
+        return;
+      }
+      const isReframed = !isEqual(frame, getFrame(previous));
+      if (isFitted && (isReframed || isFitOutdated(content, settledViewport))) {
+        startTransition(getFittedViewport(content), transitionDurationMs);
+      } else if (isReframed && content.focus) {
+        startTransition(
+          alignViewport(content.focus, getBoundsCenter(frame), settledViewport.scale),
+          transitionDurationMs,
+        );
       }
     }
 
@@ -166,11 +174,7 @@ export function createViewportStore(transitionDurationMs: number): ViewportStore
         fitView() {
           const { content } = get();
           isFitted = true;
-          if (content)
-            startTransition(
-              getFittedViewport(content.items, getFrame(content)),
-              transitionDurationMs,
-            );
+          if (content) startTransition(getFittedViewport(content), transitionDurationMs);
         },
         panView(deltaX, deltaY) {
           const { scale, offsetX, offsetY } = get().viewport;
