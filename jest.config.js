@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   'fast-check',
   'pure-rand',
   'three',
+  'pngjs',
   'kysely',
   'jose',
   'fastify-type-provider-zod',

@@ -12,7 +12,12 @@ export const devicePhotoLibraryService: PhotoLibraryService = {
     if (!granted) return 'denied';
     const file = new File(Paths.cache, fileName);
     await file.write(pngBytes);
-    await Asset.create(file.uri);
+    try {
+      // Both platforms copy the file into the library.
+      await Asset.create(file.uri);
+    } finally {
+      file.delete();
+    }
     return 'saved';
   },
   openSettings: () => Linking.openSettings(),

@@ -6,7 +6,7 @@ import { GeometryBuilder } from './geometry/geometry-builder';
 import { addMember } from './geometry/member-geometry';
 import { movePoint3, scaleVector3, UP } from './geometry/vector3';
 import { HOUSE_COLORS } from './house/house-style';
-import type { SceneContent } from './scene-content';
+import type { SceneContent, ViewMode } from './scene-content';
 import type { SceneMaterials } from './scene-materials';
 import type { DeckModel } from '../engine/deck-model';
 import { COMPOSITE_COLOR_VALUES, SPECIES_COLORS } from '../engine/design/material-colors';
@@ -22,6 +22,8 @@ type Builders = Record<
   GeometryBuilder
 >;
 
+/** Wood reflects some light untinted. Without it, redwood resembles the red of a weak member. */
+const WOOD_SHEEN = { color: new Color('#bdb8a6'), weight: 0.15 };
 const FOOTING_SIDE_COUNT = 20;
 const POST_BASE = { heightMm: 75, thicknessMm: 3, color: new Color('#9aa0a4') };
 /** The shingles lie on the roof planes, and the ceiling is the underside of the sheathing. */
@@ -34,7 +36,7 @@ function isFinishMember({ category, type }: FramingMember): boolean {
 function addMembers(builders: Builders, { model, mode, weakMemberIds }: SceneContent): void {
   const { species, compositeColor } = model.design.properties;
   const colors = {
-    wood: new Color(SPECIES_COLORS[species]),
+    wood: new Color(SPECIES_COLORS[species]).lerp(WOOD_SHEEN.color, WOOD_SHEEN.weight),
     composite: new Color(COMPOSITE_COLOR_VALUES[compositeColor]),
   };
   model.members.forEach((member, index) => {
@@ -90,10 +92,20 @@ function addRoofing(builders: Builders, { roofPlanes, design }: DeckModel): void
   }
 }
 
-/** Returns the weak members, and a translucent copy that shows through whatever covers them. */
-function createWeakMeshes(builder: GeometryBuilder, materials: SceneMaterials): Mesh[] {
+/**
+ * Returns the weak members, and a translucent copy that shows through whatever covers them. The copy
+ * is faint in framing mode, where it would make the sound members in front of it look weak.
+ */
+function createWeakMeshes(
+  builder: GeometryBuilder,
+  mode: ViewMode,
+  materials: SceneMaterials,
+): Mesh[] {
   const solid = createShadowCaster('weak-members', builder, materials.weak);
-  const overlay = new Mesh(solid.geometry, materials.weakOverlay);
+  const overlay = new Mesh(
+    solid.geometry,
+    mode === 'finished' ? materials.weakOverlay : materials.faintWeakOverlay,
+  );
   overlay.name = 'weak-overlay';
   overlay.visible = solid.visible;
   overlay.renderOrder = 1;
@@ -120,6 +132,6 @@ export function createDeckGroup(content: SceneContent, materials: SceneMaterials
     createShadowCaster('footings', builders.concrete, materials.concrete),
     createShadowCaster('gazebo-roof', builders.shingles, materials.shingles),
     createMesh('post-bases-and-sheathing', builders.paint, materials.paint),
-    ...createWeakMeshes(builders.weak, materials),
+    ...createWeakMeshes(builders.weak, content.mode, materials),
   );
 }

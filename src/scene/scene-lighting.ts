@@ -17,26 +17,26 @@ type LightSettings = {
 };
 
 const SUN: LightSettings = {
-  color: '#fff1dc',
-  intensity: 2.35,
-  elevationDeg: 41,
+  color: '#fff4e6',
+  intensity: 3.05,
+  elevationDeg: 44,
   mapSize: 2048,
   blurRadius: 2,
   normalBias: 2.2,
 };
-/** Its wide, faint shadow stands in for ambient occlusion under the deck and the eaves. */
+/** Its wide, faint shadow approximates the loss of sky light under the deck and the eaves. */
 const SKY_LIGHT: LightSettings = {
   color: '#e6efff',
-  intensity: 0.75,
+  intensity: 0.8,
   elevationDeg: 68,
   mapSize: 256,
   blurRadius: 4,
   normalBias: 3,
 };
-const AMBIENT = { skyColor: '#e4edff', groundColor: '#cfc6a8', intensity: 1.3 };
+const AMBIENT = { skyColor: '#e4edff', groundColor: '#cdc2b0', intensity: 1.25 };
 
 /** Measured from the front toward the Corner view. No angle is parallel to a gap in the decking. */
-const AZIMUTHS_DEG = { sun: -24, sunWithSideWall: 66, skyLight: 22.5 };
+const AZIMUTHS_DEG = { sun: -35, sunWithSideWall: 66, skyLight: 22.5 };
 /** Room in the shadow map for the eaves and the shrubs. */
 const SHADOW_MARGIN_MM = 1200;
 

@@ -14,6 +14,7 @@ type MaterialName =
   | 'composite'
   | 'weak'
   | 'weakOverlay'
+  | 'faintWeakOverlay'
   | 'concrete'
   | 'paint'
   | 'siding'
@@ -28,13 +29,13 @@ type MaterialName =
 export type SceneMaterials = Record<MaterialName, Material>;
 
 const COLORS = {
-  weak: '#d81f18',
+  weak: '#dc241c',
   /** Keeps a weak member bright red in the shade. */
-  weakGlow: '#8f0c08',
+  weakGlow: '#6e0a06',
   /** Light that the ground and the deck reflect onto paint. */
   paintGlow: '#2e2d2b',
-  lawn: '#86a856',
-  mulch: '#6b4e3b',
+  lawn: '#84a45a',
+  mulch: '#7a5f4a',
 };
 
 /** Two enlarged samples hide the repetition of the tile, and a sine adds mowing stripes. */
@@ -56,6 +57,15 @@ function createLawnMaterial(map: Texture): Material {
   return material;
 }
 
+function createOverlayMaterial(opacity: number): Material {
+  return new MeshBasicMaterial({
+    color: COLORS.weak,
+    transparent: true,
+    opacity,
+    depthTest: false,
+  });
+}
+
 function createTintedMaterial(map: Texture): Material {
   return new MeshLambertMaterial({ map, vertexColors: true, shadowSide: DoubleSide });
 }
@@ -75,13 +85,8 @@ export function createSceneMaterials(textures: SceneTextures): SceneMaterials {
       emissive: COLORS.weakGlow,
       transparent: true,
     }),
-    weakOverlay: new MeshBasicMaterial({
-      color: COLORS.weak,
-      transparent: true,
-      opacity: 0.5,
-      depthTest: false,
-      depthWrite: false,
-    }),
+    weakOverlay: createOverlayMaterial(0.45),
+    faintWeakOverlay: createOverlayMaterial(0.12),
     paint: new MeshLambertMaterial({ vertexColors: true, emissive: COLORS.paintGlow }),
     glass: new MeshBasicMaterial({ map: textures.glass }),
     translucentWall: new MeshBasicMaterial({

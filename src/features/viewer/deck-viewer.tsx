@@ -60,6 +60,7 @@ export default function DeckViewer(): ReactElement {
         >
           {/* SceneRenderer does its own antialiasing. */}
           <GLView
+            testID="gl-view"
             msaaSamples={0}
             onContextCreate={setContext}
             onLayout={(event) => setSize(event.nativeEvent.layout)}

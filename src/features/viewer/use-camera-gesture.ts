@@ -1,10 +1,10 @@
+import { useRef } from 'react';
 import {
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { useRef } from 'react';
 
 import type { CameraCommand } from '../../scene/camera/camera-controller';
 
@@ -21,6 +21,7 @@ export function useCameraGesture(
 
   // The GL context belongs to the JavaScript thread, so no callback is a worklet.
   const pan = usePanGesture({
+    testID: 'camera-pan',
     runOnJS: true,
     averageTouches: true,
     onBegin: () => {
@@ -42,6 +43,7 @@ export function useCameraGesture(
     },
   });
   const pinch = usePinchGesture({
+    testID: 'camera-pinch',
     runOnJS: true,
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       hasHadTwoPointers.current = true;

@@ -17,7 +17,7 @@ export type CameraPreset = 'corner' | 'front' | 'side' | 'top';
 
 /** `turnDeg` is measured from the front. */
 const PERSPECTIVE_PRESETS = {
-  corner: { turnDeg: 33, elevationDeg: 21 },
+  corner: { turnDeg: 33, elevationDeg: 20 },
   front: { turnDeg: 0, elevationDeg: 8 },
   side: { turnDeg: 86, elevationDeg: 8 },
 };

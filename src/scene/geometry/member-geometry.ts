@@ -18,7 +18,7 @@ import { BOARD_STRIP_COUNT, BOARD_STRIP_LENGTH_MM } from '../textures/board-text
 type Grain = { direction: Point3; uAxis: Point3; uOffset: number; stripIndex: number };
 
 /** Ranges of the relative difference between boards. */
-const BRIGHTNESS_SPREADS = { wood: 0.3, composite: 0.2 };
+const BRIGHTNESS_SPREADS = { wood: 0.36, composite: 0.26 };
 const WARMTH_SPREADS = { wood: 0.1, composite: 0.03 };
 /** A face whose normal is this close to the grain direction is a square end. */
 const MIN_END_FACE_COSINE = 0.999;

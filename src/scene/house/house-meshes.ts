@@ -26,9 +26,9 @@ import { getHouseEdges, LAWN_LEVEL_MM } from '../scene-layout';
 import type { SceneMaterials } from '../scene-materials';
 
 /** The objects that each display shows. An object can belong to several displays. */
-export type HouseMeshes = Record<HouseDisplay, Object3D[]>;
+type HouseMeshes = Record<HouseDisplay, Object3D[]>;
 
-export function getWallEdges({ walls }: House): Edge[] {
+function getWallEdges({ walls }: House): Edge[] {
   return walls.map((wall, index) => ({
     ...wall,
     index,

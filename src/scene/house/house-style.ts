@@ -3,7 +3,7 @@ import { Color } from 'three';
 import type { DeckModel } from '../../engine/deck-model';
 
 export const HOUSE_COLORS = {
-  siding: new Color('#8fa3b1'),
+  siding: new Color('#9db0be'),
   trim: new Color('#ffffff'),
   shutter: new Color('#2c3945'),
   metal: new Color('#141516'),

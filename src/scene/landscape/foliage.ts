@@ -1,4 +1,4 @@
-import memoizeOne from 'memoize-one';
+import memoize from 'memoize-one';
 import { Color, InstancedMesh, MathUtils, Object3D, type Material } from 'three';
 
 import type { Point3 } from '../../engine/geometry/point';
@@ -71,7 +71,7 @@ function addCard(builder: GeometryBuilder, lobeCenter: Point3): void {
 }
 
 /** Every crown is an instance of this one, whose radius is 1. */
-const getUnitCrown = memoizeOne((): GeometryBuilder => {
+const getUnitCrown = memoize((): GeometryBuilder => {
   const builder = new GeometryBuilder();
   MathUtils.seededRandom(1);
   for (let lobeIndex = 0; lobeIndex < LOBE.count; lobeIndex++) {

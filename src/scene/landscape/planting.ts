@@ -2,6 +2,7 @@ import { Color, MathUtils, type Mesh } from 'three';
 
 import { createFoliageMesh, type Crown } from './foliage';
 import type { DeckModel } from '../../engine/deck-model';
+import type { Interval } from '../../engine/geometry/clipping';
 import { doesPolygonOverlapConvex } from '../../engine/geometry/convex';
 import { createEdgeRectangle, getEdgePoint } from '../../engine/geometry/edge-coordinates';
 import { createPoint3, type Point } from '../../engine/geometry/point';
@@ -24,14 +25,20 @@ const MULCH_LEVEL_MM = LAWN_LEVEL_MM / 2;
 const SHRUB_RADIUS_RANGE_MM = { min: 420, max: 540 };
 const SHRUB_COLORS = ['#5f8a3c', '#7a9c45', '#4c7a40'];
 
+/** The last interval is beyond the end of the wall, where the bed turns the corner. */
+function divideWall({ lengthMm }: Edge): Interval[] {
+  const intervals = splitInterval({ min: 0, max: lengthMm }, Math.round(lengthMm / PLOT_SIZE_MM));
+  return [...intervals, { min: lengthMm, max: lengthMm + PLOT_SIZE_MM }];
+}
+
 /** Returns the plots along `walls` that are clear of the deck and its stairs. */
-export function layoutPlots({ design, stairFlights }: DeckModel, walls: Edge[]): Plot[] {
+function layoutPlots({ design, stairFlights }: DeckModel, walls: Edge[]): Plot[] {
   const obstacles = [
     design.vertices,
     ...stairFlights.flatMap((flight) => [flight.footprint, flight.landing]),
   ];
   return walls.flatMap((wall) =>
-    splitInterval({ min: 0, max: wall.lengthMm }, Math.round(wall.lengthMm / PLOT_SIZE_MM))
+    divideWall(wall)
       .filter((along) => {
         const clearArea = createEdgeRectangle(wall, expandInterval(along, CLEARANCE_MM), {
           min: 0,

@@ -1,10 +1,10 @@
-import { SRGBColorSpace, WebGLRenderer, WebGLRenderTarget, type Texture } from 'three';
+import { DepthTexture, SRGBColorSpace, WebGLRenderer, WebGLRenderTarget } from 'three';
 
-import { ResolvePass } from './resolve-pass';
+import { ResolvePass, type SceneImage } from './resolve-pass';
+import { createBitmap, type Bitmap } from '../bitmap';
 import type { OrbitPose, Size } from '../camera/orbit-pose';
 import { buildDeckScene, createSceneResources, type DeckScene } from '../deck-scene';
 import type { SceneContent } from '../scene-content';
-import { createBitmap, type Bitmap } from '../bitmap';
 
 /** An expo-gl context. A device displays nothing until `endFrameEXP` is called. */
 export type GlContext = WebGL2RenderingContext & { endFrameEXP: () => void };
@@ -12,13 +12,13 @@ export type GlContext = WebGL2RenderingContext & { endFrameEXP: () => void };
 /** What to draw. `size` is in pixels. */
 export type Frame = { content: SceneContent; pose: OrbitPose; size: Size };
 
-/** A moving camera renders drafts, and the frame at rest is supersampled. */
+/** A moving camera renders drafts, and the frame at rest adds supersampling and occlusion. */
 export type FrameQuality = 'draft' | 'final';
 
 /** `scale` is the number of samples along each side of an output pixel. */
 const SAMPLING_LIMITS: Record<FrameQuality, { scale: number; sampleCount: number }> = {
   draft: { scale: 1, sampleCount: 2_000_000 },
-  final: { scale: 2, sampleCount: 5_000_000 },
+  final: { scale: 1.5, sampleCount: 5_000_000 },
 };
 
 export function scaleSize({ width, height }: Size, scale: number): Size {
@@ -49,7 +49,10 @@ export class SceneRenderer {
   private readonly resolvePass = new ResolvePass();
   private readonly targets: Record<FrameQuality, WebGLRenderTarget> = {
     draft: new WebGLRenderTarget(1, 1, { colorSpace: SRGBColorSpace }),
-    final: new WebGLRenderTarget(1, 1, { colorSpace: SRGBColorSpace }),
+    final: new WebGLRenderTarget(1, 1, {
+      colorSpace: SRGBColorSpace,
+      depthTexture: new DepthTexture(1, 1),
+    }),
   };
   private cache: { content: SceneContent; deckScene: DeckScene } | null = null;
 
@@ -58,21 +61,21 @@ export class SceneRenderer {
   }
 
   presentFrame(frame: Frame, quality: FrameQuality): void {
-    const texture = this.renderScene(frame, quality);
+    const image = this.renderScene(frame, quality);
     this.renderer.setRenderTarget(null);
     this.renderer.setViewport(0, 0, frame.size.width, frame.size.height);
-    this.resolvePass.drawTexture(this.renderer, texture, frame.size);
+    this.resolvePass.drawImage(this.renderer, image, frame.size);
     this.context.endFrameEXP();
   }
 
   /** Renders off screen, so it also works with a headless context. */
   captureFrame(frame: Frame): Bitmap {
     const { width, height } = frame.size;
-    const texture = this.renderScene(frame, 'final');
+    const image = this.renderScene(frame, 'final');
     const output = new WebGLRenderTarget(width, height, { depthBuffer: false });
     const bitmap = createBitmap(width, height);
     this.renderer.setRenderTarget(output);
-    this.resolvePass.drawTexture(this.renderer, texture, frame.size);
+    this.resolvePass.drawImage(this.renderer, image, frame.size);
     this.renderer.readRenderTargetPixels(
       output,
       0,
@@ -102,7 +105,7 @@ export class SceneRenderer {
     return this.cache.deckScene;
   }
 
-  private renderScene({ content, pose, size }: Frame, quality: FrameQuality): Texture {
+  private renderScene({ content, pose, size }: Frame, quality: FrameQuality): SceneImage {
     const { scene, prepareView } = this.getDeckScene(content);
     const { scale, sampleCount } = SAMPLING_LIMITS[quality];
     const { width, height } = scaleSize(
@@ -112,7 +115,8 @@ export class SceneRenderer {
     const target = this.targets[quality];
     target.setSize(width, height);
     this.renderer.setRenderTarget(target);
-    this.renderer.render(scene, prepareView(pose, size));
-    return target.texture;
+    const camera = prepareView(pose, size);
+    this.renderer.render(scene, camera);
+    return { target, camera };
   }
 }

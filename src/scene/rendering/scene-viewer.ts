@@ -1,12 +1,12 @@
 import isEqual from 'fast-deep-equal';
 
 import { scaleSize, SceneRenderer, type FrameQuality, type GlContext } from './scene-renderer';
+import type { Bitmap } from '../bitmap';
 import { CameraController, type CameraCommand } from '../camera/camera-controller';
 import type { CameraPreset } from '../camera/fit-pose';
 import type { Size } from '../camera/orbit-pose';
 import type { SceneContent } from '../scene-content';
 import { createSceneLayout } from '../scene-layout';
-import type { Bitmap } from '../bitmap';
 
 export type ViewerInputs = {
   content: SceneContent;

@@ -12,12 +12,12 @@ const STRIP_HEIGHT = 64;
 const HEIGHT = BOARD_STRIP_COUNT * STRIP_HEIGHT;
 
 /** Brightness of the outermost rows of a strip: the eased edge, which also outlines each board. */
-const EDGE_BRIGHTNESS = [0.42, 0.72, 0.93];
+const EDGE_BRIGHTNESS = [0.3, 0.62, 0.92];
 
 const RINGS = { minCount: 3, countPerStrip: 0.7, drift: 4.2, wobble: 0.35 };
-const WOOD_DARKNESS = { latewood: 0.27, fiber: 0.13, streak: 0.12, knot: 0.62 };
+const WOOD_DARKNESS = { latewood: 0.24, fiber: 0.1, streak: 0.1, knot: 0.62 };
 /** Dark wood loses green and blue faster than red. */
-const WOOD_ABSORPTION = { green: 1.2, blue: 1.35 };
+const WOOD_ABSORPTION = { green: 1.18, blue: 1.15 };
 /** Radii are in pixels. The rings bend around a knot up to `reach` radii from its center. */
 const KNOT = { radiusX: 1.8, radiusY: 6, reach: 6, ringShift: 1.5 };
 const COMPOSITE_DARKNESS = { streak: 0.2, fiber: 0.13 };

@@ -1,4 +1,4 @@
-import memoizeOne from 'memoize-one';
+import memoize from 'memoize-one';
 import {
   ClampToEdgeWrapping,
   DataTexture,
@@ -41,7 +41,7 @@ export function generateBitmaps(): Record<TextureName, Bitmap> {
 }
 
 /** The pixels are generated once and shared by all GL contexts. */
-const getBitmaps = memoizeOne(generateBitmaps);
+const getBitmaps = memoize(generateBitmaps);
 
 function createTexture({ width, height, pixels }: Bitmap, tileSize = 1): DataTexture {
   const texture = new DataTexture(new Uint8Array(pixels.buffer), width, height);
