@@ -67,10 +67,12 @@ function addTributaryAreas(
   spans: BeamSpan[],
   spacingMm: number,
 ): void {
+  // The nearest joist beyond each end of a span counts toward the width of that span.
+  const reachMm = spacingMm - TOLERANCE_MM;
   // Decking bears on the edge above a beam even where no joist ends on that beam.
   const getAreaMm2 = (minMm: number, maxMm: number): number =>
     Math.max(0, maxMm - minMm) *
-    Math.max(spacingMm, getTributaryWidthMm(carrier, minMm - spacingMm, maxMm + spacingMm));
+    Math.max(spacingMm, getTributaryWidthMm(carrier, minMm - reachMm, maxMm + reachMm));
 
   let precedingAreaMm2 = getAreaMm2(carrier.stations.min, seats[0].stationMm);
   seats.forEach(({ bearing, stationMm }, index) => {

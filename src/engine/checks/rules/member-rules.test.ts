@@ -50,6 +50,20 @@ describe('member_unsupported', () => {
     expect(checkStructure(design, changed).status).toBe('fail');
   });
 
+  test('removing the beam under an edge that no joist ends on fails', () => {
+    const vertices = design.vertices.map((vertex, index) =>
+      index === 3 ? { ...vertex, x: 150 } : vertex,
+    );
+    const skewedDesign = { ...design, vertices };
+    const skewedFraming = generateFraming(skewedDesign);
+    const changed = removeMembers(
+      skewedFraming,
+      ({ type, start, end }) => type === 'beam' && Math.max(start.x, end.x) < 500,
+    );
+    expect(checkRule('member_unsupported', skewedDesign, skewedFraming).status).toBe('pass');
+    expect(checkRule('member_unsupported', skewedDesign, changed).status).toBe('fail');
+  });
+
   test('removing the footing of a post fails', () => {
     const changed = { ...framing, footings: framing.footings.slice(1) };
     expect(checkRule('member_unsupported', design, changed).status).toBe('fail');

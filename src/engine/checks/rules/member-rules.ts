@@ -1,4 +1,5 @@
 import type { BeamLoad } from '../../loads/load-path';
+import { isRimSupported } from '../../loads/rim-support';
 import { MAX_STOCK_LENGTH_MM } from '../../members/lumber';
 import type { FramingMember } from '../../members/member';
 import { TOLERANCE_MM } from '../../units/units';
@@ -17,7 +18,9 @@ export const MEMBER_UNSUPPORTED_RULE: Rule = {
   label: 'Load path',
   severity: 'fail',
   quantity: null,
-  measure({ loadPath: { joists, stringers, beams, bearings }, footingsByBearingId }) {
+  measure({ framing, loadPath, footingsByBearingId }) {
+    const { joists, stringers, beams, bearings } = loadPath;
+    const rims = framing.members.filter((member) => member.type === 'rim');
     const unsupportedBearings = bearings.filter(({ id }) => !footingsByBearingId.has(id));
     const isBeamUnsupported = (beam: BeamLoad): boolean =>
       beam.bearingIds.length === 0
@@ -25,6 +28,7 @@ export const MEMBER_UNSUPPORTED_RULE: Rule = {
         : unsupportedBearings.some(({ id, post }) => !post && beam.bearingIds.includes(id));
     return [
       ...joists.filter((joist) => joist.supports.length < 2).map(({ member }) => [member]),
+      ...rims.filter((rim) => !isRimSupported(rim, loadPath)).map((rim) => [rim]),
       ...stringers.filter((stringer) => !stringer.isSupported).map(({ member }) => [member]),
       ...beams.filter(isBeamUnsupported).map((beam) => beam.plies),
       ...unsupportedBearings.flatMap(({ post }) => (post ? [[post]] : [])),

@@ -84,7 +84,7 @@ describe('stringer_span', () => {
     });
   });
 
-  test('a middle header halves the span of 14 treads', () => {
+  test('a flight of 14 treads with a middle header passes', () => {
     expect(checkRule('stringer_span', createDeckWithStair({}, 116)).status).toBe('pass');
   });
 });

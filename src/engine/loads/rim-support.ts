@@ -1,0 +1,38 @@
+import type { LoadPath } from './load-path';
+import {
+  getCrossProduct,
+  getDirection,
+  getDistance,
+  interpolatePoints,
+  type Point,
+} from '../geometry/point';
+import { getSegmentGap } from '../geometry/segment';
+import { LAYOUT_SPACINGS_MM } from '../members/lumber';
+import type { FramingMember } from '../members/member';
+
+/** Exceeds the inset of a beam under an edge, which is at most half an 8x8 post. */
+const MAX_BEAM_DISTANCE_MM = 100;
+
+/** A rim no longer than the widest joist bay is held by the members at its ends. */
+const MAX_UNSUPPORTED_LENGTH_MM = LAYOUT_SPACINGS_MM[610];
+
+/** Returns true when `rim` is short, a beam runs under it, or a joist ends near its middle. */
+export function isRimSupported(rim: FramingMember, { beams, joists }: LoadPath): boolean {
+  if (rim.lengthMm <= MAX_UNSUPPORTED_LENGTH_MM) return true;
+  const middle = interpolatePoints(rim.start, rim.end, 0.5);
+  const direction = getDirection(rim.start, rim.end);
+  const offsetMm = getCrossProduct(direction, rim.start);
+  const isNearRimLine = ({ x, y }: Point): boolean =>
+    Math.abs(direction.x * y - direction.y * x - offsetMm) <= MAX_BEAM_DISTANCE_MM;
+  const isNearMiddle = (point: Point): boolean =>
+    isNearRimLine(point) &&
+    getDistance(point, middle) <= MAX_UNSUPPORTED_LENGTH_MM / 2 + rim.widthMm;
+  return (
+    beams.some(
+      (beam) =>
+        isNearRimLine(beam.start) &&
+        isNearRimLine(beam.end) &&
+        getSegmentGap(rim, beam) <= MAX_BEAM_DISTANCE_MM,
+    ) || joists.some(({ member }) => isNearMiddle(member.end) || isNearMiddle(member.start))
+  );
+}
