@@ -2,6 +2,7 @@ import { getExtent } from '../geometry/convex';
 import { clipPolygonIntoParts } from '../geometry/half-plane-parts';
 import type { Point } from '../geometry/point';
 import { getArea } from '../geometry/polygon';
+import { reverseVector } from '../geometry/vector';
 import { DECKING_GAP_MM, DECKING_WIDTH_MM } from '../members/lumber';
 import { TOLERANCE_MM } from '../units/units';
 
@@ -24,7 +25,7 @@ function getFirstRowRipMm(depthMm: number): number {
  */
 export function layoutDeckingRows(vertices: Point[], across: Point): Point[][][] {
   const { min, max } = getExtent(vertices, across);
-  const backward = { x: -across.x, y: -across.y };
+  const backward = reverseVector(across);
   const rows: Point[][][] = [];
   const firstRowMm = max + getFirstRowRipMm(max - min);
   for (let farMm = firstRowMm; farMm > min + TOLERANCE_MM; farMm -= ROW_PITCH_MM) {

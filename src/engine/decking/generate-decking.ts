@@ -8,6 +8,7 @@ import type { Interval } from '../geometry/clipping';
 import { getExtent } from '../geometry/convex';
 import { clipPolygonIntoParts } from '../geometry/half-plane-parts';
 import { getDotProduct, getPerpendicular, rotatePoint, type Point } from '../geometry/point';
+import { reverseVector } from '../geometry/vector';
 import {
   DECKING_GAP_MM,
   DECKING_SIZES,
@@ -54,10 +55,9 @@ function selectJoints(
     const minMm = startMm + TOLERANCE_MM;
     const maxMm = Math.min(startMm + reachMm, row.max - MIN_END_BOARD_MM);
     const candidatesMm = crossingsMm.filter((offsetMm) => offsetMm > minMm && offsetMm <= maxMm);
-    const jointMm =
-      candidatesMm.findLast((offsetMm) => !neighborJointsMm.includes(offsetMm)) ??
-      candidatesMm.at(-1);
-    if (jointMm === undefined) break;
+    const staggeredMm = candidatesMm.findLast((offsetMm) => !neighborJointsMm.includes(offsetMm));
+    // A row that crosses no joist lies along a rim or a ledger, which supports a joint anywhere.
+    const jointMm = staggeredMm ?? candidatesMm.at(-1) ?? maxMm;
     jointsMm.push(jointMm);
     startMm = jointMm;
     reachMm = reach.maxMm;
@@ -67,7 +67,7 @@ function selectJoints(
 
 /** Cuts `piece` along the joists at `jointsMm`, with a gap at each joint. */
 function cutAtJoints(piece: Point[], normal: Point, jointsMm: number[]): Point[][] {
-  const backward = { x: -normal.x, y: -normal.y };
+  const backward = reverseVector(normal);
   const boards: Point[][] = [];
   let remainders = [piece];
   for (const jointMm of jointsMm) {

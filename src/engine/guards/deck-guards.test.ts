@@ -38,6 +38,11 @@ test('the bottom rail is 3 1/2 in above the decking', () => {
   expect(getHeightsIn(rail)).toEqual([51.5, 55]);
 });
 
+test('over flush beams, posts stand on the decking', () => {
+  const [post] = generateMembers(createShapeDesign('straight', { heightMm: 381 }), 'railpost');
+  expect(getHeightsIn(post)).toEqual([15, 49.5]);
+});
+
 test('an octagon has one shared post at each corner', () => {
   expect(generateMembers(createShapeDesign('octagon'), 'railpost')).toHaveLength(8);
 });

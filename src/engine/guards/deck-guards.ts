@@ -13,7 +13,7 @@ import { layoutGuardPosts, type PostedRun } from './guard-posts';
 import { layoutGuards } from './layout-guards';
 import type { DeckDesign, DeckProperties } from '../design/deck-design';
 import type { Framing } from '../framing/framing';
-import { getJoistBottomMm } from '../framing/levels';
+import { getBeamStyle, getJoistBottomMm } from '../framing/levels';
 import type { Interval } from '../geometry/clipping';
 import { getEdgePoint } from '../geometry/edge-coordinates';
 import { getDistance, type Point } from '../geometry/point';
@@ -21,13 +21,14 @@ import { getArea } from '../geometry/polygon';
 import { getCornerPostDirection } from '../members/corner-post';
 import type { FramingMember } from '../members/member';
 import { MemberBuilder } from '../members/member-builder';
+import { TOLERANCE_MM } from '../units/units';
 
-/** A post stops 1/2 in above the underside of the joists, or above grade. */
+/** A post stops 1/2 in above the underside of the joists. */
 const POST_RECESS_MM = 12.7;
 /** Posts closer than their diagonal could intersect, so one post serves both positions. */
 const MIN_POST_DISTANCE_MM = GUARD_POST_WIDTH_MM * Math.SQRT2;
 /** A rail or cap with a smaller footprint is too small to fasten: 1.5 x 1.5 in. */
-const MIN_FOOTPRINT_AREA_MM2 = RAIL_SECTION.thicknessMm ** 2;
+const MIN_FOOTPRINT_AREA_MM2 = (RAIL_SECTION.thicknessMm - TOLERANCE_MM) ** 2;
 
 type GuardHeights = Record<'post' | 'bottomRail' | 'topRail' | 'baluster' | 'cap', Interval>;
 
@@ -39,11 +40,16 @@ type GuardContext = {
   posts: FramingMember[];
 };
 
-function getGuardHeights(properties: DeckProperties): GuardHeights {
+export function getGuardHeights(properties: DeckProperties): GuardHeights {
+  // A flush beam fills the space inside the edge, so the posts are anchored on top of the decking.
+  const postBaseMm =
+    getBeamStyle(properties) === 'flush'
+      ? properties.heightMm
+      : getJoistBottomMm(properties) + POST_RECESS_MM;
   const bottomMm = properties.heightMm + BOTTOM_RAIL_GAP_MM;
   const topMm = properties.heightMm + GUARD_HEIGHT_MM - CAP_SECTION.thicknessMm;
   return {
-    post: { min: Math.max(0, getJoistBottomMm(properties)) + POST_RECESS_MM, max: topMm },
+    post: { min: postBaseMm, max: topMm },
     bottomRail: { min: bottomMm, max: bottomMm + RAIL_SECTION.widthMm },
     topRail: { min: topMm - RAIL_SECTION.widthMm, max: topMm },
     baluster: { min: bottomMm, max: topMm },
@@ -112,9 +118,9 @@ export function generateDeckGuards(
   const kinds = createGuardKinds(design.properties.species);
   const heights = getGuardHeights(design.properties);
   const context = { builder, kinds, heights, posts: [...roofPosts] };
-  const joists = framing.members.filter((member) => member.type === 'joist');
+  const obstacles = framing.members.filter(({ type }) => type === 'joist' || type === 'blocking');
 
-  for (const run of layoutGuardPosts(layoutGuards(design, framing.stairFlights), joists)) {
+  for (const run of layoutGuardPosts(layoutGuards(design, framing.stairFlights), obstacles)) {
     const posts = run.postsMm.map((_, postIndex) => findOrAddPost(context, run, postIndex));
     for (let index = 1; index < posts.length; index++) {
       addBay(context, run, posts[index - 1], posts[index]);

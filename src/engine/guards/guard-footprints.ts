@@ -13,8 +13,8 @@ import { getMemberFootprint } from '../members/member-prism';
 /** Returns the position along the edge of one end of a board, at `offsetMm` outside the centerline. */
 type EndLocator = (offsetMm: number) => number;
 
-/** At a free end the cap overhangs its post by 1/2 in. */
-const CAP_END_MM = GUARD_POST_WIDTH_MM / 2 + 12.7;
+/** The point of a sharp miter is cut off 12 in beyond its post. */
+const MAX_CAP_OVERHANG_MM = 304.8;
 
 /** Returns the range along `edge` that `post` occupies at `offsetMm` outside the guard centerline. */
 export function getPostRange(edge: Edge, post: FramingMember, offsetMm: number): Interval {
@@ -80,33 +80,45 @@ export function createRailFootprint(
   return rail;
 }
 
-/** Locates the first (`side` -1) or last (`side` 1) end of the cap of `run`. */
-function createCapEndLocator(run: PostedRun, post: FramingMember, side: 1 | -1): EndLocator {
+/** Locates the first (`side` -1) or last (`side` 1) end of a cap that covers its end post. */
+function createCapEndLocator(run: PostedRun, side: 1 | -1): EndLocator {
   const { edge, postsMm } = run;
-  if (post.type === 'roof_post') {
-    return (offsetMm) => getPostRange(edge, post, offsetMm)[side === 1 ? 'min' : 'max'];
-  }
   const postMm = side === 1 ? postsMm[postsMm.length - 1] : postsMm[0];
   const neighborDirection = side === 1 ? run.nextDirection : run.previousDirection;
-  if (!neighborDirection) return () => postMm + side * CAP_END_MM;
+  if (!neighborDirection) return () => postMm + (side * GUARD_POST_WIDTH_MM) / 2;
   const normal = getMiterNormal(edge.direction, neighborDirection);
   const skew = getDotProduct(normal, edge.outwardNormal) / getDotProduct(normal, edge.direction);
   return (offsetMm) => postMm - offsetMm * skew;
 }
 
-/** Returns the cap of `run`: mitered at corners, butted to roof posts and spliced over posts. */
-export function createCapFootprints(run: PostedRun, posts: FramingMember[]): Point[][] {
-  const { edge, postsMm } = run;
-  const cap = createBoard(
+/** Returns the cap of `run` in one piece: mitered at a corner, or butted to a roof post. */
+function createCapOutline(run: PostedRun, start: FramingMember, end: FramingMember): Point[] {
+  const { edge } = run;
+  const getStartMm = createCapEndLocator(run, -1);
+  const getEndMm = createCapEndLocator(run, 1);
+  return createBoard(
     edge,
     { min: -CAP_SECTION.widthMm / 2, max: CAP_SECTION.widthMm / 2 },
-    createCapEndLocator(run, posts[0], -1),
-    createCapEndLocator(run, posts[posts.length - 1], 1),
+    start.type === 'roof_post'
+      ? (offsetMm) => Math.max(getStartMm(offsetMm), getPostRange(edge, start, offsetMm).max)
+      : getStartMm,
+    end.type === 'roof_post'
+      ? (offsetMm) => Math.min(getEndMm(offsetMm), getPostRange(edge, end, offsetMm).min)
+      : getEndMm,
   );
-  return spliceOverPosts(projectOntoEdge(edge, cap), postsMm.slice(1, -1), MAX_STOCK_LENGTH_MM).map(
-    ({ min, max }) => {
-      const remainder = cutBoard(cap, getEdgePoint(edge, min, 0), edge.direction, 1);
-      return cutBoard(remainder, getEdgePoint(edge, max, 0), edge.direction, -1);
-    },
-  );
+}
+
+/** Returns the boards of the cap of `run`, spliced over posts. */
+export function createCapFootprints(run: PostedRun, posts: FramingMember[]): Point[][] {
+  const { edge, postsMm } = run;
+  const cap = createCapOutline(run, posts[0], posts[posts.length - 1]);
+  const extent = projectOntoEdge(edge, cap);
+  const span = {
+    min: Math.max(extent.min, postsMm[0] - MAX_CAP_OVERHANG_MM),
+    max: Math.min(extent.max, postsMm[postsMm.length - 1] + MAX_CAP_OVERHANG_MM),
+  };
+  return spliceOverPosts(span, postsMm.slice(1, -1), MAX_STOCK_LENGTH_MM).map(({ min, max }) => {
+    const remainder = cutBoard(cap, getEdgePoint(edge, min, 0), edge.direction, 1);
+    return cutBoard(remainder, getEdgePoint(edge, max, 0), edge.direction, -1);
+  });
 }

@@ -31,19 +31,21 @@ export function layoutBalusters(opening: Interval): number[] {
   );
 }
 
-/** Splits `span` at the fewest of the ascending `postsMm` that leave no piece over `maxLengthMm`. */
+/** Splits `span` at the post nearest its middle until no piece is longer than `maxLengthMm`. */
 export function spliceOverPosts(
   span: Interval,
   postsMm: number[],
   maxLengthMm: number,
 ): Interval[] {
-  if (span.max - span.min <= maxLengthMm) return [span];
-  const spliceMm = postsMm.findLast(
-    (postMm) => postMm > span.min && postMm - span.min <= maxLengthMm,
-  );
+  const { min, max } = span;
+  if (max - min <= maxLengthMm) return [span];
+  const middleMm = (min + max) / 2;
+  const [spliceMm] = postsMm
+    .filter((postMm) => postMm > min && postMm < max)
+    .sort((a, b) => Math.abs(a - middleMm) - Math.abs(b - middleMm));
   if (spliceMm === undefined) return [span];
   return [
-    { min: span.min, max: spliceMm },
-    ...spliceOverPosts({ min: spliceMm, max: span.max }, postsMm, maxLengthMm),
+    ...spliceOverPosts({ min, max: spliceMm }, postsMm, maxLengthMm),
+    ...spliceOverPosts({ min: spliceMm, max }, postsMm, maxLengthMm),
   ];
 }

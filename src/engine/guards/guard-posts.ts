@@ -17,14 +17,16 @@ export type PostedRun = GuardRun & {
 
 /** The furthest that a post moves to clear a joist: the width of both, 5 in. */
 const MAX_POST_SHIFT_MM = 127;
+/** A post that overlaps a joist by less only touches it. */
+const TOUCH_EPSILON_MM = 1e-3;
 
-/** Returns the ranges of post centers along `edge` at which a post would intersect a joist. */
-function findBlockedRanges(edge: Edge, joists: FramingMember[]): Interval[] {
+/** Returns the ranges of post centers along `edge` at which a post would intersect an obstacle. */
+function findBlockedRanges(edge: Edge, obstacles: FramingMember[]): Interval[] {
   const { direction, outwardNormal } = edge;
   const originMm = getDotProduct(edge.start, direction);
   const centerlineMm = getDotProduct(edge.start, outwardNormal) - GUARD_INSET_MM;
   const ranges: Interval[] = [];
-  for (const { start, end, widthMm } of joists) {
+  for (const { start, end, widthMm } of obstacles) {
     const startOffsetMm = getDotProduct(start, outwardNormal) - centerlineMm;
     const endOffsetMm = getDotProduct(end, outwardNormal) - centerlineMm;
     if (startOffsetMm * endOffsetMm > -TOLERANCE_MM) continue;
@@ -37,28 +39,29 @@ function findBlockedRanges(edge: Edge, joists: FramingMember[]): Interval[] {
   return ranges;
 }
 
-/** Returns the nearest center within `allowed` that is beside the joist at `postMm`, if any. */
-function shiftOffJoist(postMm: number, blockedRanges: Interval[], allowed: Interval): number {
-  const blocked = blockedRanges.find(({ min, max }) => min < postMm && postMm < max);
+/** Returns the nearest center within `allowed` that is beside the obstacle at `postMm`, if any. */
+function shiftOffObstacle(postMm: number, blockedRanges: Interval[], allowed: Interval): number {
+  const blocked = blockedRanges.find(
+    ({ min, max }) => min + TOUCH_EPSILON_MM < postMm && postMm < max - TOUCH_EPSILON_MM,
+  );
   if (!blocked) return postMm;
-  const getShiftMm = (centerMm: number): number => Math.round(Math.abs(centerMm - postMm));
-  const middleMm = (allowed.min + allowed.max) / 2;
-  const [nearestMm = postMm] = [blocked.min, blocked.max]
-    .filter((centerMm) => centerMm >= allowed.min && centerMm <= allowed.max)
-    .filter((centerMm) => getShiftMm(centerMm) <= MAX_POST_SHIFT_MM)
-    .sort(
-      (a, b) => getShiftMm(a) - getShiftMm(b) || Math.abs(a - middleMm) - Math.abs(b - middleMm),
-    );
-  return nearestMm;
+  const isMinNearer = postMm - blocked.min < blocked.max - postMm + TOLERANCE_MM;
+  const shiftedMm = (isMinNearer ? [blocked.min, blocked.max] : [blocked.max, blocked.min]).find(
+    (centerMm) =>
+      centerMm >= allowed.min &&
+      centerMm <= allowed.max &&
+      Math.abs(centerMm - postMm) <= MAX_POST_SHIFT_MM,
+  );
+  return shiftedMm ?? postMm;
 }
 
-/** Returns posts at both ends of `span` and between them, clear of the joists. */
+/** Returns posts at both ends of `span` and between them, outside `blockedRanges`. */
 function spacePosts(span: Interval, blockedRanges: Interval[]): number[] {
   const layoutPosts = (spacingMm: number): number[] => [
     span.min,
     ...divideEvenly(span.min, span.max, spacingMm)
       .slice(1, -1)
-      .map((postMm) => shiftOffJoist(postMm, blockedRanges, span)),
+      .map((postMm) => shiftOffObstacle(postMm, blockedRanges, span)),
     span.max,
   ];
   const postsMm = layoutPosts(MAX_GUARD_POST_SPACING_MM);
@@ -69,7 +72,8 @@ function spacePosts(span: Interval, blockedRanges: Interval[]): number[] {
   return hasLongBay ? layoutPosts(MAX_GUARD_POST_SPACING_MM - 2 * MAX_POST_SHIFT_MM) : postsMm;
 }
 
-export function layoutGuardPosts(runs: GuardRun[], joists: FramingMember[]): PostedRun[] {
+/** Every post except a corner post moves aside for `obstacles`: the joists and the blocking. */
+export function layoutGuardPosts(runs: GuardRun[], obstacles: FramingMember[]): PostedRun[] {
   return runs.map((run, index) => {
     const previous = runs[(index + runs.length - 1) % runs.length];
     const next = runs[(index + 1) % runs.length];
@@ -77,11 +81,11 @@ export function layoutGuardPosts(runs: GuardRun[], joists: FramingMember[]): Pos
     const isEndShared = getDistance(run.end, next.start) < TOLERANCE_MM;
 
     const { along } = run;
-    const blockedRanges = findBlockedRanges(run.edge, joists);
-    const min = isStartShared ? along.min : shiftOffJoist(along.min, blockedRanges, along);
+    const blockedRanges = findBlockedRanges(run.edge, obstacles);
+    const min = isStartShared ? along.min : shiftOffObstacle(along.min, blockedRanges, along);
     const max = isEndShared
       ? along.max
-      : shiftOffJoist(along.max, blockedRanges, { ...along, min });
+      : shiftOffObstacle(along.max, blockedRanges, { ...along, min });
     return {
       ...run,
       postsMm: spacePosts({ min, max }, blockedRanges),

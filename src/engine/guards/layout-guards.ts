@@ -2,10 +2,12 @@ import { GUARD_INSET_MM, GUARD_POST_WIDTH_MM } from './guard-dimensions';
 import type { DeckDesign } from '../design/deck-design';
 import type { Interval } from '../geometry/clipping';
 import { getEdgePoint, projectOntoEdge } from '../geometry/edge-coordinates';
-import { getDotProduct, subtractPoints, type Point } from '../geometry/point';
-import { getEdges, type Edge } from '../geometry/polygon';
+import { getCrossingStation, type Line } from '../geometry/line';
+import { getCrossProduct, type Point } from '../geometry/point';
+import { getEdges, getSignedArea, type Edge } from '../geometry/polygon';
 import type { Segment } from '../geometry/segment';
 import { subtractIntervals } from '../geometry/subtract-intervals';
+import { reverseVector } from '../geometry/vector';
 import type { StairFlight } from '../stairs/stair-flight';
 import { TOLERANCE_MM } from '../units/units';
 
@@ -19,25 +21,43 @@ export type GuardRun = Segment & InsetLine;
 const MITER_LIMIT_MM = 200;
 const PARALLEL_EPSILON = 1e-6;
 
+function createCenterline(edge: Edge): Line {
+  return { origin: getEdgePoint(edge, 0, -GUARD_INSET_MM), direction: edge.direction };
+}
+
 /** Ends `line` and starts `next` at their intersection, if they have one within the miter limit. */
 function joinLines(line: InsetLine, next: InsetLine): void {
-  const approachRate = getDotProduct(line.edge.direction, next.edge.outwardNormal);
-  if (Math.abs(approachRate) < PARALLEL_EPSILON) return;
-  const separation = subtractPoints(
-    getEdgePoint(next.edge, 0, -GUARD_INSET_MM),
-    getEdgePoint(line.edge, 0, -GUARD_INSET_MM),
-  );
-  const endMm = getDotProduct(separation, next.edge.outwardNormal) / approachRate;
-  const corner = getEdgePoint(line.edge, endMm, -GUARD_INSET_MM);
-  const startMm = projectOntoEdge(next.edge, [corner]).min;
+  const centerline = createCenterline(line.edge);
+  const nextCenterline = createCenterline(next.edge);
+  if (Math.abs(getCrossProduct(centerline.direction, nextCenterline.direction)) < PARALLEL_EPSILON)
+    return;
+  const endMm = getCrossingStation(centerline, nextCenterline);
+  const startMm = getCrossingStation(nextCenterline, centerline);
   if (endMm > line.along.max + MITER_LIMIT_MM || startMm < next.along.min - MITER_LIMIT_MM) return;
   line.along.max = endMm;
   next.along.min = startMm;
 }
 
+/** Returns the edges in positive winding, so that the winding of a design cannot change its guards. */
+function getOrientedEdges(vertices: Point[]): Edge[] {
+  const edges = getEdges(vertices);
+  if (getSignedArea(vertices) > 0) return edges;
+  return edges
+    .reverse()
+    .map((edge) => ({
+      ...edge,
+      start: edge.end,
+      end: edge.start,
+      direction: reverseVector(edge.direction),
+    }));
+}
+
 /** Returns the inset outline. The inset consumes a short edge beside a sharp corner. */
 function insetOutline(vertices: Point[]): InsetLine[] {
-  const lines = getEdges(vertices).map((edge) => ({ edge, along: { min: 0, max: edge.lengthMm } }));
+  const lines = getOrientedEdges(vertices).map((edge) => ({
+    edge,
+    along: { min: 0, max: edge.lengthMm },
+  }));
   lines.forEach((line, index) => joinLines(line, lines[(index + 1) % lines.length]));
   while (lines.length > 2) {
     const lengthsMm = lines.map(({ along }) => along.max - along.min);

@@ -10,6 +10,7 @@ import {
 import { createEdgeRectangle } from '../geometry/edge-coordinates';
 import { getDistance, getDotProduct, type Point } from '../geometry/point';
 import { getArea, getEdges, type Edge } from '../geometry/polygon';
+import { reverseVector } from '../geometry/vector';
 import { MM_PER_FOOT, TOLERANCE_MM } from '../units/units';
 
 const HOUSE_DEPTH_MM = 24 * MM_PER_FOOT;
@@ -119,7 +120,7 @@ function trimWing(wing: Point[], { first, last }: WallRun, deckEdge: Edge): Poin
 
   let largest: Point[] = [];
   for (const axis of [first.outwardNormal, first.direction, deckEdge.outwardNormal]) {
-    for (const normal of [axis, { x: -axis.x, y: -axis.y }]) {
+    for (const normal of [axis, reverseVector(axis)]) {
       const offsetMm = getExtent(intrusion, normal).min;
       if (getExtent([first.start, last.end], normal).max > offsetMm + TOLERANCE_MM) continue;
       const candidate = removeShortEdges(clipPolygonToHalfPlane(wing, normal, offsetMm));

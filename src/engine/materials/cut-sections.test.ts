@@ -32,8 +32,8 @@ test('identical boards are one row', () => {
 });
 
 test.each([
-  ['imperial', `Joist 6'-0" · Blocking 2 × 10 1/2"`],
-  ['metric', 'Joist 1.829 m · Blocking 2 × 0.267 m'],
+  ['imperial', `Joist 6'-0" · Blocking 2 @ 10 1/2"`],
+  ['metric', 'Joist 1.829 m · Blocking 2 @ 0.267 m'],
 ] as const)('a row names each cut in %s units', (units, expectedCuts) => {
   const [section] = getCutSections(
     createLists(

@@ -19,8 +19,8 @@ import { KERF_MM } from './pack-cuts';
 import { formatLumberSize } from '../design/labels';
 import type { MemberType } from '../members/member';
 import { formatMemberTypes, MEMBER_TYPE_LABELS } from '../members/member-labels';
-import { formatExactLength, formatInteger } from '../units/format';
-import { MM_PER_FOOT, MM_PER_METER, type Units } from '../units/units';
+import { formatExactLength, formatInteger, formatShortLength } from '../units/format';
+import { MM_PER_FOOT, MM_PER_METER, TOLERANCE_MM, type Units } from '../units/units';
 
 /** Equal cuts on one board. `count` is per board, and `wasteMm` is the waste of that board. */
 type CutLine = {
@@ -45,15 +45,20 @@ export type CutRow = {
   /** Example: `1.8%`. */
   waste: string;
   cutLines: CutLine[];
-  /** `cutLines` as text: `Joist 8'-9" · Blocking 2 × 1'-2 1/2"`. */
+  /** `cutLines` as text: `Joist 8'-9" · Blocking 2 @ 14 1/2"`. */
   cuts: string;
   segments: CutSegment[];
   warning: string | null;
 };
 
-/** Formats to 1/16 in or 1 mm. A length under a foot is in inches alone. */
+/** A shorter cut is given in inches alone. */
+const MIN_FEET_AND_INCHES_MM = 2 * MM_PER_FOOT - TOLERANCE_MM;
+
+/** Formats to 1/16 in or 1 mm: `8'-9"`, `14 1/2"`, `0.368 m`. */
 function formatCutLength(lengthMm: number, units: Units): string {
-  return formatExactLength(lengthMm, units).replace(/^0'-(0 )?/, '');
+  return units === 'imperial' && lengthMm < MIN_FEET_AND_INCHES_MM
+    ? formatShortLength(lengthMm, units).replace(' in', '"')
+    : formatExactLength(lengthMm, units);
 }
 
 function formatWastePercent(boards: StockBoard[]): string {
@@ -70,7 +75,7 @@ function formatCutLines(cutLines: CutLine[], units: Units): string {
     .map(({ memberType, count, cutLengthMm }, index) => {
       const isNewType = memberType !== cutLines[index - 1]?.memberType;
       const label = isNewType ? `${MEMBER_TYPE_LABELS[memberType]} ` : '';
-      return `${label}${count > 1 ? `${count} × ` : ''}${formatCutLength(cutLengthMm, units)}`;
+      return `${label}${count > 1 ? `${count} @ ` : ''}${formatCutLength(cutLengthMm, units)}`;
     })
     .join(' · ');
 }

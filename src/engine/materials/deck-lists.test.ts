@@ -97,6 +97,13 @@ describe('hardware', () => {
     expect(getQuantity(createShapeDesign('straight', { heightMm: 381 }), 'Joist hangers')).toBe(26);
   });
 
+  test('railing posts over flush beams take anchors in place of bolts', () => {
+    const design = createShapeDesign('straight', { heightMm: 381 });
+    expect(findLines(design, /^Railing post \w/)).toMatchObject([
+      { item: 'Railing post anchors', qty: 8 },
+    ]);
+  });
+
   test('composite decking takes one clip per crossing in place of screws', () => {
     const design = createShapeDesign('straight', { deckingType: 'composite' });
     expect(findLines(design, /decking/i)).toMatchObject([

@@ -3,8 +3,8 @@ import { listConnectors, listFramingFasteners, listLedgerHardware } from './fram
 import { HARDWARE_SIZES, type HardwareContext, type HardwareLine } from './hardware-context';
 import type { MaterialLine } from './material-line';
 import type { DeckModel } from '../deck-model';
+import { formatLumberSize } from '../design/labels';
 import { divideEvenly } from '../geometry/divide-evenly';
-import { measureLoadPath } from '../loads/measure-load-path';
 import { layoutStringers } from '../stairs/stair-framing';
 import { MM_PER_FOOT, type Units } from '../units/units';
 
@@ -48,8 +48,10 @@ function listDeckingFasteners(context: HardwareContext): HardwareLine[] {
   ];
 }
 
-function listGuardHardware({ units, getMembers }: HardwareContext): HardwareLine[] {
-  const postCount = getMembers('railpost').length;
+function listGuardHardware({ properties, units, getMembers }: HardwareContext): HardwareLine[] {
+  const posts = getMembers('railpost');
+  const anchoredCount = posts.filter((post) => post.start.z === properties.heightMm).length;
+  const boltedCount = posts.length - anchoredCount;
   const screwCount =
     getMembers('baluster').length * SCREWS_PER_BALUSTER +
     (getMembers('rail').length + getMembers('handrail_block').length) * SCREWS_PER_RAIL +
@@ -61,14 +63,20 @@ function listGuardHardware({ units, getMembers }: HardwareContext): HardwareLine
     {
       item: 'Railing post bolts',
       size: HARDWARE_SIZES.bolt[units],
-      qty: postCount * BOLTS_PER_GUARD_POST,
+      qty: boltedCount * BOLTS_PER_GUARD_POST,
       note: 'Two through each post, with nuts and washers',
     },
     {
       item: 'Railing post hold-downs',
       size: HARDWARE_SIZES.holdDown[units],
-      qty: postCount,
+      qty: boltedCount,
       note: 'Tie each post back into the framing',
+    },
+    {
+      item: 'Railing post anchors',
+      size: formatLumberSize('4x4'),
+      qty: anchoredCount,
+      note: 'Surface-mounted and rated for railings, with their fasteners',
     },
     {
       item: 'Railing screws',
@@ -86,7 +94,7 @@ export function listHardware(model: DeckModel, units: Units): MaterialLine[] {
   );
   const context: HardwareContext = {
     properties: model.design.properties,
-    loadPath: measureLoadPath(model.design, model.framing),
+    loadPath: model.framing.loadPath,
     deckingCrossingCount: model.deckingCrossingCount,
     units,
     getMembers: (type) => membersByType.get(type) ?? [],

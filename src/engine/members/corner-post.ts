@@ -1,11 +1,12 @@
 import { getDirection, getDotProduct, rotatePoint, type Point } from '../geometry/point';
+import { reverseVector } from '../geometry/vector';
 
 /** The cosine of 67.5 degrees: a corner within 22.5 degrees of square counts as square. */
 const MAX_SQUARE_COSINE = 0.383;
 
 /** Returns the unit vector halfway between two unit vectors. It is normal to their miter line. */
 export function getMiterNormal(incoming: Point, outgoing: Point): Point {
-  return getDirection({ x: -incoming.x, y: -incoming.y }, outgoing);
+  return getDirection(reverseVector(incoming), outgoing);
 }
 
 /** Returns the widthDirection of a corner post: square to a square corner, otherwise to its miter. */

@@ -16,6 +16,7 @@ import {
 } from '../geometry/point';
 import { getEdges, isPointInPolygon, type Edge } from '../geometry/polygon';
 import { getDistanceToSegment } from '../geometry/segment';
+import { reverseVector } from '../geometry/vector';
 import { getCornerPostDirection } from '../members/corner-post';
 import { FRAMING_THICKNESS_MM, LUMBER_SECTIONS } from '../members/lumber';
 import type { FramingMember } from '../members/member';
@@ -81,7 +82,7 @@ function findHipLines(planes: Point3[][]): RafterLine[] {
 function layoutJackLines(header: Edge, plane: Point3[], heightMm: number): RafterLine[] {
   const upslope: Edge = {
     ...header,
-    direction: { x: -header.outwardNormal.x, y: -header.outwardNormal.y },
+    direction: reverseVector(header.outwardNormal),
     outwardNormal: header.direction,
   };
   return divideEvenly(0, header.lengthMm, MAX_RAFTER_SPACING_MM)

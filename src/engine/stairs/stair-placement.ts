@@ -4,6 +4,7 @@ import type { DeckDesign, Stair } from '../design/deck-design';
 import { MAX_STAIR_COUNT } from '../design/limits';
 import { getDotProduct, type Point } from '../geometry/point';
 import { getEdges, type Edge } from '../geometry/polygon';
+import { reverseVector } from '../geometry/vector';
 import { layoutHouse } from '../house/layout-house';
 import { MM_PER_FOOT, TOLERANCE_MM } from '../units/units';
 
@@ -61,7 +62,7 @@ function getYardDirection({ houseEdgeIndexes }: DeckDesign, edges: Edge[]): Poin
   const [longest] = houseEdgeIndexes
     .map((edgeIndex) => edges[edgeIndex])
     .sort((a, b) => b.lengthMm - a.lengthMm);
-  return longest ? { x: -longest.outwardNormal.x, y: -longest.outwardNormal.y } : { x: 0, y: 1 };
+  return longest ? reverseVector(longest.outwardNormal) : { x: 0, y: 1 };
 }
 
 /** Returns a new stair on the free edge with the most length toward the yard, or null. */

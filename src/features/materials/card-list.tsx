@@ -12,7 +12,7 @@ type CardListProps<Row> = {
   sections: ListSection<Row>[];
   /** Shown after the title of each section. */
   columnHeadings?: ReactNode;
-  renderRow: (row: Row) => ReactElement;
+  renderRow: (row: Row, sectionRows: Row[]) => ReactElement;
 };
 
 /** Enough cells to fill a tablet in portrait. */
@@ -58,7 +58,7 @@ export function CardList<Row extends { key: string }>({
       )}
       renderItem={({ item, index, section }) => (
         <View style={[styles.cell, index === section.rows.length - 1 && styles.lastCell]}>
-          {renderRow(item)}
+          {renderRow(item, section.rows)}
         </View>
       )}
     />

@@ -31,11 +31,13 @@ export function CutBar({ row, pointsPerMm }: CutBarProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const width = row.stockLengthMm * pointsPerMm;
+  const { startMm, lengthMm } = row.segments[row.segments.length - 1];
+  const offcutWidth = Math.max(0, width - (startMm + lengthMm) * pointsPerMm);
   return (
     <View aria-hidden style={[styles.board, { width }]}>
-      <Svg width={width} height={BAR_HEIGHT}>
+      <Svg width={offcutWidth} height={BAR_HEIGHT} style={styles.offcut}>
         <Path
-          d={createHatchPath(width)}
+          d={createHatchPath(offcutWidth)}
           stroke={colors.textMuted}
           strokeOpacity={0.25}
           strokeWidth={2}
@@ -72,9 +74,9 @@ const useStyles = createThemedStyles((colors) => ({
     height: BAR_HEIGHT,
     overflow: 'hidden',
     borderRadius: SPACING.xs,
-    backgroundColor: colors.background,
   },
-  segment: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.surface },
+  offcut: { alignSelf: 'flex-end', backgroundColor: colors.background },
+  segment: { position: 'absolute', top: 0, bottom: 0 },
   kerf: { paddingLeft: KERF_WIDTH },
   wood: {
     flex: 1,

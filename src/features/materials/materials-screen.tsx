@@ -23,8 +23,8 @@ const TAB_OPTIONS: SegmentOption<ListTab>[] = [
   { value: 'materials', label: 'Material list' },
   { value: 'cuts', label: 'Cut list' },
 ];
-const TABS_MAX_WIDTH = 320;
-const TOTALS_MAX_WIDTH = 440;
+/** The tabs and the totals fill the width of any phone, but not of a tablet. */
+const CONTROL_MAX_WIDTH = 408;
 
 export function MaterialsScreen(): ReactElement {
   const [tab, setTab] = useState<ListTab>('materials');
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.md },
   tableControls: { minHeight: TABLE_CONTROLS_HEIGHT, paddingTop: SPACING.xxl },
-  tabs: { flex: 1, maxWidth: TABS_MAX_WIDTH },
+  tabs: { flex: 1, maxWidth: CONTROL_MAX_WIDTH },
   inlineTotals: { marginLeft: 'auto', gap: SPACING.xxxl },
-  listTotals: { paddingTop: SPACING.lg, maxWidth: TOTALS_MAX_WIDTH },
+  listTotals: { paddingTop: SPACING.lg, maxWidth: CONTROL_MAX_WIDTH },
 });
