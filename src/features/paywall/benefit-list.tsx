@@ -42,7 +42,15 @@ export function BenefitList({
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  list: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  // The basis gives two columns on a tablet in portrait, and one elsewhere.
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 280,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
   text: { flex: 1 },
 });

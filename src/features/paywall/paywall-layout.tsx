@@ -7,112 +7,120 @@ import { PaywallArtwork } from './paywall-artwork';
 import { IconButton } from '../../ui/icon-button';
 import { useIsShortLayout, useIsWideLayout } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { createThemedStyles, RADII, SHADOWS, SPACING } from '../../ui/theme';
+import { createThemedStyles, SHADOWS, SPACING } from '../../ui/theme';
 
-const CONTENT_MAX_WIDTH = 480;
 const SPACIOUS_LAYOUT_MIN_SIZE = 700;
-/** The artwork's largest height, as a fraction of the width of its panel. */
-const ARTWORK_MAX_HEIGHT_RATIO = 0.85;
+
+type ArtworkPosition = 'top' | 'side' | 'none';
+
+function useArtworkPosition(): ArtworkPosition {
+  const { width, height } = useWindowDimensions();
+  const isWideLayout = useIsWideLayout();
+  const isShortLayout = useIsShortLayout();
+  if (isShortLayout) return 'none';
+  return isWideLayout && width > height ? 'side' : 'top';
+}
 
 type PaywallLayoutProps = {
   badge: ReactNode;
   title: string;
   message?: string;
+  benefits: ReactNode;
   onClose: () => void;
+  /** The actions. */
   children: ReactNode;
 };
 
-/** Places the artwork beside the content in landscape and above it in portrait. */
 export function PaywallLayout({
   badge,
   title,
   message,
+  benefits,
   onClose,
   children,
 }: PaywallLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const isWideLayout = useIsWideLayout();
-  const isShortLayout = useIsShortLayout();
-  const isSideBySide = width > height && (isWideLayout || isShortLayout);
+  const artworkPosition = useArtworkPosition();
+  const hasColumns = artworkPosition === 'none';
   const isSpacious = Math.min(width, height) >= SPACIOUS_LAYOUT_MIN_SIZE;
 
-  const artworkPanel = (
-    <View
-      style={[
-        styles.artworkPanel,
-        isSideBySide && styles.sideArtworkPanel,
-        { paddingTop: insets.top + SPACING.sm, paddingLeft: insets.left + SPACING.md },
-      ]}
-    >
-      <PaywallArtwork maxHeight={(isSideBySide ? width / 2 : width) * ARTWORK_MAX_HEIGHT_RATIO} />
-    </View>
-  );
-
   return (
-    <View style={styles.screen}>
-      {isSideBySide && artworkPanel}
-      <ScrollView
-        style={styles.scrollView}
-        contentContainerStyle={[
-          styles.scrollContent,
-          { paddingBottom: insets.bottom, paddingRight: insets.right },
-          isSideBySide && { paddingTop: insets.top },
-        ]}
-        alwaysBounceVertical={false}
-      >
-        {!isSideBySide && artworkPanel}
-        <View style={[styles.content, isSpacious && styles.spaciousContent]}>
-          <View aria-live="polite" style={styles.header}>
-            {badge}
-            <Text role="heading" variant={isSpacious ? 'display' : 'title'}>
-              {title}
-            </Text>
-            {message !== undefined && <Text color="textMuted">{message}</Text>}
+    <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      {artworkPosition === 'side' && <PaywallArtwork width={width / 2} />}
+      <View style={styles.pane}>
+        <View style={[{ height: insets.top }, artworkPosition === 'top' && styles.skyInset]} />
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.scrollContent, { paddingBottom: insets.bottom }]}
+        >
+          {artworkPosition === 'top' && <PaywallArtwork width={width} style={styles.topArtwork} />}
+          <View
+            style={[
+              styles.content,
+              isSpacious && styles.spaciousContent,
+              hasColumns && styles.columns,
+            ]}
+          >
+            <View
+              style={[
+                styles.summary,
+                isSpacious && styles.spaciousSummary,
+                hasColumns && styles.column,
+              ]}
+            >
+              <View aria-live="polite" style={styles.header}>
+                {badge}
+                <Text role="heading" variant={isSpacious ? 'display' : 'title'}>
+                  {title}
+                </Text>
+                {message !== undefined && <Text color="textMuted">{message}</Text>}
+              </View>
+              {benefits}
+            </View>
+            <View style={hasColumns && [styles.column, styles.belowCloseButton]}>{children}</View>
           </View>
-          {children}
-        </View>
-      </ScrollView>
-      <IconButton
-        icon={X}
-        label="Close"
-        onPress={onClose}
-        style={[
-          styles.closeButton,
-          { top: insets.top + SPACING.md, right: insets.right + SPACING.md },
-        ]}
-      />
+        </ScrollView>
+        <IconButton
+          icon={X}
+          label="Close"
+          onPress={onClose}
+          style={[styles.closeButton, { top: insets.top + SPACING.md }]}
+        />
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.surface },
-  artworkPanel: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingRight: SPACING.md,
-    paddingBottom: SPACING.sm,
-    backgroundColor: colors.sky,
-  },
-  sideArtworkPanel: { flexBasis: 0, flexGrow: 1.1 },
-  scrollView: { flex: 1 },
-  scrollContent: { flexGrow: 1, justifyContent: 'center' },
+  pane: { flex: 1 },
+  skyInset: { backgroundColor: colors.sky },
+  topArtwork: { flexGrow: 1 },
+  scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   content: {
-    alignSelf: 'center',
     width: '100%',
-    maxWidth: CONTENT_MAX_WIDTH,
+    maxWidth: 740,
     gap: SPACING.lg,
     paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.lg,
   },
-  spaciousContent: { gap: SPACING.xxl, paddingTop: SPACING.xxxl, paddingBottom: SPACING.xxl },
+  spaciousContent: {
+    gap: SPACING.xxl,
+    paddingHorizontal: SPACING.xxxl + SPACING.xxl,
+    paddingTop: SPACING.xxxl,
+    paddingBottom: SPACING.xxl,
+  },
+  summary: { gap: SPACING.lg },
+  spaciousSummary: { gap: SPACING.xxl },
   header: { alignItems: 'flex-start', gap: SPACING.sm },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: 800 },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  belowCloseButton: { paddingTop: SPACING.xxxl },
   closeButton: {
     position: 'absolute',
-    borderRadius: RADII.pill,
+    right: SPACING.md,
     backgroundColor: colors.surfaceRaised,
     boxShadow: SHADOWS.raised,
   },

@@ -39,9 +39,9 @@ export function PaywallScreen(): ReactElement {
         badge={<Badge tone="pass" icon={BadgeCheck} label={planTitle} />}
         title={isAlreadySubscribed ? 'You’re already subscribed' : successTitle}
         message={message}
+        benefits={<BenefitList firstFeature={feature} isUnlocked />}
         onClose={closePaywall}
       >
-        <BenefitList firstFeature={feature} isUnlocked />
         <View style={styles.actions}>
           <PaywallButton label="Continue" onPress={closePaywall} />
           {isAlreadySubscribed && manageButton}
@@ -63,9 +63,9 @@ export function PaywallScreen(): ReactElement {
           />
         }
         {...describeEntitlement({ ...entitlement, status })}
+        benefits={<BenefitList firstFeature={feature} />}
         onClose={closePaywall}
       >
-        <BenefitList firstFeature={feature} />
         <View style={styles.actions}>
           <PaywallButton label="Keep designing" onPress={closePaywall} />
           {status === 'suspended' && manageButton}
@@ -78,9 +78,9 @@ export function PaywallScreen(): ReactElement {
     <PaywallLayout
       badge={<PremiumBadge />}
       title={feature ? FEATURE_DESCRIPTIONS[feature].headline : 'From sketch to build day'}
+      benefits={<BenefitList firstFeature={feature} />}
       onClose={closePaywall}
     >
-      <BenefitList firstFeature={feature} />
       <PurchaseForm checkout={checkout} />
     </PaywallLayout>
   );

@@ -87,7 +87,7 @@ export function PurchaseForm({ checkout }: { checkout: Checkout }): ReactElement
               isBusy={checkout.isBusy || prices === null}
               onPress={() => checkout.purchaseSubscription(productId)}
             />
-            <Text variant="caption" color="textMuted" align="center">
+            <Text variant="caption" color="textMuted" align="center" style={styles.terms}>
               {formatRenewalTerms(productId, prices)}
             </Text>
           </>
@@ -105,4 +105,7 @@ export function PurchaseForm({ checkout }: { checkout: Checkout }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: SPACING.md } });
+const styles = StyleSheet.create({
+  form: { gap: SPACING.md },
+  terms: { alignSelf: 'center', maxWidth: 400 },
+});

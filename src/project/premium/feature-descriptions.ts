@@ -33,14 +33,14 @@ export const FEATURE_DESCRIPTIONS: Record<GatedFeature, FeatureDescription> = {
   pdf_export: {
     icon: FileText,
     name: 'PDF plans',
-    benefit: 'Print them, or send to a client or crew',
+    benefit: 'Print, or send to a client or crew',
     headline: 'Take your plans to the site',
     unlockLabel: 'Unlock PDF plans',
   },
   extra_project: {
     icon: LayoutGrid,
     name: 'Unlimited decks',
-    benefit: `Go beyond the ${FREE_PROJECT_LIMIT} in the free plan`,
+    benefit: `Keep every design, not just ${FREE_PROJECT_LIMIT}`,
     headline: 'Make room for every deck',
     unlockLabel: 'Unlock unlimited decks',
   },
