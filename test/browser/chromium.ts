@@ -12,9 +12,15 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       `none of ${EXECUTABLE_NAMES.join(', ')} is on PATH; install Chromium or set CHROMIUM_PATH`,
     );
   }
-  // SwiftShader provides WebGL2 on a machine without a GPU.
+  // SwiftShader provides WebGL2 without a GPU. Page rendering is faster when it does not use it.
   return {
     executablePath,
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-quic'],
+    args: [
+      '--use-angle=swiftshader',
+      '--enable-unsafe-swiftshader',
+      '--disable-gpu-compositing',
+      '--disable-gpu-rasterization',
+      '--disable-quic',
+    ],
   };
 }
