@@ -9,10 +9,14 @@ import { formatExactLength } from '../engine/units/format';
 import { parseLength } from '../engine/units/parse-length';
 import type { Units } from '../engine/units/units';
 
-const UNIT_KEYS = [
-  { symbol: 'ft', name: 'feet' },
-  { symbol: 'in', name: 'inches' },
-];
+const FEET_KEY = { symbol: 'ft', name: 'feet' };
+const INCHES_KEY = { symbol: 'in', name: 'inches' };
+
+/** Returns the units that can follow `text`: none unless it ends in a number, and feet only first. */
+function listUnitKeys(text: string): (typeof FEET_KEY)[] {
+  if (!/[\d¼-¾⅐-⅞]\s*$/.test(text)) return [];
+  return /[a-z'’′]/i.test(text) ? [INCHES_KEY] : [FEET_KEY, INCHES_KEY];
+}
 
 type LengthFieldProps = Omit<TextFieldProps, 'trailing'> & {
   units: Units;
@@ -45,9 +49,8 @@ export function LengthField({
 
   const lengthMm = parseLength(value, units);
   const parsedText = lengthMm === null ? value : formatExactLength(lengthMm, units);
-  const canAppendUnit = /[\d¼-¾⅐-⅞]\s*$/.test(value);
 
-  const unitKeys = UNIT_KEYS.map(({ symbol, name }) => (
+  const unitKeys = listUnitKeys(value).map(({ symbol, name }) => (
     <Touchable
       key={symbol}
       label={`Insert ${name}`}
@@ -81,7 +84,7 @@ export function LengthField({
         onBlur?.();
       }}
       hint={parsedText === value ? hint : `= ${parsedText}`}
-      trailing={units === 'imperial' && canAppendUnit && unitKeys}
+      trailing={units === 'imperial' && unitKeys}
     />
   );
 }

@@ -21,6 +21,7 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       '--disable-gpu-compositing',
       '--disable-gpu-rasterization',
       '--disable-quic',
+      '--font-render-hinting=none',
     ],
   };
 }

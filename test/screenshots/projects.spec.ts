@@ -43,7 +43,7 @@ test('Projects with long names at the free limit', async ({ app, page }) => {
       .slice(0, 2)
       .map((project, index) => ({ ...project, name: names[index] })),
   });
-  await expect(page.getByText('The free plan includes 2 decks')).toBeVisible();
+  await expect(page.getByText('Free plan: 2 decks')).toBeVisible();
   await app.capture('projects-long-names-free-limit');
 });
 

@@ -32,7 +32,7 @@ export function ProjectNotices({
         <Banner
           tone="accent"
           icon={Sparkles}
-          title={`The free plan includes ${FREE_PROJECT_LIMIT} decks`}
+          title={`Free plan: ${FREE_PROJECT_LIMIT} decks`}
           message="Keep editing these, or go Premium to add more."
           action={{ label: 'See plans', onPress: () => runWhenUnlocked() }}
         />
