@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, TouchableOpacity } from 'react-native';
+import { Pressable, StyleSheet, Text } from 'react-native';
 
 import type { AppleButtonProps, AppleSignInService } from '../src/services/apple-sign-in-service';
 
@@ -7,13 +7,13 @@ function FakeAppleButton(props: AppleButtonProps): ReactNode {
   const { isOnDarkBackground, height, cornerRadius, onPress } = props;
   const [backgroundColor, color] = isOnDarkBackground ? ['white', 'black'] : ['black', 'white'];
   return (
-    <TouchableOpacity
+    <Pressable
       role="button"
       onPress={onPress}
       style={[styles.button, { height, borderRadius: cornerRadius, backgroundColor }]}
     >
       <Text style={[styles.label, { color }]}>Continue with Apple</Text>
-    </TouchableOpacity>
+    </Pressable>
   );
 }
 

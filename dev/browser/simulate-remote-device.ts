@@ -1,4 +1,4 @@
-import { concatMap, EMPTY, first, interval, type Observable } from 'rxjs';
+import { concatMap, EMPTY, first, interval, share, type Observable } from 'rxjs';
 
 import { updateProperties } from '../../src/engine/design/update-properties';
 import { SYNC_BATCH_SIZE, type SyncDocument } from '../../src/protocol/sync-schema';
@@ -55,5 +55,6 @@ export function simulateRemoteDevice(
   return interval(POLL_INTERVAL_MS).pipe(
     concatMap(() => pushChanges(action)),
     first(Boolean),
+    share({ resetOnComplete: false }),
   );
 }

@@ -126,6 +126,12 @@ describe('with an account that has an unsynced project', () => {
     expect(device.state.syncStatus).toBe('expired');
   });
 
+  test('a failing secureStorage does not block the launch', async () => {
+    jest.spyOn(device.services.secureStorage, 'get').mockRejectedValue(new Error('decrypt failed'));
+    await device.launch();
+    expect(await device.summarizeProjects()).toEqual(['Patio 4000']);
+  });
+
   describe('an expired session', () => {
     beforeEach(async () => {
       backend.auth.revokeToken(session.token);

@@ -56,7 +56,9 @@ export async function loadToken(
   secureStorage: KeyValueStore,
   userId: string | null,
 ): Promise<string | null> {
-  const stored = parseJson(await secureStorage.get(TOKEN_KEY), storedTokenSchema);
+  // Android rejects when its keystore cannot decrypt the value. The projects must still open.
+  const text = await secureStorage.get(TOKEN_KEY).catch(() => null);
+  const stored = parseJson(text, storedTokenSchema);
   if (stored === null) return null;
   if (stored.userId === userId) return stored.token;
 

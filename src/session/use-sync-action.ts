@@ -23,6 +23,8 @@ export function useSyncAction(): SyncAction {
     }
   }
 
-  if (status === 'expired') return { label: 'Sign in', onPress: () => router.navigate('/sign-in') };
+  if (status === 'off' || status === 'expired') {
+    return { label: 'Sign in', onPress: () => router.navigate('/sign-in') };
+  }
   return { label: isSyncInterrupted(status) ? 'Retry' : 'Sync now', onPress: runSync, isBusy };
 }

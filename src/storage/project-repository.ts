@@ -34,6 +34,7 @@ export type ProjectRepository = {
   deleteProject: (id: string) => Promise<void>;
 };
 
+const MAX_WRITE_ATTEMPTS = 5;
 const COPY_SUFFIX = ' copy';
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
@@ -48,12 +49,16 @@ function applyChanges(project: Project, changes: ProjectChanges): Project {
 }
 
 /** Repeats `write` when replication changed its document between the read and the write. */
-async function retryOnWriteConflict<Result>(write: () => Promise<Result>): Promise<Result> {
+async function retryOnWriteConflict<Result>(
+  write: () => Promise<Result>,
+  attemptCount = 1,
+): Promise<Result> {
   try {
     return await write();
   } catch (error) {
-    if (error instanceof RxError && error.code === 'CONFLICT') return retryOnWriteConflict(write);
-    throw error;
+    const isConflict = error instanceof RxError && error.code === 'CONFLICT';
+    if (!isConflict || attemptCount === MAX_WRITE_ATTEMPTS) throw error;
+    return retryOnWriteConflict(write, attemptCount + 1);
   }
 }
 

@@ -7,7 +7,7 @@ export type RevisionLog = {
   /** Throws a ZodError when `content` is invalid. */
   createRevision: (content: ProjectContent, parentRevisionId: string | null) => Project;
   isLocalRevision: (revisionId: string) => boolean;
-  /** True when no pulled revision lies between `ancestorId` and `revisionId`, inclusive of the latter. */
+  /** True when `revisionId` is `ancestorId`, or follows from it by local edits alone. */
   isLocalDescendant: (revisionId: string, ancestorId: string) => boolean;
 };
 

@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AccountActions } from './account-actions';
-import { GuestCard } from './guest-card';
 import { ProfileCard } from './profile-card';
 import { SyncCard } from './sync-card';
 import { UnitsCard } from './units-card';
@@ -13,51 +11,72 @@ import { LegalLinkRow } from '../../project/legal-link-row';
 import { SubscriptionSection } from '../../project/premium/subscription-section';
 import { useSessionState } from '../../session/session-context';
 import { IconButton } from '../../ui/icon-button';
-import { useIsTabletLayout, usePagePadding } from '../../ui/layout';
+import { useIsTabletLayout, useIsWideLayout, usePagePadding } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { useCloseScreen } from '../../ui/use-close-screen';
 
-const COLUMN_MAX_WIDTH = 600;
+function AccountCards(): ReactElement {
+  const isWide = useIsWideLayout();
+  const user = useSessionState((state) => state.settings.user);
+  const columnStyle = [styles.stack, isWide && styles.column];
+  return (
+    <View style={[styles.stack, isWide && styles.columns]}>
+      <View style={columnStyle}>
+        <ProfileCard user={user} />
+      </View>
+      <View style={columnStyle}>
+        <SyncCard />
+        <SubscriptionSection />
+        <UnitsCard />
+        {user && <AccountActions />}
+      </View>
+    </View>
+  );
+}
 
 export function AccountScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const padding = usePagePadding();
   const topMargin = useIsTabletLayout() ? SPACING.xxxl : SPACING.lg;
-  const user = useSessionState((state) => state.settings.user);
+  const closeScreen = useCloseScreen();
 
   return (
     <>
-      <View style={[padding, { paddingTop: insets.top + topMargin }]}>
-        <View style={[styles.column, styles.header]}>
-          <IconButton
-            icon={ChevronLeft}
-            label="Back to Projects"
-            variant="filled"
-            onPress={() => router.dismissTo('/')}
-          />
-          <Text variant="display" role="heading">
-            Account
-          </Text>
-        </View>
+      <View style={[styles.header, padding, { paddingTop: insets.top + topMargin }]}>
+        <IconButton
+          icon={ChevronLeft}
+          label="Back to Projects"
+          variant="filled"
+          onPress={closeScreen}
+        />
+        <Text variant="display" role="heading">
+          Account
+        </Text>
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[padding, { paddingBottom: insets.bottom + SPACING.lg }]}
+        contentContainerStyle={[
+          styles.stack,
+          padding,
+          { paddingBottom: insets.bottom + SPACING.lg },
+        ]}
       >
-        <View style={styles.column}>
-          {user ? <ProfileCard user={user} /> : <GuestCard />}
-          {user && <SyncCard />}
-          <SubscriptionSection />
-          <UnitsCard />
-          {user && <AccountActions />}
-          <LegalLinkRow />
-        </View>
+        <AccountCards />
+        <LegalLinkRow />
       </ScrollView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { alignSelf: 'center', gap: SPACING.md, width: '100%', maxWidth: COLUMN_MAX_WIDTH },
-  header: { flexDirection: 'row', alignItems: 'center', paddingBottom: SPACING.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingBottom: SPACING.xl,
+  },
+  stack: { gap: SPACING.lg },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
 });

@@ -13,7 +13,7 @@ export function SyncCard(): ReactElement {
   return (
     <StatusCard {...SYNC_DESCRIPTIONS[status]}>
       <Button
-        variant={isSyncInterrupted(status) ? 'primary' : 'secondary'}
+        variant={status === 'off' || isSyncInterrupted(status) ? 'primary' : 'secondary'}
         label={label}
         isBusy={isBusy || status === 'syncing'}
         onPress={onPress}

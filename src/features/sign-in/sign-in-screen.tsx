@@ -1,4 +1,3 @@
-import { router, useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { toast } from 'sonner-native';
@@ -8,10 +7,11 @@ import { EmailForm } from './email-form';
 import { SignInLayout } from './sign-in-layout';
 import { SIGN_IN_CODE_TTL_MINUTES, type Session } from '../../protocol/auth-schema';
 import { useSession } from '../../session/session-context';
-import { WRITE_FAILURE_HINT } from '../../ui/write-failure-hint';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { useAsyncAction } from '../../ui/use-async-action';
+import { useCloseScreen } from '../../ui/use-close-screen';
+import { WRITE_FAILURE_HINT } from '../../ui/write-failure-hint';
 
 const WELCOME_TEXT = {
   title: 'Plan your deck',
@@ -28,18 +28,11 @@ const EXPIRED_TEXT = {
 
 export function SignInScreen(): ReactElement {
   const controller = useSession();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   // A snapshot, so that the screen does not change while it animates out after the sign-in.
   const [{ user, isOnboarded }] = useState(controller.store.getState().settings);
   const [email, setEmail] = useState(user?.email ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
-
-  function closeScreen(): void {
-    // The user can leave while a request is in progress.
-    if (!navigation.isFocused()) return;
-    if (router.canGoBack()) router.back();
-    else router.replace('/');
-  }
 
   async function completeSignIn(session: Session): Promise<void> {
     await controller.signIn(session);
@@ -59,7 +52,7 @@ export function SignInScreen(): ReactElement {
   if (isCodeSent) {
     return (
       <SignInLayout
-        title="Check your e-mail"
+        title="Check your inbox"
         message={`We sent a code to ${email}. It works for ${SIGN_IN_CODE_TTL_MINUTES} minutes.`}
         onBack={() => setIsCodeSent(false)}
       >
