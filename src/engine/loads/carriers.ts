@@ -31,6 +31,8 @@ export type Carrier = {
   offsetMm: number;
   halfWidthMm: number;
   stations: Interval;
+  /** `stations`, extended to the outline where the carrier stops just short of it. */
+  loadedStations: Interval;
   topMm: number;
   bottomMm: number;
   /** Bounds of the centerline. */
@@ -43,6 +45,9 @@ type PlyGroup = Pick<Carrier, 'plies' | 'direction'>;
 
 /** Members are parallel when the sine of their angle is below this value. */
 export const PARALLEL_SINE = 1e-4;
+
+/** Decking reaches up to this far past the frame along an edge that is slightly out of square. */
+const MAX_OUTLINE_GAP_MM = 45;
 
 export function getCenterlinePoint(
   { direction, offsetMm }: Pick<Carrier, 'direction' | 'offsetMm'>,
@@ -83,7 +88,21 @@ function addToPlyGroups(groups: PlyGroup[], member: FramingMember): void {
   groups.push({ direction, plies: [createPly(member, direction)] });
 }
 
-function createCarrier({ plies, direction }: PlyGroup): Carrier {
+function extendToOutline(
+  { min, max }: Interval,
+  direction: Point,
+  outline: readonly Point[],
+): Interval {
+  const extended = { min, max };
+  for (const { x, y } of outline) {
+    const stationMm = x * direction.x + y * direction.y;
+    if (stationMm < extended.min && stationMm > min - MAX_OUTLINE_GAP_MM) extended.min = stationMm;
+    if (stationMm > extended.max && stationMm < max + MAX_OUTLINE_GAP_MM) extended.max = stationMm;
+  }
+  return extended;
+}
+
+function createCarrier({ plies, direction }: PlyGroup, outline: readonly Point[]): Carrier {
   const { type, start, widthMm, depthMm } = plies[0].member;
   const stations = { min: Infinity, max: -Infinity };
   const offsets = { min: Infinity, max: -Infinity };
@@ -102,6 +121,7 @@ function createCarrier({ plies, direction }: PlyGroup): Carrier {
     offsetMm,
     halfWidthMm: (offsets.max - offsets.min + widthMm) / 2,
     stations,
+    loadedStations: extendToOutline(stations, direction, outline),
     topMm: start.z + depthMm / 2,
     bottomMm: start.z - depthMm / 2,
     bounds: getBounds([
@@ -113,10 +133,13 @@ function createCarrier({ plies, direction }: PlyGroup): Carrier {
 }
 
 /** Groups horizontal `members` of one type into carriers. */
-export function groupCarriers(members: readonly FramingMember[]): Carrier[] {
+export function groupCarriers(
+  members: readonly FramingMember[],
+  outline: readonly Point[],
+): Carrier[] {
   const groups: PlyGroup[] = [];
   for (const member of members) addToPlyGroups(groups, member);
-  return groups.map(createCarrier);
+  return groups.map((group) => createCarrier(group, outline));
 }
 
 /** Returns the largest tributary width of the loads between two stations, both sides summed. */

@@ -74,11 +74,11 @@ function addTributaryAreas(
     Math.max(0, maxMm - minMm) *
     Math.max(spacingMm, getTributaryWidthMm(carrier, minMm - reachMm, maxMm + reachMm));
 
-  let precedingAreaMm2 = getAreaMm2(carrier.stations.min, seats[0].stationMm);
+  let precedingAreaMm2 = getAreaMm2(carrier.loadedStations.min, seats[0].stationMm);
   seats.forEach(({ bearing, stationMm }, index) => {
     const isLast = index === seats.length - 1;
     const followingAreaMm2 = isLast
-      ? getAreaMm2(stationMm, carrier.stations.max)
+      ? getAreaMm2(stationMm, carrier.loadedStations.max)
       : getAreaMm2(stationMm, seats[index + 1].stationMm) / 2;
     const isContinuous =
       index > 0 &&

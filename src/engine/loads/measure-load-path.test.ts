@@ -97,3 +97,11 @@ test('the spliced plies of a 40 ft beam form one beam with two plies in every sp
     [2, 2, 2, 2, 2],
   ]);
 });
+
+test('the tributary areas cover a deck whose sides are 15 mm out of square', () => {
+  const rectangle = createRectangle(96, 48);
+  const vertices = rectangle.vertices.map(({ x, y }) => ({ x: y > 0 ? x - 15 : x, y }));
+  const { ledgers, bearings } = measureDesign({ ...rectangle, vertices });
+  const areaSqFt = [...ledgers, ...bearings].reduce((sum, load) => sum + getAreaSqFt(load), 0);
+  expect(areaSqFt).toBeGreaterThanOrEqual(32);
+});

@@ -23,10 +23,12 @@ function isAgainstHouse(
 function measureLedger(carrier: Carrier, joistSpacingMm: number): LedgerLoad[] {
   const joistSpanMm = carrier.loads.reduce((spanMm, load) => Math.max(spanMm, load.spanMm), 0);
   const widthMm = Math.max(joistSpacingMm, getTributaryWidthMm(carrier, -Infinity, Infinity));
+  const { stations, loadedStations } = carrier;
+  const areaMm2 = widthMm * (loadedStations.max - loadedStations.min);
   return carrier.plies.map(({ member, min, max }) => ({
     member,
     joistSpanMm,
-    tributaryAreaMm2: widthMm * (max - min),
+    tributaryAreaMm2: (areaMm2 * (max - min)) / (stations.max - stations.min),
   }));
 }
 
@@ -40,9 +42,10 @@ export function measureLoadPath(design: DeckDesign, { members, piers }: Structur
 
   const ledgers = groupCarriers(
     getMembers('ledger').filter((ledger) => isAgainstHouse(design, ledger)),
+    design.vertices,
   );
-  const beams = groupCarriers(getMembers('beam'));
-  const headers = groupCarriers(getMembers('stair_header'));
+  const beams = groupCarriers(getMembers('beam'), design.vertices);
+  const headers = groupCarriers(getMembers('stair_header'), []);
   const bearings: BearingLoad[] = [
     ...[...getMembers('post'), ...getMembers('stair_post')].map((post) => ({
       id: post.id,
