@@ -35,7 +35,8 @@ test('See Premium plans opens the Paywall', async () => {
 
 test('a cached subscription is shown while the store does not respond', async () => {
   const billing = new FakeBillingService();
-  jest.spyOn(billing, 'fetchSubscription').mockReturnValue(new Promise(() => {}));
+  const query = Promise.withResolvers<null>();
+  jest.spyOn(billing, 'fetchSubscription').mockReturnValue(query.promise);
   const secureStorage = createMemoryKeyValueStore();
   await writeCachedEntitlement(
     secureStorage,
@@ -43,6 +44,8 @@ test('a cached subscription is shown while the store does not respond', async ()
   );
   await renderApp({ path: '/account', services: { billing, secureStorage } });
   expect(await screen.findByText('Premium Yearly')).toBeOnTheScreen();
+  // Clears the query's timeout, which would outlive the test.
+  await act(async () => query.resolve(null));
 });
 
 test('entering the foreground queries the store', async () => {
