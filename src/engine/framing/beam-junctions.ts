@@ -1,7 +1,7 @@
 /** Joins the end of one beam to the side of another, across zones too. */
 import type { Beam, BeamEnd } from './beam';
 import { createCut, getBoardLengthMm, getCenterline, type Cut } from './board';
-import type { FrameSettings } from './frame-settings';
+import { HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
 import {
   getCrossingStation,
   getLinePoint,
@@ -14,8 +14,8 @@ import { reverseVector } from '../geometry/vector';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
 import { TOLERANCE_MM } from '../units/units';
 
-/** `beam` ends on the side of `host`; their centerlines cross at `point`. */
-export type Junction = { beam: Beam; host: Beam; point: Point };
+/** A beam ends on the side of `host`; their centerlines cross at `point`. */
+export type Junction = { host: Beam; point: Point };
 
 /** Where the ray from a beam's end meets `host`. Stations are measured along that ray. */
 type HostCrossing = {
@@ -83,16 +83,15 @@ function joinEnd(
       Math.round(a.missDistanceMm - b.missDistanceMm) ||
       Math.round(a.centerlineStationMm - b.centerlineStationMm),
   );
-  // No single cut fits the inside corner between two hosts, so the beam ends square before both.
   const isInsideCorner =
     crossings.length > 1 &&
     otherCrossing.centerlineStationMm > crossing.centerlineStationMm - TOLERANCE_MM;
-  end.point = getLinePoint(
-    ray,
-    isInsideCorner ? Math.min(...crossings.map(getShortPointStation)) : crossing.faceStationMm,
-  );
-  end.cut = isInsideCorner ? null : crossing.cut;
-  return { beam, host: crossing.host, point: getLinePoint(ray, crossing.centerlineStationMm) };
+  // No single cut fits between two hosts, so the beam ends square if that keeps its last joist.
+  const squareStationMm = Math.min(...crossings.map(getShortPointStation));
+  const isSquare = isInsideCorner && squareStationMm > -HALF_THICKNESS_MM;
+  end.point = getLinePoint(ray, isSquare ? squareStationMm : crossing.faceStationMm);
+  end.cut = isSquare ? null : crossing.cut;
+  return { host: crossing.host, point: getLinePoint(ray, crossing.centerlineStationMm) };
 }
 
 /** Mutates each end of `beams` that meets another beam, and returns those junctions. */

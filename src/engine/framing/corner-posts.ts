@@ -44,7 +44,8 @@ export function createCornerPost(
   }
   const isSquareCorner = Math.abs(getTurnSine(first, second)) > MIN_SQUARE_CORNER_SINE;
   const alignedEdge =
-    [first, second].find((edge) => edge.isSteep) ?? (isSquareCorner ? first : null);
+    [first, second].find((edge) => edge.isSteep) ??
+    (isSquareCorner || isAcuteCorner(corner) ? corner.edge : null);
   return {
     center,
     widthDirection: alignedEdge ? getPerpendicular(alignedEdge.direction) : bisector.direction,

@@ -29,6 +29,8 @@ type EndPosition = { point: Point; cutLine?: Line; trimLine?: Line };
 
 /** How far a steep beam runs on under the end joist that it carries. */
 const END_JOIST_SEAT_MM = 100;
+/** The tip of a sharper miter is cut off square. */
+const MAX_OVERRUN_MM = 60;
 /** A square end that is closer than this to the miter would touch the ledger. */
 const MIN_RETRACTION_MM = 150;
 /** A beam within 30 degrees of square to the joists ends in one cut along the side. */
@@ -130,7 +132,11 @@ export function createDroppedBoard(
   const direction = getDirection(start.point, end.point);
   const createEnd = ({ point, cutLine, trimLine }: EndPosition): BoardEnd => {
     if (trimLine) return { point, cut: { line: trimLine, overrunMm: 0 } };
-    return { point, cut: cutLine ? createCut(cutLine, direction, settings.beamWidthMm) : null };
+    const cut = cutLine ? createCut(cutLine, direction, settings.beamWidthMm) : null;
+    return {
+      point,
+      cut: cut && { line: cut.line, overrunMm: Math.min(cut.overrunMm, MAX_OVERRUN_MM) },
+    };
   };
   return { start: createEnd(start), end: createEnd(end), direction };
 }

@@ -2,7 +2,7 @@ import type { Footing } from './framing';
 import type { DeckProperties } from '../design/deck-design';
 import { getDirection, getDistance, movePoint, type Point } from '../geometry/point';
 import type { Edge } from '../geometry/polygon';
-import { getClosestPoint } from '../geometry/segment';
+import { getClosestPoint, getDistanceToSegment } from '../geometry/segment';
 import type { BearingLoad } from '../loads/load-path';
 import { selectFootingSize } from '../tables/footing-limits';
 import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
@@ -67,6 +67,10 @@ function createGroup(
   return { center, diameterMm, thicknessMm: size.thicknessMm, tributaryAreaMm2, bearings };
 }
 
+function isGroupUnderWall({ center, diameterMm }: BearingGroup, walls: readonly Edge[]): boolean {
+  return walls.some((wall) => getDistanceToSegment(center, wall) < diameterMm / 2 - TOLERANCE_MM);
+}
+
 function doGroupsOverlap(a: BearingGroup, b: BearingGroup): boolean {
   const minDistanceMm = (a.diameterMm + b.diameterMm) / 2 - TOLERANCE_MM;
   return (
@@ -76,7 +80,10 @@ function doGroupsOverlap(a: BearingGroup, b: BearingGroup): boolean {
   );
 }
 
-/** Returns a footing for each bearing. Bearings whose footings would overlap share one. */
+/**
+ * Returns a footing for each bearing. Bearings whose footings would overlap share one, unless that
+ * one would exceed MAX_SHARED_DIAMETER_MM or reach under one of `walls`.
+ */
 export function layoutFootings(
   bearings: readonly BearingLoad[],
   properties: DeckProperties,
@@ -87,7 +94,7 @@ export function layoutFootings(
     for (let index = 0; index < groups.length; index++) {
       if (!doGroupsOverlap(groups[index], group)) continue;
       const shared = createGroup([...groups[index].bearings, ...group.bearings], properties, walls);
-      if (shared.diameterMm > MAX_SHARED_DIAMETER_MM) continue;
+      if (shared.diameterMm > MAX_SHARED_DIAMETER_MM || isGroupUnderWall(shared, walls)) continue;
       groups.splice(index, 1);
       addGroup(shared);
       return;

@@ -23,6 +23,8 @@ export type FrameSettings = {
   /** False when the beams are so low that they bear directly on the piers. */
   hasPosts: boolean;
   postSection: LumberSection;
+  /** Center distance at which two posts, one of them rotated, do not touch. */
+  minPostDistanceMm: number;
   /** Distance from an edge to the centerline of a dropped beam under it: half a post. */
   beamInsetMm: number;
 };
@@ -46,6 +48,7 @@ export function createFrameSettings(properties: DeckProperties): FrameSettings {
     beamHeights: isFlush ? getFlushHeights(properties, properties.beamSize) : droppedHeights,
     hasPosts: droppedHeights.min - FOOTING_TOP_MM >= MIN_POST_LENGTH_MM,
     postSection,
+    minPostDistanceMm: (postSection.widthMm * (1 + Math.SQRT2)) / 2,
     beamInsetMm: Math.max(postSection.widthMm, beamWidthMm) / 2,
   };
 }

@@ -5,13 +5,13 @@ import { HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
 import type { JoistSpan } from './joist-spans';
 import { findRowCrossings, isJoistInRow, type RowCrossing } from './row-crossings';
 import { canOmitRow, canSplitSpan } from './setbacks';
-import type { ZoneEdge } from './zone-edges';
+import { isDirectionSteep, type ZoneEdge } from './zone-edges';
 import type { Interval } from '../geometry/clipping';
 import type { Segment } from '../geometry/segment';
 import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
 
 /** An edge of the zone or the centerline of an edge beam. No interior beam crosses one. */
-type Obstacle = Segment & { isShared: boolean };
+type Obstacle = Segment & { isShared?: boolean; isSteepBeam?: boolean };
 
 /** An inclusive range of indexes into the joists between two obstacles. */
 type Run = { firstIndex: number; lastIndex: number };
@@ -26,6 +26,7 @@ const MAX_STUB_JOIST_COUNT = 3;
 const STUB_PROJECTION_MM = 6 * MM_PER_INCH;
 /** Beside a miter, a row meets the centerline of a beam this far beyond the nearest obstacle. */
 const MITER_REACH_MM = 200;
+const TAPER_REACH_MM = 2 * (HALF_THICKNESS_MM - TOLERANCE_MM);
 
 /** Returns each maximal range of true values. */
 function findRuns(flags: readonly boolean[]): Run[] {
@@ -96,6 +97,23 @@ function getRunExtent(spans: readonly JoistSpan[], { firstIndex, lastIndex }: Ru
   };
 }
 
+/** Returns true when an interior beam between two obstacles would meet the joist. */
+function isSpanReachable(
+  { line }: JoistSpan,
+  left: RowCrossing<Obstacle>,
+  right: RowCrossing<Obstacle>,
+  { isFlush, beamWidthMm }: FrameSettings,
+): boolean {
+  // The tapered end of a joist reaches the row even when its centerline is behind an edge beam.
+  if (isFlush) return line.x > left.x - TAPER_REACH_MM && line.x < right.x + TAPER_REACH_MM;
+  if (line.x <= left.x || line.x > right.x || right.x - left.x < beamWidthMm) return false;
+  // A joist that lies along the top of a steep beam is beyond the end of the row.
+  const minDistanceMm = (beamWidthMm - HALF_THICKNESS_MM) / 2;
+  return [left, right].every(
+    ({ x, obstacle }) => !obstacle.isSteepBeam || Math.abs(line.x - x) >= minDistanceMm,
+  );
+}
+
 function updateSplitYs(span: JoistSpan, y: number, isSplit: boolean): void {
   if (span.splitYs.includes(y) === isSplit) return;
   span.splitYs = isSplit
@@ -113,15 +131,13 @@ function layoutRow(
   const crossings = findRowCrossings(obstacles, y, settings.beamWidthMm);
   return crossings.slice(1).flatMap((right, index) => {
     const left = crossings[index];
-    const spans = rowSpans.filter(({ line }) => line.x > left.x && line.x <= right.x);
+    const intervalSpans = rowSpans.filter(({ line }) => line.x > left.x && line.x <= right.x);
+    const spans = rowSpans.filter((span) => isSpanReachable(span, left, right, settings));
     const runs = selectRuns(spans, y, plan, settings);
-    spans.forEach((span, spanIndex) => {
-      updateSplitYs(
-        span,
-        y,
-        runs.some((run) => run.firstIndex <= spanIndex && spanIndex <= run.lastIndex),
-      );
-    });
+    const splitSpans = new Set(
+      runs.flatMap((run) => spans.slice(run.firstIndex, run.lastIndex + 1)),
+    );
+    for (const span of intervalSpans) updateSplitYs(span, y, splitSpans.has(span));
     return runs.map((run): Beam => {
       const { min, max } = getRunExtent(spans, run);
       return {
@@ -143,7 +159,11 @@ export function layoutInteriorBeams(
 ): Beam[] {
   const obstacles = [
     ...edges,
-    ...edgeBeams.map(({ start, end }) => ({ start: start.point, end: end.point, isShared: false })),
+    ...edgeBeams.map(({ start, end, direction }) => ({
+      start: start.point,
+      end: end.point,
+      isSteepBeam: isDirectionSteep(direction),
+    })),
   ];
   return plan.rowYs.flatMap((y) => layoutRow(y, plan, obstacles, settings));
 }

@@ -43,11 +43,14 @@ function clipJoistLine(faces: readonly Face[], x: number): JoistLine[] {
 
   const lines: JoistLine[] = [];
   let windingNumber = 0;
-  for (let index = 0; index < crossings.length - 1; index++) {
-    const start = crossings[index];
-    const end = crossings[index + 1];
-    windingNumber += faces[start.faceIndex].end.x > x ? 1 : -1;
-    if (windingNumber > 0 && end.y - start.y >= MIN_JOIST_LENGTH_MM) lines.push({ x, start, end });
+  let start = crossings[0];
+  for (const crossing of crossings) {
+    const isEntry = faces[crossing.faceIndex].end.x > x;
+    windingNumber += isEntry ? 1 : -1;
+    if (isEntry && windingNumber === 1) start = crossing;
+    if (!isEntry && windingNumber === 0 && crossing.y - start.y >= MIN_JOIST_LENGTH_MM) {
+      lines.push({ x, start, end: crossing });
+    }
   }
   return lines;
 }

@@ -1,5 +1,6 @@
 /** Spaces the posts along one beam. A station is a distance along the beam. */
 import { BEAM_CANTILEVER_MM } from './beam';
+import type { FrameSettings } from './frame-settings';
 import type { Interval } from '../geometry/clipping';
 import { divideEvenly } from '../geometry/divide-evenly';
 import { MAX_CANTILEVER_RATIO } from '../tables/joist-limits';
@@ -9,8 +10,8 @@ import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
 const MAX_FREE_END_CANTILEVER_MM = 15 * MM_PER_INCH;
 /** Beyond a shared post, a beam may overhang this far rather than get a second post beside it. */
 const MAX_SHARED_POST_OVERHANG_MM = 24 * MM_PER_INCH;
-/** Center distance at which two posts of the largest size, one of them rotated, do not touch. */
-export const MIN_POST_DISTANCE_MM = 225;
+/** An overhang up to this length lies within the post cap or the miter. */
+const MAX_CAP_OVERHANG_MM = 6 * MM_PER_INCH;
 
 /** Returns the cantilever at each of the freeEndCount free ends of a beam part of lengthMm. */
 function getCantileverMm(lengthMm: number, freeEndCount: number, maxSpacingMm: number): number {
@@ -29,11 +30,13 @@ function spaceFreeBeam({ min, max }: Interval, maxSpacingMm: number): number[] {
 }
 
 /** Returns the distances from a fixed post to the posts under the overhang of lengthMm beyond it. */
-function spaceOverhang(lengthMm: number, backSpanMm: number, maxSpacingMm: number): number[] {
+function spaceOverhang(lengthMm: number, backSpanMm: number, settings: FrameSettings): number[] {
+  const maxSpacingMm = settings.properties.maxPostSpacingMm;
   const maxCantileverMm = Math.min(MAX_SHARED_POST_OVERHANG_MM, backSpanMm * MAX_CANTILEVER_RATIO);
-  if (lengthMm <= Math.max(MIN_POST_DISTANCE_MM, maxCantileverMm)) return [];
+  if (lengthMm <= Math.max(MAX_CAP_OVERHANG_MM, settings.minPostDistanceMm, maxCantileverMm))
+    return [];
   const lastPostMm = Math.max(
-    MIN_POST_DISTANCE_MM,
+    settings.minPostDistanceMm,
     lengthMm - getCantileverMm(lengthMm, 1, maxSpacingMm),
   );
   return divideEvenly(0, lastPostMm, maxSpacingMm).slice(1);
@@ -43,8 +46,9 @@ function spaceOverhang(lengthMm: number, backSpanMm: number, maxSpacingMm: numbe
 export function selectPostStations(
   extent: Interval,
   fixedMm: readonly number[],
-  maxSpacingMm: number,
+  settings: FrameSettings,
 ): number[] {
+  const maxSpacingMm = settings.properties.maxPostSpacingMm;
   if (fixedMm.length === 0) return spaceFreeBeam(extent, maxSpacingMm);
 
   const firstMm = fixedMm[0];
@@ -57,20 +61,16 @@ export function selectPostStations(
   const endOverhangMm = extent.max - lastMm;
   // With one fixed post, the first span under the longer overhang is the back span of the shorter.
   const getOppositeSpanMm = (overhangMm: number, oppositeMm: number): number =>
-    oppositeMm > overhangMm + TOLERANCE_MM
-      ? (spaceOverhang(oppositeMm, 0, maxSpacingMm)[0] ?? 0)
-      : 0;
+    oppositeMm > overhangMm + TOLERANCE_MM ? (spaceOverhang(oppositeMm, 0, settings)[0] ?? 0) : 0;
   const startSpanMm = spansMm[0] ?? getOppositeSpanMm(startOverhangMm, endOverhangMm);
   const endSpanMm =
     spansMm[spansMm.length - 1] ?? getOppositeSpanMm(endOverhangMm, startOverhangMm);
 
   return [
-    ...spaceOverhang(startOverhangMm, startSpanMm, maxSpacingMm).map(
+    ...spaceOverhang(startOverhangMm, startSpanMm, settings).map(
       (distanceMm) => firstMm - distanceMm,
     ),
     ...bays.flatMap((stationsMm) => stationsMm.slice(1, -1)),
-    ...spaceOverhang(endOverhangMm, endSpanMm, maxSpacingMm).map(
-      (distanceMm) => lastMm + distanceMm,
-    ),
+    ...spaceOverhang(endOverhangMm, endSpanMm, settings).map((distanceMm) => lastMm + distanceMm),
   ];
 }

@@ -50,6 +50,10 @@ export function convertVectorToDesign({ direction }: Line, { x, y }: Point): Poi
   return { x: direction.x * x - direction.y * y, y: direction.y * x + direction.x * y };
 }
 
+export function isDirectionSteep(direction: Point): boolean {
+  return Math.abs(direction.x) < Math.sin(MAX_STEEP_ANGLE_RAD);
+}
+
 export function createZoneEdge(edge: BoundaryEdge, axis: Line): ZoneEdge {
   const start = convertToLocal(axis, edge.start);
   const end = convertToLocal(axis, edge.end);
@@ -71,7 +75,7 @@ export function createZoneEdge(edge: BoundaryEdge, axis: Line): ZoneEdge {
   }
   const direction = getDirection(start, end);
   const role = edge.kind === 'house' ? 'ledger' : 'beam';
-  const isSteep = Math.abs(direction.x) < Math.sin(MAX_STEEP_ANGLE_RAD);
+  const isSteep = isDirectionSteep(direction);
   const isSquare = Math.abs(end.y - start.y) <= MAX_SQUARE_SKEW_MM;
   return { start, end, origin: start, direction, role, isShared, isSteep, isSquare };
 }
