@@ -8,7 +8,7 @@ import { createFailingDesign } from '../fixtures/failing-design';
 import { FakeGlContext } from '../fixtures/fake-gl-context';
 import { createCheckedProject, createTestProject } from '../fixtures/test-project';
 
-// The screen imports this module lazily, and its first transformation outlasts a query's timeout.
+// The router loads a screen on demand, and the first transformation of three outlasts a test.
 import '../../src/features/viewer/deck-viewer';
 
 /** Does what the native view does when its surface is ready. */

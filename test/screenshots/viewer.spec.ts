@@ -37,8 +37,10 @@ for (const [state, photos, message] of [
 }
 
 test('loading', async ({ app, page }) => {
-  // The request for the viewer's code never completes.
-  await page.route(/deck-viewer/, () => {});
+  // Without animation frames, the first frame is never rendered.
+  await page.addInitScript(() => {
+    window.requestAnimationFrame = () => 0;
+  });
   await app.openProject(createCheckedProject(), '3d');
   await expect(page.getByText('Building your deck in 3D…')).toBeVisible();
   await app.capture('viewer-loading');

@@ -10,7 +10,6 @@ import { StatusCard } from './status-card';
 import { useCameraGesture } from './use-camera-gesture';
 import { useSceneContent } from './use-scene-content';
 import { useSceneViewer } from './use-scene-viewer';
-import { ViewerLoadingState } from './viewer-states';
 import { useProject, useProjectState } from '../../project/project-context';
 import { useSaveToPhotos } from '../../project/use-save-to-photos';
 import type { CameraCommand } from '../../scene/camera/camera-controller';
@@ -18,6 +17,7 @@ import { encodePng } from '../../scene/encoding/encode-png';
 import type { ViewMode } from '../../scene/scene-content';
 import { Card } from '../../ui/card';
 import { useIsTabletLayout } from '../../ui/layout';
+import { LoadingState } from '../../ui/loading-state';
 import { SegmentedControl, type SegmentOption } from '../../ui/segmented-control';
 import { SPACING } from '../../ui/theme';
 
@@ -27,7 +27,7 @@ const MODE_OPTIONS: SegmentOption<ViewMode>[] = [
 ];
 const MAX_COMPACT_WIDTH = 520;
 
-export default function DeckViewer(): ReactElement {
+export function DeckViewer(): ReactElement {
   const project = useProject();
   const isPropertiesOpen = useProjectState((state) => state.isPropertiesOpen);
   const isTabletLayout = useIsTabletLayout();
@@ -68,7 +68,11 @@ export default function DeckViewer(): ReactElement {
           />
         </View>
       </GestureDetector>
-      {!isReady && <ViewerLoadingState />}
+      {!isReady && (
+        <View style={StyleSheet.absoluteFill}>
+          <LoadingState label="Building your deck in 3D…" />
+        </View>
+      )}
       {hasControls && (
         <ControlOverlay
           topControls={

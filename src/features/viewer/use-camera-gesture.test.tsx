@@ -6,6 +6,8 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 import { useCameraGesture } from './use-camera-gesture';
 import type { CameraCommand } from '../../scene/camera/camera-controller';
 
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
 function GestureArea({ onCommand }: { onCommand: (command: CameraCommand) => void }) {
   return (
     <GestureDetector gesture={useCameraGesture(onCommand)}>

@@ -1,17 +1,28 @@
-import { lazy, Suspense, type ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import Box from 'lucide-react-native/icons/box';
+import type { ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
-import { GraphicsErrorState, ViewerLoadingState } from './viewer-states';
+import { DeckViewer } from './deck-viewer';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { IconTile } from '../../ui/icon-tile';
 
-// A dynamic import defers the evaluation of three until this screen first opens.
-const DeckViewer = lazy(() => import('./deck-viewer'));
+function GraphicsErrorState({ resetErrorBoundary }: FallbackProps): ReactElement {
+  return (
+    <EmptyState
+      illustration={<IconTile icon={Box} tone="neutral" size={72} />}
+      title="3D view unavailable"
+      message="This device couldn’t start its 3D graphics. Nothing is lost, and the plan, the check and the lists still work."
+    >
+      <Button label="Try again" onPress={() => resetErrorBoundary()} />
+    </EmptyState>
+  );
+}
 
 export function ViewerScreen(): ReactElement {
   return (
     <ErrorBoundary FallbackComponent={GraphicsErrorState}>
-      <Suspense fallback={<ViewerLoadingState />}>
-        <DeckViewer />
-      </Suspense>
+      <DeckViewer />
     </ErrorBoundary>
   );
 }

@@ -1,6 +1,7 @@
 import { GLView } from 'expo-gl';
 
 import type { DeckDesign } from '../../engine/design/deck-design';
+import { captureFinishedDeck } from '../../scene/rendering/capture-finished-deck';
 import { getDeckModel } from '../engine-cache';
 
 /** In pixels. */
@@ -9,8 +10,6 @@ export const DECK_IMAGE_SIZE = { width: 1320, height: 880 };
 let latestCapture: { design: DeckDesign; dataUri: Promise<string> } | null = null;
 
 async function renderDeckImage(design: DeckDesign): Promise<string> {
-  // A dynamic import defers the evaluation of three until it is needed.
-  const { captureFinishedDeck } = await import('../../scene/rendering/capture-finished-deck');
   const context = await GLView.createContextAsync();
   try {
     return captureFinishedDeck(context, getDeckModel(design), DECK_IMAGE_SIZE);

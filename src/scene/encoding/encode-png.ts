@@ -2,7 +2,7 @@
  * Writes the PNG container around fflate's zlib stream. fast-png needs a Latin-1 TextDecoder and
  * pngjs needs Node's zlib, and Hermes has neither.
  */
-import { buf as getCrc32 } from 'crc-32';
+import crc32 from 'crc-32';
 import { strToU8, zlibSync } from 'fflate';
 
 import { CHANNEL_COUNT, getTopDownRows, type Bitmap } from '../bitmap';
@@ -34,7 +34,7 @@ function encodeChunk(type: string, data: Uint8Array): Uint8Array[] {
     encodeUint32(data.length),
     typeBytes,
     data,
-    encodeUint32(getCrc32(data, getCrc32(typeBytes))),
+    encodeUint32(crc32.buf(data, crc32.buf(typeBytes))),
   ];
 }
 
