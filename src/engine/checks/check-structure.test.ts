@@ -71,6 +71,16 @@ describe('checkStructure', () => {
     expect(report.passedRules.map(({ rule }) => rule)).not.toContain('joist_span');
   });
 
+  test.each([
+    ['joist_span', { joistSize: '2x6' }],
+    ['beam_span', { beamSize: '2x6' }],
+    ['post_height', { postSize: '4x4' }],
+  ] as const)('fails %s when the framing has a smaller size than the design', (ruleId, changes) => {
+    const design = createRectangle(192, 144);
+    const framing = generateFraming(updateProperties(design, changes));
+    expect(checkRule(ruleId, design, framing).status).toBe('fail');
+  });
+
   test('ignores the tributary areas that the layout recorded', () => {
     const design = createRectangle(192, 144);
     const framing = generateFraming(design);

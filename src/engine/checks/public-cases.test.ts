@@ -5,11 +5,10 @@ import {
   createDeckWithSpan,
   createProperties,
   createRectangle,
+  measureMembers,
 } from '../../../test/fixtures/structural-fixtures';
 import { SPECIES } from '../design/deck-design';
 import { generateFraming } from '../framing/generate-framing';
-import { measureLoadPath } from '../loads/measure-load-path';
-import { MemberBuilder } from '../members/member-builder';
 import { getMaxBeamSpanMm } from '../tables/beam-limits';
 import { selectFootingSize } from '../tables/footing-limits';
 import { getMaxLedgerFastenerSpacingMm } from '../tables/ledger-limits';
@@ -35,30 +34,13 @@ describe.each(SPECIES)('a %s 2x10 with a 135 in span and a 45 in cantilever', (s
 // Source: https://publicinfo.ci.orono.mn.us/WebLink/0/doc/98973/Page12.aspx.
 // The tributary widths are model-labelled from its lookup spans of 156 and 84 in.
 test('joist spans of 72 and 84 in load the interior beam with 78 in', () => {
-  const builder = new MemberBuilder('case');
-  const addMember = (
-    type: 'ledger' | 'beam' | 'joist',
-    pointsIn: number[],
-    widthIn: number,
-  ): void => {
-    const [startX, startY, endX, endY] = pointsIn.map(convertToMm);
-    builder.addBox(
-      { type, category: 'framing', material: 'southern_pine', size: '2x8' },
-      { start: { x: startX, y: startY }, end: { x: endX, y: endY } },
-      convertToMm(widthIn),
-      type === 'beam' ? { min: 816, max: 1000 } : { min: 1000, max: 1184 },
-    );
-  };
-  addMember('ledger', [0, 0.75, 108, 0.75], 1.5);
-  addMember('beam', [0, 73.5, 108, 73.5], 3);
-  addMember('beam', [0, 157.5, 108, 157.5], 3);
-  addMember('joist', [54, 1.5, 54, 73.5], 1.5);
-  addMember('joist', [54, 73.5, 54, 157.5], 1.5);
-
-  const { beams } = measureLoadPath(createRectangle(108, 159), {
-    members: builder.members,
-    piers: [],
-  });
+  const { beams } = measureMembers([
+    ['ledger', [0, 0.75], [108, 0.75]],
+    ['beam', [0, 73.5], [108, 73.5]],
+    ['beam', [0, 157.5], [108, 157.5]],
+    ['joist', [54, 1.5], [54, 73.5]],
+    ['joist', [54, 73.5], [54, 157.5]],
+  ]);
 
   // The outer beam carries the source's 42 in plus its own outer half, out to the outline.
   expect(beams.map((beam) => convertToInches(beam.tributaryWidthMm))).toEqual([78, 43.5]);

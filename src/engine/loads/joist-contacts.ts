@@ -18,8 +18,8 @@ export type Contact = {
   sine: number;
   /** Change of the carrier's station per unit length of the joist. */
   cosine: number;
-  /** Infinity in a hanger, whose seat provides the bearing. */
-  bearingLengthMm: number;
+  /** The part of the joist whose centerline is on top of the beam; null in a hanger. */
+  seat: Interval | null;
 };
 
 /** Exceeds half the width of a three-ply beam plus half the width of a joist. */
@@ -53,8 +53,8 @@ function findContact({ member, direction, lengthMm }: JoistAxis, carrier: Carrie
     halfWidthMm + (Math.abs(cosine) * widthMm) / 2 + (isHung ? TOLERANCE_MM : -TOLERANCE_MM);
   const maxStationMm = (stations.max - stations.min + Math.abs(sine) * widthMm) / 2 - TOLERANCE_MM;
   const joistRange = { min: 0, max: lengthMm };
-  const crossing = clipPositions(joistRange, startOffsetMm, sine, maxOffsetMm);
-  const overlap = clipPositions(crossing, startStationMm, cosine, maxStationMm);
+  const alongside = clipPositions(joistRange, startStationMm, cosine, maxStationMm);
+  const overlap = clipPositions(alongside, startOffsetMm, sine, maxOffsetMm);
   if (!(overlap.min <= overlap.max)) return null;
 
   const centerlineMm = -startOffsetMm / sine;
@@ -62,14 +62,13 @@ function findContact({ member, direction, lengthMm }: JoistAxis, carrier: Carrie
     const faceMm =
       centerlineMm + (Math.sign(lengthMm / 2 - centerlineMm) * halfWidthMm) / Math.abs(sine);
     const positionMm = Math.min(Math.max(faceMm, overlap.min), overlap.max);
-    return { carrier, isHung, overlap, positionMm, sine, cosine, bearingLengthMm: Infinity };
+    return { carrier, isHung, overlap, positionMm, sine, cosine, seat: null };
   }
   // At a shallow angle the centerlines cross far from where the members meet.
   const reachMm = isHung ? 2 * halfWidthMm : 0;
   const positionMm = Math.min(Math.max(centerlineMm, overlap.min - reachMm), overlap.max + reachMm);
-  const seat = clipPositions(joistRange, startOffsetMm, sine, halfWidthMm);
-  const bearingLengthMm = isHung ? Infinity : Math.max(0, seat.max - seat.min);
-  return { carrier, isHung, overlap, positionMm, sine, cosine, bearingLengthMm };
+  const seat = isHung ? null : clipPositions(alongside, startOffsetMm, sine, halfWidthMm);
+  return { carrier, isHung, overlap, positionMm, sine, cosine, seat };
 }
 
 /** Returns the carriers that a joist hangs from or bears on, ordered from its start. */

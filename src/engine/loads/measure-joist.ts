@@ -9,10 +9,14 @@ import { TOLERANCE_MM } from '../units/units';
 /** outwardSign is -1 at the start of the joist and 1 at its end. */
 type JoistTip = { point: Point; positionMm: number; outwardSign: -1 | 1 };
 
+/** bearingLengthMm is Infinity in a hanger. */
 type JoistEnd = { cantileverMm: number; bearingLengthMm: number };
 
 /** A hanger is skewed from 1 degree off square. */
 const SKEW_COSINE = Math.sin(Math.PI / 180);
+
+/** A joist with a longer seat lies along the beam instead of crossing it: 24 in. */
+const MAX_CROSSING_LENGTH_MM = 609.6;
 
 /** Returns the distance, square to the carrier, from its centerline to the outer face of the rim. */
 function getSetbackMm({ carrier, sine }: Contact, overhangMm: number): number {
@@ -40,9 +44,26 @@ function measureEnd(contacts: Contact[], tip: JoistTip, halfPostMm: number): Joi
   for (const contact of contacts) {
     if (contact.overlap.min > max || contact.overlap.max < min) continue;
     end.cantileverMm = Math.min(end.cantileverMm, getCantileverMm(contact, tip, halfPostMm));
-    end.bearingLengthMm = Math.max(end.bearingLengthMm, contact.bearingLengthMm);
+    const seatLengthMm = contact.seat ? contact.seat.max - contact.seat.min : Infinity;
+    end.bearingLengthMm = Math.max(end.bearingLengthMm, seatLengthMm);
   }
   return end;
+}
+
+/**
+ * The tables cover simple spans, so a beam that the joist crosses between its outermost supports
+ * does not shorten the span. A beam that it lies along, under a nearly parallel edge, does.
+ */
+function getSpanMm(contacts: Contact[]): number {
+  const startMm = contacts[0].positionMm;
+  const endMm = contacts[contacts.length - 1].positionMm;
+  for (let index = 1; index < contacts.length - 1; index++) {
+    const { seat } = contacts[index];
+    if (seat && seat.max - seat.min > MAX_CROSSING_LENGTH_MM) {
+      return Math.max(seat.min - startMm, endMm - seat.max, 0);
+    }
+  }
+  return endMm - startMm;
 }
 
 /** Measures `member` on the carriers that it meets, and appends its load to each of them. */
@@ -63,12 +84,11 @@ export function measureJoist(
     return { member, supports, spanMm: 0, cantileverMm: 0, bearingLengthMm: null };
   }
 
-  // The tables cover simple spans, so a carrier between the outermost two does not shorten spanMm.
   const first = contacts[0];
   const last = contacts[contacts.length - 1];
-  const spanMm = last.positionMm - first.positionMm;
+  const spanMm = getSpanMm(contacts);
   contacts.forEach((contact, index) => {
-    const isAtStart = contact.positionMm < first.positionMm + spanMm / 2;
+    const isAtStart = contact.positionMm < (first.positionMm + last.positionMm) / 2;
     const setbackMm = getSetbackMm(
       contact,
       isAtStart ? first.positionMm : lengthMm - last.positionMm,

@@ -4,6 +4,7 @@ import {
   convertToInches,
   createDeckWithSpan,
   createRectangle,
+  measureMembers,
 } from '../../../test/fixtures/structural-fixtures';
 import type { DeckDesign } from '../design/deck-design';
 import { createTemplateDesign } from '../design/templates';
@@ -104,4 +105,33 @@ test('the tributary areas cover a deck whose sides are 15 mm out of square', () 
   const { ledgers, bearings } = measureDesign({ ...rectangle, vertices });
   const areaSqFt = [...ledgers, ...bearings].reduce((sum, load) => sum + getAreaSqFt(load), 0);
   expect(areaSqFt).toBeGreaterThanOrEqual(32);
+});
+
+test('a beam that a continuous joist crosses does not shorten its span', () => {
+  const { joists } = measureMembers([
+    ['ledger', [0, 0.75], [96, 0.75]],
+    ['beam', [0, 60], [96, 60]],
+    ['beam', [0, 121.5], [96, 121.5]],
+    ['joist', [48, 1.5], [48, 121.5]],
+  ]);
+  expect(convertToInches(joists[0].spanMm)).toBe(120);
+});
+
+test('a joist spans only the part that does not lie along a nearly parallel beam', () => {
+  const { joists } = measureMembers([
+    ['ledger', [0, 0.75], [96, 0.75]],
+    ['beam', [47.5, 41.5], [48.5, 120]],
+    ['beam', [0, 121.5], [96, 121.5]],
+    ['joist', [48, 1.5], [48, 121.5]],
+  ]);
+  expect(convertToInches(joists[0].spanMm)).toBeCloseTo(40, 1);
+});
+
+test('a joist that runs past the end of a nearly parallel beam is a cantilever', () => {
+  const { joists } = measureMembers([
+    ['ledger', [0, 0.75], [96, 0.75]],
+    ['beam', [47.75, 60], [48.25, 100]],
+    ['joist', [48, 1.5], [48, 130]],
+  ]);
+  expect(convertToInches(joists[0].cantileverMm)).toBe(51.5);
 });

@@ -28,7 +28,8 @@ export const POST_HEIGHT_RULE: Rule = {
     loadPath.bearings.flatMap(({ post, tributaryAreaMm2 }) => {
       if (!post) return [];
       const heightMm = post.end.z - post.start.z;
-      const maxHeightMm = getMaxPostHeightMm(properties, tributaryAreaMm2);
+      const maxHeightMm =
+        post.size === properties.postSize ? getMaxPostHeightMm(properties, tributaryAreaMm2) : null;
       const suggestion = getBeyondTableSuggestion(heightMm, maxHeightMm);
       return { members: [post], actual: heightMm, allowed: maxHeightMm ?? 0, suggestion };
     }),

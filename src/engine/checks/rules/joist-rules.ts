@@ -25,11 +25,11 @@ export const JOIST_SPAN_RULE: Rule = {
   severity: 'fail',
   quantity: { label: 'Span', dimension: 'length', limit: 'capacity' },
   measure({ properties, loadPath }) {
-    const allowed = getMaxJoistSpanMm(properties);
+    const maxSpanMm = getMaxJoistSpanMm(properties);
     return loadPath.joists.map(({ member, spanMm }) => ({
       members: [member],
       actual: spanMm,
-      allowed,
+      allowed: member.size === properties.joistSize ? maxSpanMm : 0,
     }));
   },
   getTitle: createCountTitle('joist spans too far', 'joists span too far'),
