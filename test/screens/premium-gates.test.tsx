@@ -34,7 +34,7 @@ describe('a free user with 2 projects', () => {
   });
 
   test('sees no Paywall at launch', async () => {
-    await screen.findByText('The free plan includes 2 decks');
+    await screen.findByText('Free plan: 2 decks');
     expect(screen.queryByText('Restore purchases')).toBeNull();
   });
 
@@ -48,7 +48,7 @@ describe('a free user with 2 projects', () => {
     await pressButton('New project');
     await pressButton('Close');
     await act(async () => billing.deliverTransaction(createTestSubscription()));
-    expect(screen.queryByText('The free plan includes 2 decks')).toBeNull();
+    expect(screen.queryByText('Free plan: 2 decks')).toBeNull();
     expect(screen.queryByText('Create deck')).toBeNull();
   });
 
