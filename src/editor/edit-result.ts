@@ -18,7 +18,7 @@ export type EditResult = { design: DeckDesign; error: EditError | null };
 export function getEditErrorMessage(error: EditError, units: Units): string {
   switch (error) {
     case 'template_changed':
-      return 'Only a custom shape can do that';
+      return 'Too far for this shape. Try Make custom';
     case 'no_open_edge':
       return 'A deck needs one open edge';
     case 'too_many_stairs':

@@ -3,7 +3,6 @@ import { setImmediate } from 'node:timers/promises';
 import * as fc from 'fast-check';
 import isEqual from 'fast-deep-equal';
 
-import { MAX_UNDO_STEP_COUNT } from '../../src/editor/undo-history';
 import { SHAPES, type DeckDesign } from '../../src/engine/design/deck-design';
 import { createProjectStore, type ProjectStore } from '../../src/project/project-store';
 import { designSchema } from '../../src/protocol/design-schema';
@@ -41,7 +40,7 @@ class ExpectedHistory {
 
   recordDesign(design: DeckDesign): void {
     if (isEqual(design, this.design)) return;
-    this.designs = [...this.designs.slice(0, this.index + 1).slice(-MAX_UNDO_STEP_COUNT), design];
+    this.designs = [...this.designs.slice(0, this.index + 1), design];
     this.index = this.designs.length - 1;
   }
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import type * as GestureTestUtils from 'react-native-gesture-handler/jest-utils';
 
 import { renderApp } from './render-app';
 import type { Point } from '../../src/engine/geometry/point';
@@ -8,7 +8,12 @@ import type { Project } from '../../src/protocol/project-schema';
 import type { Services } from '../../src/services/services';
 import { createTestProject } from '../fixtures/test-project';
 
-export async function layOutCanvas() {
+// Loaded after render-app, whose imports mock react-native-worklets.
+const { createGestureController } = jest.requireActual<typeof GestureTestUtils>(
+  'react-native-gesture-handler/jest-utils',
+);
+
+export async function fireCanvasLayout() {
   await fireEvent(await screen.findByTestId('plan-canvas'), 'layout', {
     nativeEvent: { layout: { x: 0, y: 0, width: 750, height: 1100 } },
   });
@@ -19,11 +24,11 @@ export async function renderDesigner(
   services?: Partial<Services>,
 ) {
   await renderApp({ path: `/project/${project.id}/plan`, projects: [project], services });
-  await layOutCanvas();
+  await fireCanvasLayout();
 }
 
 /** Returns the canvas position of the edge, stair or corner whose accessibility label matches. */
-export function getTargetCenter(name: string | RegExp): Point {
+export function getElementCenter(name: string | RegExp): Point {
   const { left, top, width, height } = StyleSheet.flatten(
     screen.getByRole('button', { name }).props.style,
   );
@@ -56,5 +61,5 @@ export async function tapPoint(point: Point) {
 }
 
 export async function tapTarget(name: string | RegExp) {
-  await tapPoint(getTargetCenter(name));
+  await tapPoint(getElementCenter(name));
 }

@@ -3,8 +3,8 @@ import { notificationAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 
 import {
-  getTargetCenter,
-  layOutCanvas,
+  getElementCenter,
+  fireCanvasLayout,
   queryPlanLabel,
   renderDesigner,
   startGesture,
@@ -22,6 +22,11 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(),
 }));
+// An animated fit would update the view in frames outside act().
+jest.mock('../../src/project/plan-canvas/viewport-store', () => ({
+  createViewportStore: () =>
+    jest.requireActual('../../src/project/plan-canvas/viewport-store').createViewportStore(0),
+}));
 jest.mock('../../src/engine/framing/generate-framing', () => {
   const actual = jest.requireActual('../../src/engine/framing/generate-framing');
   return { ...actual, generateFraming: jest.fn(actual.generateFraming) };
@@ -29,9 +34,15 @@ jest.mock('../../src/engine/framing/generate-framing', () => {
 
 /** Drags the right edge of the 16 x 12 ft deck in two steps, to `widthFt` from the left edge. */
 function startWidthDrag(widthFt: number) {
-  const start = getTargetCenter(/^Edge 2,/);
-  const end = interpolatePoints(getTargetCenter(/^Edge 4,/), start, widthFt / 16);
+  const start = getElementCenter(/^Edge 2,/);
+  const end = interpolatePoints(getElementCenter(/^Edge 4,/), start, widthFt / 16);
   return startGesture('plan-pan', start, interpolatePoints(start, end, 0.5), end);
+}
+
+/** The offset exceeds the 22 pt hit radius of the edge itself. */
+function getTopDimensionCenter() {
+  const { x, y } = getElementCenter(/^Edge 1,/);
+  return { x, y: y - 26 };
 }
 
 async function typeEdgeLength(text: string) {
@@ -55,6 +66,11 @@ describe('dragging', () => {
     await startWidthDrag(10);
     expect(screen.getByText('120 sq ft')).toBeOnTheScreen();
     expect(screen.getByText(`44'-0"`)).toBeOnTheScreen();
+  });
+
+  test('a readout shows the lengths that change', async () => {
+    await startWidthDrag(10);
+    expect(screen.getByText(`Edges 10'-0" and 10'-0"`)).toBeOnTheScreen();
   });
 
   test('one undo reverts a whole drag', async () => {
@@ -97,13 +113,13 @@ describe('dragging', () => {
   });
 
   test('pan and zoom move the plan without generating framing', async () => {
-    const originalCenter = getTargetCenter('Corner 1');
+    const originalCenter = getElementCenter('Corner 1');
     jest.mocked(generateFraming).mockClear();
     await (
       await startGesture('plan-pan', { x: 5, y: 5 }, { translationX: 30, translationY: 0 })
     ).endGesture();
     await (await startGesture('plan-pinch', {}, { scale: 2, focalX: 0, focalY: 0 })).endGesture();
-    expect(getTargetCenter('Corner 1').x).toBeCloseTo(2 * (originalCenter.x + 30));
+    expect(getElementCenter('Corner 1').x).toBeCloseTo(2 * (originalCenter.x + 30));
     expect(generateFraming).not.toHaveBeenCalled();
   });
 });
@@ -158,6 +174,17 @@ describe('length entry', () => {
 
 describe('selection actions', () => {
   beforeEach(() => renderDesigner());
+
+  test('a tap on a dimension selects its edge', async () => {
+    await tapPoint(getTopDimensionCenter());
+    expect(screen.getByRole('button', { name: /^Edge 1,/ })).toBeSelected();
+  });
+
+  test('a second tap on a dimension opens its length', async () => {
+    await tapPoint(getTopDimensionCenter());
+    await tapPoint(getTopDimensionCenter());
+    expect(screen.getByLabelText('Edge length')).toHaveDisplayValue(`16'-0"`);
+  });
 
   test('Add stairs selects the new stair', async () => {
     await tapTarget(/^Edge 2,/);
@@ -216,7 +243,7 @@ test('the first-use hint stays dismissed when the Designer opens again', async (
   await pressButton('Got it');
   await selectTab('Check');
   await selectTab('Plan');
-  await layOutCanvas();
+  await fireCanvasLayout();
   expect(screen.queryByRole('button', { name: 'Got it' })).toBeNull();
 });
 
@@ -228,7 +255,7 @@ test('an issue from the Check screen is labeled on the plan until it is cleared'
   await pressButton('Structural check: 1 failure');
   await pressButton(/joists span too far/);
   await selectTab('Plan');
-  await layOutCanvas();
+  await fireCanvasLayout();
   expect(queryPlanLabel(label)).not.toBeNull();
 
   await pressButton('Clear highlight');

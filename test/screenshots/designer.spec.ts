@@ -33,6 +33,9 @@ test('Designer selection and length entry', async ({ app, page }) => {
 
   await designer.tapTarget(designer.getStairs());
   await app.capture('designer-stairs-selected');
+  const releaseStairs = await designer.startDrag(designer.getStairs(), { x: 35, y: 0 });
+  await app.capture('designer-stairs-sliding');
+  await releaseStairs('touchCancel');
   await designer.tapTarget(designer.getEdge(3));
   await app.capture('designer-edge-selected');
 

@@ -134,10 +134,10 @@ test('selecting an edge does not move a visible dimension', () => {
 
 test('a straight deck is labeled with its dimensions, house and joists', () => {
   expect(getTexts(drawFitted(straightModel))).toEqual([
-    `12'-0"`,
-    `12'-0"`,
     `16'-0"`,
     `16'-0"`,
+    `12'-0"`,
+    `12'-0"`,
     'HOUSE',
     '2×8 joists at 16 in',
   ]);

@@ -46,7 +46,7 @@ export type PlanOptions = {
 export type PlanDrawing = Drawing & { dimensions: EdgeDimension[] };
 
 const TICK_LENGTH = 10;
-const MIN_DIMENSIONED_LENGTH = 24;
+const MIN_DIMENSIONED_LENGTH = 28;
 
 function drawDeck(
   { design, framing, guards }: PlanModel,
@@ -99,7 +99,7 @@ function drawDeck(
     drawPolygons(
       deckingZones.map((zone) => zone.vertices),
       viewport,
-      { fill: colors.joist, fillOpacity: 0.55 },
+      { fill: colors.joist, fillOpacity: 0.8 },
     ),
     drawDecking(deckingZones, design.properties, viewport, {
       stroke: colors.beam,

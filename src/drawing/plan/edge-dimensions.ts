@@ -1,5 +1,6 @@
 import type { PlanModel } from './plan-model';
 import { getBounds, type Bounds } from '../../engine/geometry/bounds';
+import { getExtent } from '../../engine/geometry/convex';
 import { getEdgePoint } from '../../engine/geometry/edge-coordinates';
 import {
   getDotProduct,
@@ -27,6 +28,8 @@ export type EdgeDimensionOptions = {
   minEdgeLength?: number;
   /** Where labels compete for space, these edges get theirs, in this order. */
   priorityEdgeIndexes?: readonly number[];
+  /** True when the drawing shows the landings of the stairs, which a dimension then clears. */
+  hasLandings?: boolean;
 };
 
 const ORIGIN: Point = { x: 0, y: 0 };
@@ -34,7 +37,7 @@ const ORIGIN: Point = { x: 0, y: 0 };
 const LABEL_FRACTIONS = [0.5, 0.3, 0.7];
 
 /** Returns half the size of the box of `label`, measured along the unit vector `axis`. */
-function getHalfExtent({ width, height }: Label, axis: Point): number {
+export function getHalfExtent({ width, height }: Label, axis: Point): number {
   return (Math.abs(axis.x) * width + Math.abs(axis.y) * height) / 2;
 }
 
@@ -51,8 +54,11 @@ function doesLabelCrossBorder(label: Label, borders: { edge: Edge; bounds: Bound
   return false;
 }
 
-function getStairRunMm({ framing }: PlanModel, edge: Edge): number {
-  return framing.stairFlights.find((flight) => flight.edgeIndex === edge.index)?.totalRunMm ?? 0;
+function getStairRunMm({ framing }: PlanModel, edge: Edge, options: EdgeDimensionOptions): number {
+  const flight = framing.stairFlights.find(({ edgeIndex }) => edgeIndex === edge.index);
+  if (!flight || !options.hasLandings) return flight?.totalRunMm ?? 0;
+  const { start, outwardNormal } = edge;
+  return getExtent(flight.landing, outwardNormal).max - getDotProduct(start, outwardNormal);
 }
 
 /** Returns the label of `edge`, positioned relative to a point on the edge. */
@@ -65,13 +71,13 @@ function createEdgeLabel(edge: Edge, { units, style, gap }: EdgeDimensionOptions
 /** Returns the space that the labels need at their preferred positions. */
 export function getDimensionFitItems(model: PlanModel, options: EdgeDimensionOptions): FitItem[] {
   return model.edges.map((edge) => ({
-    anchor: getEdgePoint(edge, edge.lengthMm / 2, getStairRunMm(model, edge)),
+    anchor: getEdgePoint(edge, edge.lengthMm / 2, getStairRunMm(model, edge, options)),
     extent: getLabelBounds(createEdgeLabel(edge, options)),
   }));
 }
 
 /**
- * Places a dimension outside each edge and its stairs, else a row further out, else inside.
+ * Places a dimension outside each edge and its stairs, else inside, else a row further out.
  * A label touches no other label, edge or stair; an edge without room for its label is omitted.
  */
 export function layoutEdgeDimensions(
@@ -99,14 +105,20 @@ export function layoutEdgeDimensions(
     const measured = { start: outline[edgeIndex], end: outline[(edgeIndex + 1) % outline.length] };
     const relativeLabel = createEdgeLabel(edge, options);
     const nearOffset = getDotProduct(relativeLabel.center, outwardNormal);
-    const farOffset = nearOffset + getStairRunMm(model, edge) * viewport.scale;
+    const farOffset = nearOffset + getStairRunMm(model, edge, options) * viewport.scale;
     const rowPitch = relativeLabel.height + options.gap;
-    for (const offset of [farOffset, farOffset + rowPitch, -nearOffset]) {
+    // Away from its edge, a label is ambiguous unless its line shows on both sides of it.
+    const isLineVisible =
+      (edge.lengthMm * viewport.scale) / 2 >=
+      getHalfExtent(relativeLabel, edge.direction) + options.gap;
+    const hasAlternatives = isLineVisible || priorityEdgeIndexes.includes(edgeIndex);
+    const offsets = hasAlternatives ? [farOffset, -nearOffset, farOffset + rowPitch] : [farOffset];
+    for (const offset of offsets) {
       const line = {
         start: movePoint(measured.start, outwardNormal, offset),
         end: movePoint(measured.end, outwardNormal, offset),
       };
-      for (const fraction of LABEL_FRACTIONS) {
+      for (const fraction of hasAlternatives ? LABEL_FRACTIONS : LABEL_FRACTIONS.slice(0, 1)) {
         const label = {
           ...relativeLabel,
           center: interpolatePoints(line.start, line.end, fraction),
@@ -125,13 +137,12 @@ export function layoutEdgeDimensions(
     return orderedEdges.flatMap((edge) => placeDimension(edge, trialLayout) ?? []);
   }
 
-  // Short edges are placed first, because they have the fewest positions to choose from.
   const priorityEdges = priorityEdgeIndexes.map((edgeIndex) => model.edges[edgeIndex]);
   const edges = model.edges
     .filter(
       (edge) => priorityEdges.includes(edge) || edge.lengthMm * viewport.scale >= minEdgeLength,
     )
-    .sort((a, b) => Math.round(a.lengthMm - b.lengthMm) || a.index - b.index);
+    .sort((a, b) => Math.round(b.lengthMm - a.lengthMm) || a.index - b.index);
   let dimensions = placeDimensions(edges);
   const placedIndexes = dimensions.map(({ edgeIndex }) => edgeIndex);
   if (!priorityEdgeIndexes.every((edgeIndex) => placedIndexes.includes(edgeIndex))) {

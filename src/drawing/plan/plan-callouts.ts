@@ -64,12 +64,19 @@ function listCalloutCenters(
 function placeDeckNote(context: CalloutContext, text: string, anchor: Point): Label | null {
   const { model, viewport, layout, theme } = context;
   const style = theme.labelStyles.plain;
-  const halfWidth = createLabel(text, anchor, style).width / 2 + DIMENSION_GAP;
-  const centers = listCalloutCenters(context, text, anchor, style).filter(({ x, y }) =>
-    [x - halfWidth, x + halfWidth].every((endX) =>
-      isPointInPolygon(convertToPlan({ x: endX, y }, viewport), model.design.vertices),
-    ),
-  );
+  const { width, height } = createLabel(text, anchor, style);
+  const isOnDeck = (x: number, y: number): boolean =>
+    isPointInPolygon(convertToPlan({ x, y }, viewport), model.design.vertices);
+  const centers = listCalloutCenters(context, text, anchor, style).filter((center) => {
+    const { minX, minY, maxX, maxY } = getLabelBounds({
+      center,
+      width: width + 2 * DIMENSION_GAP,
+      height: height + 2 * DIMENSION_GAP,
+    });
+    return (
+      isOnDeck(minX, minY) && isOnDeck(maxX, minY) && isOnDeck(minX, maxY) && isOnDeck(maxX, maxY)
+    );
+  });
   return layout.placeLabel(text, centers, style);
 }
 

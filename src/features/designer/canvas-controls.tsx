@@ -38,6 +38,24 @@ export function CanvasControls({ layout, settings, onFit }: CanvasControlsProps)
       </View>
     );
   }
+
+  const hasContextCard = !isPopoverOpen && !layout.isShort;
+  const toolRow = (
+    <View style={styles.toolRow}>
+      {!layout.isShort && !layout.hasOneControlRow && <Legend hasFraming={layers.framing} />}
+      <Card variant="floating" style={[styles.tools, !layout.isShort && styles.horizontal]}>
+        <IconButton icon={Layers} label="Layers" onPress={() => setIsPopoverOpen(!isPopoverOpen)} />
+        <IconButton
+          icon={Magnet}
+          label="Snapping"
+          isChecked={isSnapping}
+          onPress={() => updateSettings({ isSnapping: !isSnapping })}
+          style={isSnapping && styles.checkedTool}
+        />
+        <IconButton icon={Scan} label="Zoom to fit" onPress={onFit} />
+      </Card>
+    </View>
+  );
   return (
     <View style={[styles.overlay, styles.bottomAligned, layout.controlPadding]}>
       {isPopoverOpen && (
@@ -51,27 +69,14 @@ export function CanvasControls({ layout, settings, onFit }: CanvasControlsProps)
           <LayersPopover settings={settings} onClose={closePopover} />
         </>
       )}
-      {!isPopoverOpen && !layout.isShort && (
-        <ContextCard settings={settings} isCompact={layout.isCompact} />
+      {hasContextCard && (
+        <ContextCard
+          settings={settings}
+          isCompact={layout.isCompact}
+          fallback={layout.hasOneControlRow && toolRow}
+        />
       )}
-      <View style={styles.toolRow}>
-        {!layout.isShort && <Legend hasFraming={layers.framing} />}
-        <Card variant="floating" style={[styles.tools, !layout.isShort && styles.horizontal]}>
-          <IconButton
-            icon={Layers}
-            label="Layers"
-            onPress={() => setIsPopoverOpen(!isPopoverOpen)}
-          />
-          <IconButton
-            icon={Magnet}
-            label="Snapping"
-            isChecked={isSnapping}
-            onPress={() => updateSettings({ isSnapping: !isSnapping })}
-            style={isSnapping && styles.checkedTool}
-          />
-          <IconButton icon={Scan} label="Zoom to fit" onPress={onFit} />
-        </Card>
-      </View>
+      {!(hasContextCard && layout.hasOneControlRow) && toolRow}
       {!layout.hasSidePanel && <SummaryBar />}
     </View>
   );

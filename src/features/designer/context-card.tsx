@@ -2,10 +2,11 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Pointer from 'lucide-react-native/icons/pointer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDesignerState } from './designer-context';
+import { DragReadout } from './drag-readout';
 import { SelectionBar } from './selection-bar';
 import type { DesignerSettings } from './use-designer-settings';
 import { describeIssueGroup } from '../../engine/checks/describe-report';
@@ -50,15 +51,17 @@ function FirstUseHint({ onDismiss }: { onDismiss: () => void }): ReactElement {
   );
 }
 
-type ContextCardProps = { settings: DesignerSettings; isCompact: boolean };
+type ContextCardProps = { settings: DesignerSettings; isCompact: boolean; fallback?: ReactNode };
 
-/** Shows the first that applies: the selection's actions, the highlighted issue, or the hint. */
-export function ContextCard({ settings, isCompact }: ContextCardProps): ReactElement | null {
+/** Shows the first that applies: the drag, the selection, the highlighted issue, or the hint. */
+export function ContextCard({ settings, isCompact, fallback }: ContextCardProps): ReactNode {
   const selection = useDesignerState((state) => state.selection);
   const issueGroup = useProjectState((state) => state.highlightedIssueGroup);
+  const isDragging = useDesignerState((state) => state.gesture.type === 'dragging');
+  if (isDragging) return <DragReadout />;
   if (selection) return <SelectionBar selection={selection} isCompact={isCompact} />;
   if (issueGroup) return <HighlightCard issueGroup={issueGroup} />;
-  if (!settings.isHintVisible) return null;
+  if (!settings.isHintVisible) return fallback;
   return <FirstUseHint onDismiss={() => settings.updateSettings({ isHintVisible: false })} />;
 }
 

@@ -21,14 +21,14 @@ type DesignerCanvasProps = {
   settings: DesignerSettings;
 };
 
-/** The editable plan. It is read-only while Properties is open. */
+/** The editable plan. While Properties is open, it accepts drags but no selection. */
 export function DesignerCanvas({
   viewportStore,
   insets,
   settings: { layers, isSnapping },
 }: DesignerCanvasProps): ReactElement {
   const design = useProjectState((state) => state.project.design);
-  const isEditable = useProjectState((state) => !state.isPropertiesOpen);
+  const isPropertiesOpen = useProjectState((state) => state.isPropertiesOpen);
   const draftDesign = useDesignerState((state) => state.draftDesign);
   const lengthTarget = useDesignerState(selectLengthTarget);
   const { theme, units, highlight } = usePlanOptions();
@@ -52,14 +52,14 @@ export function DesignerCanvas({
       fitItems={fitItems}
       insets={insets}
       focus={focus}
-      pointerHandlers={isEditable ? handlers : undefined}
+      pointerHandlers={handlers}
     >
       <DesignerDrawing
         viewportStore={viewportStore}
         layers={layers}
         dimensionsRef={dimensionsRef}
       />
-      {isEditable && (
+      {!isPropertiesOpen && (
         <AccessibleTargets viewportStore={viewportStore} onActivate={handlers.onActivate} />
       )}
     </PlanCanvas>

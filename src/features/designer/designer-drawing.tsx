@@ -53,7 +53,7 @@ export function DesignerDrawing({
   const options = usePlanOptions();
   const design = useDisplayedDesign();
   const isCommitted = useProjectState((state) => state.project.design === design);
-  const isPropertiesOpen = useProjectState((state) => state.isPropertiesOpen);
+
   const selection = useDesignerState((state) => state.selection);
   const preview = useDesignerState(({ gesture }) =>
     gesture.type === 'dragging' ? gesture.preview : null,
@@ -62,7 +62,7 @@ export function DesignerDrawing({
 
   const drawing = useMemo(() => {
     const { theme, units } = options;
-    const overlay = isPropertiesOpen ? undefined : createOverlay(design, selection, preview, units);
+    const overlay = createOverlay(design, selection, preview, units);
     // The member ids of the check marks belong to the committed design.
     const markedOptions = isCommitted ? options : { theme, units };
     return drawPlan(
@@ -70,7 +70,7 @@ export function DesignerDrawing({
       { scale, offsetX: 0, offsetY: 0 },
       { ...markedOptions, layers, overlay },
     );
-  }, [design, isCommitted, isPropertiesOpen, layers, options, preview, scale, selection]);
+  }, [design, isCommitted, layers, options, preview, scale, selection]);
   useImperativeHandle(dimensionsRef, () => drawing.dimensions, [drawing]);
 
   return <DrawingView store={viewportStore} drawing={drawing} units={options.units} />;

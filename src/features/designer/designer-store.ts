@@ -97,7 +97,7 @@ export function createDesignerStore(
       gesture: IDLE_GESTURE,
       draftDesign: null,
       actions: {
-        selectTarget: (selection) => set({ selection }),
+        selectTarget: (selection) => set({ selection, draftDesign: null }),
         dispatchGesture,
         applyEdit,
         previewLength: (draftDesign) => set({ draftDesign }),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getCheckState } from '../../project/check-state';
 import { useProject } from '../../project/project-context';
 import { Text } from '../../ui/text';
-import { SPACING, useColors, type ColorName } from '../../ui/theme';
+import { RADII, SPACING, useColors, type ColorName } from '../../ui/theme';
 
 type LegendEntry = { label: string; color: ColorName; isShown: boolean; isDotted?: boolean };
 
@@ -21,11 +21,11 @@ export function Legend({ hasFraming }: { hasFraming: boolean }): ReactElement {
     { label: 'Weak', color: 'fail', isShown: getCheckState(project) === 'fail' },
   ];
   return (
-    <View aria-hidden style={styles.legend}>
+    <View aria-hidden style={[styles.legend, { backgroundColor: colors.background }]}>
       {entries
         .filter((entry) => entry.isShown)
         .map(({ label, color, isDotted }) => (
-          <View key={label} style={[styles.entry, { backgroundColor: colors.background }]}>
+          <View key={label} style={styles.entry}>
             <View
               style={[
                 styles.swatch,
@@ -44,15 +44,22 @@ export function Legend({ hasFraming }: { hasFraming: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legend: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', pointerEvents: 'none' },
+  legend: {
+    flexShrink: 1,
+    marginRight: 'auto',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 6,
+    borderRadius: RADII.control,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    pointerEvents: 'none',
+  },
   entry: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingLeft: SPACING.xs,
-    paddingRight: SPACING.sm,
-    paddingVertical: 2,
-    borderRadius: SPACING.xs,
   },
   swatch: { width: SPACING.md, height: SPACING.md, borderRadius: 3 },
   dotted: { borderWidth: 1.5, borderStyle: 'dotted' },

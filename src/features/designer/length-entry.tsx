@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
@@ -17,6 +17,7 @@ import { IconButton } from '../../ui/icon-button';
 import { LengthField } from '../../ui/length-field';
 import { createLengthSchema } from '../../ui/length-schema';
 import { MAX_FONT_SCALE } from '../../ui/text';
+import type { TextInputHandle } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
 import { useBackHandler } from '../../ui/use-back-handler';
 
@@ -30,6 +31,10 @@ export function LengthEntry({ selection }: { selection: EditTarget }): ReactElem
   const { commitDesign } = useProjectActions();
   const { previewLength, closeLengthEntry } = useDesignerActions();
   useBackHandler(closeLengthEntry);
+
+  // On iOS, only focus() selects the current text; autoFocus would append the typed digits to it.
+  const inputRef = useRef<TextInputHandle>(null);
+  useEffect(() => inputRef.current?.focus(), []);
 
   const subject = getLengthSubject(design, selection);
   const currentText = formatExactLength(subject.lengthMm, units);
@@ -54,7 +59,7 @@ export function LengthEntry({ selection }: { selection: EditTarget }): ReactElem
   return (
     <Card variant="floating" onAccessibilityEscape={closeLengthEntry} style={styles.card}>
       <LengthField
-        autoFocus
+        ref={inputRef}
         submitBehavior="submit"
         label={subject.label}
         units={units}

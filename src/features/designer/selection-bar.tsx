@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useDesignerActions } from './designer-context';
 import { listSelectionActions } from './selection-actions';
@@ -17,6 +18,9 @@ const DRAG_HINTS: Partial<Record<EditTarget['type'], string>> = {
   stair: 'Drag to slide',
 };
 
+/** Up to this scale, labels wrap to fit one row of actions; above it, single words would break. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
+
 function getActionColor(isChecked = false, isDestructive = false): ColorName {
   if (isDestructive) return 'fail';
   return isChecked ? 'accent' : 'text';
@@ -26,12 +30,18 @@ type SelectionBarProps = { selection: EditTarget; isCompact: boolean };
 
 export function SelectionBar({ selection, isCompact }: SelectionBarProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const design = useProjectState((state) => state.project.design);
   const designerActions = useDesignerActions();
   useBackHandler(() => designerActions.selectTarget(null));
   const dragHint = DRAG_HINTS[selection.type];
   return (
-    <Card variant="floating" role="toolbar" aria-label="Selection actions" style={styles.bar}>
+    <Card
+      variant="floating"
+      role="toolbar"
+      aria-label="Selection actions"
+      style={[styles.bar, fontScale > MAX_SINGLE_ROW_FONT_SCALE && styles.wrapping]}
+    >
       {dragHint && (
         <Text variant="caption" color="textMuted" style={styles.hint}>
           {dragHint}
@@ -73,15 +83,27 @@ export function SelectionBar({ selection, isCompact }: SelectionBarProps): React
 const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     justifyContent: 'center',
     alignSelf: 'center',
     maxWidth: '100%',
     padding: SPACING.xs,
   },
+  wrapping: { flexWrap: 'wrap' },
   hint: { alignSelf: 'center', paddingHorizontal: SPACING.md },
-  action: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.control },
+  action: {
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+  },
   inline: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.md },
-  stacked: { minWidth: 60, gap: 2, padding: 6 },
+  stacked: {
+    justifyContent: 'flex-start',
+    minWidth: 56,
+    gap: 2,
+    paddingVertical: 6,
+    paddingHorizontal: 5,
+  },
   checked: { backgroundColor: colors.accentFill },
 }));

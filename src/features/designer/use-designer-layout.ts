@@ -3,6 +3,7 @@ import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDesignerState } from './designer-context';
+import { clampValue } from '../../engine/geometry/clamp-value';
 import type { CanvasInsets } from '../../project/plan-canvas/viewport-store';
 import { useProjectState } from '../../project/project-context';
 import { SIDE_PANEL_WIDTH, useIsShortLayout, useIsWideLayout } from '../../ui/layout';
@@ -14,11 +15,16 @@ export type DesignerLayout = {
   isShort: boolean;
   /** True when the canvas is too narrow for a row of actions with their icons beside them. */
   isCompact: boolean;
+  /** True on a small phone or with large text: the context card replaces the legend and tools. */
+  hasOneControlRow: boolean;
   controlPadding: ViewStyle;
   canvasInsets: CanvasInsets;
 };
 
 const COMPACT_MAX_WIDTH = 620;
+const TWO_ROW_MIN_HEIGHT = 700;
+/** Controls grow less than their text, because their padding is fixed. */
+const MAX_CONTROL_SCALE = 1.5;
 /** The space that the fitted plan leaves for each floating control, its gap included. */
 const TOOLS_SIZE = 58;
 const CONTEXT_CARD_HEIGHT = 76;
@@ -26,7 +32,7 @@ const SUMMARY_BAR_HEIGHT = 80;
 const LENGTH_ENTRY_HEIGHT = 128;
 
 export function useDesignerLayout(): DesignerLayout {
-  const { width } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const safeArea = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const isShort = useIsShortLayout();
@@ -36,6 +42,8 @@ export function useDesignerLayout(): DesignerLayout {
   return useMemo(() => {
     const hasSidePanel = isWide || isShort;
     const isCompact = width - (hasSidePanel ? SIDE_PANEL_WIDTH : 0) < COMPACT_MAX_WIDTH;
+    const controlScale = clampValue(fontScale, 1, MAX_CONTROL_SCALE);
+    const hasOneControlRow = !isShort && height < TWO_ROW_MIN_HEIGHT * controlScale;
     const left = safeArea.left;
     const right = hasSidePanel ? 0 : safeArea.right;
     const bottom = isWide ? safeArea.bottom : 0;
@@ -48,10 +56,12 @@ export function useDesignerLayout(): DesignerLayout {
       left: left + margin,
     };
     const hasTools = !isEnteringLength && !isPropertiesOpen;
-    if (isEnteringLength && !isShort) canvasInsets.top += LENGTH_ENTRY_HEIGHT;
+    if (isEnteringLength && !isShort) canvasInsets.top += LENGTH_ENTRY_HEIGHT * controlScale;
     if (hasTools && isShort) canvasInsets.right += TOOLS_SIZE;
-    if (hasTools && !isShort) canvasInsets.bottom += TOOLS_SIZE + CONTEXT_CARD_HEIGHT;
-    if (hasTools && !hasSidePanel) canvasInsets.bottom += SUMMARY_BAR_HEIGHT;
+    if (hasTools && !isShort)
+      canvasInsets.bottom +=
+        (hasOneControlRow ? 0 : TOOLS_SIZE) + CONTEXT_CARD_HEIGHT * controlScale;
+    if (hasTools && !hasSidePanel) canvasInsets.bottom += SUMMARY_BAR_HEIGHT * controlScale;
 
     const padding = isCompact ? SPACING.md : SPACING.xl;
     const controlPadding = {
@@ -60,6 +70,6 @@ export function useDesignerLayout(): DesignerLayout {
       paddingBottom: bottom + padding,
       paddingLeft: left + padding,
     };
-    return { hasSidePanel, isShort, isCompact, controlPadding, canvasInsets };
-  }, [width, safeArea, isWide, isShort, isPropertiesOpen, isEnteringLength]);
+    return { hasSidePanel, isShort, isCompact, hasOneControlRow, controlPadding, canvasInsets };
+  }, [width, height, fontScale, safeArea, isWide, isShort, isPropertiesOpen, isEnteringLength]);
 }

@@ -37,8 +37,7 @@ export function usePointerHandlers({
 }: PointerOptions): DesignerPointerHandlers {
   const projectStore = useProjectStore();
   const store = useDesignerStore();
-  const { dispatchGesture, selectTarget, previewLength, closeLengthEntry } =
-    store.getState().actions;
+  const { dispatchGesture, selectTarget, previewLength } = store.getState().actions;
   const getDesign = (): DeckDesign =>
     store.getState().draftDesign ?? projectStore.getState().project.design;
 
@@ -67,7 +66,6 @@ export function usePointerHandlers({
     selectTarget(target);
     const isEntryRequested = draftDesign !== null || (canOpenEntry && isEqual(target, selection));
     if (target?.type === 'edge' && isEntryRequested) previewLength(getDesign());
-    else closeLengthEntry();
   }
 
   return {
@@ -93,6 +91,7 @@ export function usePointerHandlers({
     onRelease: () => dispatchGesture({ type: 'release' }),
     onCancel: () => dispatchGesture({ type: 'cancel' }),
     onTap(point) {
+      if (projectStore.getState().isPropertiesOpen) return;
       const target = findTarget(point);
       const dimensionTarget = findDimensionTarget(point, target ? 0 : LABEL_HIT_SLOP);
       activateTarget(dimensionTarget ?? target, dimensionTarget !== null);
