@@ -9,7 +9,7 @@ import { TOLERANCE_MM } from '../units/units';
 type Ply = Interval & { member: FramingMember; offsetMm: number };
 
 /** The tributary width that one joist or stringer puts on each side of a carrier. */
-export type CarrierLoad = {
+type CarrierLoad = {
   stationMm: number;
   /** The width on the side of increasing offset. */
   positiveWidthMm: number;

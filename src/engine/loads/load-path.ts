@@ -21,7 +21,7 @@ export type JoistLoad = {
   member: FramingMember;
   /** Ordered from member.start. A joist with fewer than two is unsupported. */
   supports: JoistSupport[];
-  /** Distance between the first and last support. */
+  /** Distance between the first and last support, less any part that lies along a beam. */
   spanMm: number;
   /** The longer overhang, from a beam's centerline to the outer face of the rim; 0 if none. */
   cantileverMm: number;

@@ -15,8 +15,8 @@ type JoistEnd = { cantileverMm: number; bearingLengthMm: number };
 /** A hanger is skewed from 1 degree off square. */
 const SKEW_COSINE = Math.sin(Math.PI / 180);
 
-/** A joist with a longer seat lies along the beam instead of crossing it: 24 in. */
-const MAX_CROSSING_LENGTH_MM = 609.6;
+/** A joist that lies along a beam counts as supported from this far onto the beam: 12 in. */
+const SEAT_MARGIN_MM = 304.8;
 
 /** Returns the distance, square to the carrier, from its centerline to the outer face of the rim. */
 function getSetbackMm({ carrier, sine }: Contact, overhangMm: number): number {
@@ -57,13 +57,12 @@ function measureEnd(contacts: Contact[], tip: JoistTip, halfPostMm: number): Joi
 function getSpanMm(contacts: Contact[]): number {
   const startMm = contacts[0].positionMm;
   const endMm = contacts[contacts.length - 1].positionMm;
-  for (let index = 1; index < contacts.length - 1; index++) {
-    const { seat } = contacts[index];
-    if (seat && seat.max - seat.min > MAX_CROSSING_LENGTH_MM) {
-      return Math.max(seat.min - startMm, endMm - seat.max, 0);
-    }
+  let spanMm = endMm - startMm;
+  for (const { seat } of contacts) {
+    if (!seat || seat.max - seat.min <= 2 * SEAT_MARGIN_MM) continue;
+    spanMm = Math.min(spanMm, Math.max(seat.min - startMm, endMm - seat.max, 0) + SEAT_MARGIN_MM);
   }
-  return endMm - startMm;
+  return spanMm;
 }
 
 /** Measures `member` on the carriers that it meets, and appends its load to each of them. */

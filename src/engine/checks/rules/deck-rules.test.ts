@@ -78,6 +78,15 @@ describe('roof_not_checked', () => {
     expect(checkRule('roof_not_checked', design).status).toBe(status);
   });
 
+  test('a gazebo between two ledgers warns although it has no post', () => {
+    const design = {
+      ...createRectangle(192, 120),
+      shape: 'gazebo' as const,
+      houseEdgeIndexes: [0, 2],
+    };
+    expect(checkRule('roof_not_checked', design).status).toBe('warn');
+  });
+
   test('the warning covers every post and footing under the roof', () => {
     const design = createTemplateDesign({ shape: 'gazebo', attachment: 'freestanding' });
     const framing = generateFraming(design);

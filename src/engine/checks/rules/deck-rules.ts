@@ -72,8 +72,7 @@ export const ROOF_NOT_CHECKED_RULE: Rule = {
   quantity: null,
   measure({ design, framing }) {
     if (design.shape !== 'gazebo') return [];
-    const posts = framing.members.filter((member) => member.type === 'post');
-    return [createViolation([...posts, ...framing.footings])];
+    return [createViolation([...selectMembers(framing, 'post'), ...framing.footings])];
   },
   getTitle: () => 'The gazebo roof is not checked',
   suggestion:
