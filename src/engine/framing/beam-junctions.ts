@@ -1,5 +1,5 @@
 /** Joins the end of one beam to the side of another, across zones too. */
-import type { Beam, BeamEnd } from './beam';
+import { HOUSE_CLEARANCE_MM, type Beam, type BeamEnd } from './beam';
 import { createCut, getBoardLengthMm, getCenterline, type Cut } from './board';
 import { HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
 import {
@@ -10,6 +10,7 @@ import {
   type Line,
 } from '../geometry/line';
 import { getCrossProduct, type Point } from '../geometry/point';
+import { getDistanceToSegment, type Segment } from '../geometry/segment';
 import { reverseVector } from '../geometry/vector';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
 import { TOLERANCE_MM } from '../units/units';
@@ -65,6 +66,7 @@ function joinEnd(
   beam: Beam,
   end: BeamEnd,
   beams: readonly Beam[],
+  walls: readonly Segment[],
   settings: FrameSettings,
 ): Junction | null {
   const ray = {
@@ -83,6 +85,11 @@ function joinEnd(
       Math.round(a.missDistanceMm - b.missDistanceMm) ||
       Math.round(a.centerlineStationMm - b.centerlineStationMm),
   );
+  const point = getLinePoint(ray, crossing.centerlineStationMm);
+  // No post stands this close to the house, so the beam is cut where it meets the host but not extended.
+  const isNearHouse = walls.some((wall) => getDistanceToSegment(point, wall) < HOUSE_CLEARANCE_MM);
+  if (isNearHouse && getShortPointStation(crossing) > 0) return null;
+
   const isInsideCorner =
     crossings.length > 1 &&
     otherCrossing.centerlineStationMm > crossing.centerlineStationMm - TOLERANCE_MM;
@@ -91,14 +98,18 @@ function joinEnd(
   const isSquare = isInsideCorner && squareStationMm > -HALF_THICKNESS_MM;
   end.point = getLinePoint(ray, isSquare ? squareStationMm : crossing.faceStationMm);
   end.cut = isSquare ? null : crossing.cut;
-  return { host: crossing.host, point: getLinePoint(ray, crossing.centerlineStationMm) };
+  return isNearHouse ? null : { host: crossing.host, point };
 }
 
 /** Mutates each end of `beams` that meets another beam, and returns those junctions. */
-export function joinBeams(beams: readonly Beam[], settings: FrameSettings): Junction[] {
+export function joinBeams(
+  beams: readonly Beam[],
+  walls: readonly Segment[],
+  settings: FrameSettings,
+): Junction[] {
   return beams.flatMap((beam) =>
     [beam.start, beam.end]
       .filter((end) => end.reachMm > 0)
-      .flatMap((end) => joinEnd(beam, end, beams, settings) ?? []),
+      .flatMap((end) => joinEnd(beam, end, beams, walls, settings) ?? []),
   );
 }

@@ -23,15 +23,25 @@ const MAX_UNASSISTED_UTILIZATION = 0.88;
 /** A span without a row is at most this multiple of the pitch, so the longest joists keep every row. */
 const MAX_PITCH_RATIO = 1.75;
 
+/** Returns the y of the centerline of `beam` at setbackMm from its edge. */
+export function getSetbackY(
+  { start, end, direction }: EdgeBeam,
+  setbackMm: number,
+  settings: FrameSettings,
+): number {
+  const insetY = (start.point.y + end.point.y) / 2;
+  return insetY + Math.sign(direction.x) * (setbackMm - settings.beamInsetMm);
+}
+
 function applySetback(
   support: JoistSupport,
   setbacks: Setbacks,
   settings: FrameSettings,
 ): JoistSupport {
-  const { y, beam } = support;
+  const { beam } = support;
   const setbackMm = beam && setbacks.get(beam);
   if (!beam || !setbackMm) return support;
-  return { y: y + Math.sign(beam.direction.x) * (setbackMm - settings.beamInsetMm), beam };
+  return { y: getSetbackY(beam, setbackMm, settings), beam };
 }
 
 export function getMaxUnassistedSpanMm({ properties }: FrameSettings): number {
@@ -57,6 +67,12 @@ function selectRequiredRows(
   return ys;
 }
 
+/** Returns the nearest of beamYs within MAX_ROW_SHIFT_MM of `y`, or `y` itself. */
+function alignRow(y: number, beamYs: readonly number[]): number {
+  const nearYs = beamYs.filter((beamY) => Math.abs(beamY - y) <= MAX_ROW_SHIFT_MM);
+  return nearYs.sort((a, b) => Math.abs(a - y) - Math.abs(b - y))[0] ?? y;
+}
+
 export function planRows(input: RowInput, setbacks: Setbacks, settings: FrameSettings): RowPlan {
   const spans = input.spans.map(({ line, first, last }): JoistSpan => ({
     line,
@@ -76,7 +92,7 @@ export function planRows(input: RowInput, setbacks: Setbacks, settings: FrameSet
   const maxY = Math.max(...spans.map((span) => span.last.y));
   const rowYs: number[] = [];
   for (let y = minY + ((longest.first.y - minY) % pitchMm); y < maxY; y += pitchMm) {
-    rowYs.push(input.fixedBeamYs.find((fixedY) => Math.abs(fixedY - y) <= MAX_ROW_SHIFT_MM) ?? y);
+    rowYs.push(alignRow(y, input.fixedBeamYs));
   }
 
   const tableSpanMm = getMaxUnassistedSpanMm(settings);

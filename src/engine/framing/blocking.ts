@@ -41,11 +41,8 @@ function layoutBlockRow(
     if (isNearJoistEnd(left, y) || isNearJoistEnd(right, y)) continue;
     const startX = left.line.x + HALF_THICKNESS_MM;
     const endX = right.line.x - HALF_THICKNESS_MM;
-    if (
-      endX - startX < MIN_BLOCK_LENGTH_MM - TOLERANCE_MM ||
-      hasCrossing(crossings, left.line.x, right.line.x)
-    )
-      continue;
+    if (endX - startX < MIN_BLOCK_LENGTH_MM - TOLERANCE_MM) continue;
+    if (hasCrossing(crossings, left.line.x, right.line.x)) continue;
     blocks.push({ start: { x: startX, y }, end: { x: endX, y } });
   }
   return blocks;

@@ -100,9 +100,12 @@ function findEndAtOutsideCorner(corner: BeamCorner, centerline: Line): EndPositi
   return { point, trimLine: neighbor };
 }
 
-function findDroppedEnd(corner: BeamCorner, settings: FrameSettings): EndPosition {
-  const { edge, neighbor, first, second } = corner;
-  const centerline = offsetLine(edge, getInsetMm(edge, settings));
+function findEndAtNeighbor(
+  corner: BeamCorner,
+  centerline: Line,
+  settings: FrameSettings,
+): EndPosition {
+  const { neighbor, first, second } = corner;
   if (neighbor.role === 'side') {
     const isConvex = getTurnSine(first, second) > 0;
     return isConvex
@@ -113,6 +116,18 @@ function findDroppedEnd(corner: BeamCorner, settings: FrameSettings): EndPositio
   return neighbor.role === 'ledger'
     ? findEndAtLedger(corner, centerline)
     : findEndAtBeam(corner, settings);
+}
+
+/** Where the corner is a spike too narrow for the beam, the beam runs to the base of that spike. */
+function findDroppedEnd(corner: BeamCorner, settings: FrameSettings): EndPosition {
+  const { edge, neighbor, first } = corner;
+  const centerline = offsetLine(edge, getInsetMm(edge, settings));
+  const end = findEndAtNeighbor(corner, centerline, settings);
+  if (!isAcuteCorner(corner)) return end;
+  const base = projectPoint(centerline, neighbor === first ? neighbor.start : neighbor.end);
+  const isBeyondBase =
+    getDistance(first.end, end.point) > getDistance(neighbor.start, neighbor.end);
+  return isBeyondBase ? { point: base } : end;
 }
 
 /** Returns undefined when the edge is so short that its two corners leave no room for a beam. */

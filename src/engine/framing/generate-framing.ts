@@ -29,7 +29,8 @@ export function generateFraming(design: DeckDesign): Framing {
   const beams = layouts.flatMap((layout) =>
     layout.beams.map((beam) => convertBeamToDesign(layout.axis, beam)),
   );
-  const junctions = joinBeams(beams, settings);
+  const walls = getHouseEdges(outline);
+  const junctions = joinBeams(beams, walls, settings);
   const supportedBeams = layoutPosts(beams, junctions, outline, settings);
   const posts = [...new Set(supportedBeams.flatMap((beam) => beam.posts))];
 
@@ -58,7 +59,7 @@ export function generateFraming(design: DeckDesign): Framing {
     beamStyle: settings.isFlush ? 'flush' : 'dropped',
     members,
     piers,
-    footings: layoutFootings(loadPath.bearings, properties, getHouseEdges(outline)),
+    footings: layoutFootings(loadPath.bearings, properties, walls),
     stairFlights,
     loadPath,
   };

@@ -1,10 +1,10 @@
-/** Turns the rows that single joists need into beams under runs of adjacent joists. */
+/** Lays out the beams of each interior row, in local coordinates. */
 import { createFreeEnd, SHARED_EDGE_REACH_MM, type Beam, type BeamEnd } from './beam';
 import type { RowPlan } from './beam-rows';
 import { HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
 import type { JoistSpan } from './joist-spans';
 import { findRowCrossings, isJoistInRow, type RowCrossing } from './row-crossings';
-import { canOmitRow, canSplitSpan } from './setbacks';
+import { selectRuns, sliceRun, type Run } from './row-runs';
 import { isDirectionSteep, type ZoneEdge } from './zone-edges';
 import type { Interval } from '../geometry/clipping';
 import type { Segment } from '../geometry/segment';
@@ -13,68 +13,12 @@ import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
 /** An edge of the zone or the centerline of an edge beam. No interior beam crosses one. */
 type Obstacle = Segment & { isShared?: boolean; isSteepBeam?: boolean };
 
-/** An inclusive range of indexes into the joists between two obstacles. */
-type Run = { firstIndex: number; lastIndex: number };
-
-/** A beam continues this far under joists that do not need it, to reach an edge or another beam. */
-const MAX_EXTENSION_MM = 1500;
-/** A shorter beam is lengthened where possible, so that its two posts stand apart. */
-const MIN_BEAM_LENGTH_MM = 1500;
-/** A beam under so few joists is built only where the span table demands it. */
-const MAX_STUB_JOIST_COUNT = 3;
 /** A beam under a single joist projects this far on each side, to fill the cap of its post. */
 const STUB_PROJECTION_MM = 6 * MM_PER_INCH;
 /** Beside a miter, a row meets the centerline of a beam this far beyond the nearest obstacle. */
 const MITER_REACH_MM = 200;
+/** Distance behind the centerline of a flush beam from which the tip of a joist reaches a row. */
 const TAPER_REACH_MM = 2 * (HALF_THICKNESS_MM - TOLERANCE_MM);
-
-/** Returns each maximal range of true values. */
-function findRuns(flags: readonly boolean[]): Run[] {
-  const runs: Run[] = [];
-  flags.forEach((flag, index) => {
-    if (!flag) return;
-    if (index > 0 && flags[index - 1]) runs[runs.length - 1].lastIndex = index;
-    else runs.push({ firstIndex: index, lastIndex: index });
-  });
-  return runs;
-}
-
-/** Returns the runs of `spans`, which lie between two obstacles, that get a beam at `y`. */
-function selectRuns(
-  spans: readonly JoistSpan[],
-  y: number,
-  plan: RowPlan,
-  settings: FrameSettings,
-): Run[] {
-  const isSplit = spans.map((span) => span.splitYs.includes(y));
-  if (!isSplit.includes(true)) return [];
-  const canSplit = (span?: JoistSpan): boolean =>
-    span !== undefined && canSplitSpan(span, y, plan.setbacks, settings);
-
-  const maxExtensionCount = MAX_EXTENSION_MM / settings.joistSpacingMm;
-  for (const { firstIndex, lastIndex } of findRuns(isSplit.map((flag) => !flag))) {
-    const gap = spans.slice(firstIndex, lastIndex + 1);
-    if (gap.length <= maxExtensionCount && gap.every(canSplit))
-      isSplit.fill(true, firstIndex, lastIndex + 1);
-  }
-
-  for (let { firstIndex, lastIndex } of findRuns(isSplit)) {
-    while (spans[lastIndex].line.x - spans[firstIndex].line.x < MIN_BEAM_LENGTH_MM) {
-      const canExtendStart = canSplit(spans[firstIndex - 1]);
-      const canExtendEnd = canSplit(spans[lastIndex + 1]);
-      if (!canExtendStart && !canExtendEnd) break;
-      if (canExtendStart) firstIndex--;
-      if (canExtendEnd) lastIndex++;
-    }
-    isSplit.fill(true, firstIndex, lastIndex + 1);
-  }
-  return findRuns(isSplit).filter(({ firstIndex, lastIndex }) => {
-    const runSpans = spans.slice(firstIndex, lastIndex + 1);
-    const isRowRequired = (span: JoistSpan): boolean =>
-      span.splitYs.includes(y) && !canOmitRow(span, y, plan.setbacks, settings);
-    return runSpans.length > MAX_STUB_JOIST_COUNT || runSpans.some(isRowRequired);
-  });
-}
 
 /** `crossing` is the obstacle beyond the end, or null when a joist lies before that obstacle. */
 function createRowEnd(x: number, y: number, crossing: RowCrossing<Obstacle> | null): BeamEnd {
@@ -104,8 +48,11 @@ function isSpanReachable(
   right: RowCrossing<Obstacle>,
   { isFlush, beamWidthMm }: FrameSettings,
 ): boolean {
-  // The tapered end of a joist reaches the row even when its centerline is behind an edge beam.
-  if (isFlush) return line.x > left.x - TAPER_REACH_MM && line.x < right.x + TAPER_REACH_MM;
+  if (isFlush) {
+    const minX = left.x - (left.obstacle.isSteepBeam ? TAPER_REACH_MM : 0);
+    const maxX = right.x + (right.obstacle.isSteepBeam ? TAPER_REACH_MM : 0);
+    return line.x > minX && line.x <= maxX;
+  }
   if (line.x <= left.x || line.x > right.x || right.x - left.x < beamWidthMm) return false;
   // A joist that lies along the top of a steep beam is beyond the end of the row.
   const minDistanceMm = (beamWidthMm - HALF_THICKNESS_MM) / 2;
@@ -134,9 +81,7 @@ function layoutRow(
     const intervalSpans = rowSpans.filter(({ line }) => line.x > left.x && line.x <= right.x);
     const spans = rowSpans.filter((span) => isSpanReachable(span, left, right, settings));
     const runs = selectRuns(spans, y, plan, settings);
-    const splitSpans = new Set(
-      runs.flatMap((run) => spans.slice(run.firstIndex, run.lastIndex + 1)),
-    );
+    const splitSpans = new Set(runs.flatMap((run) => sliceRun(spans, run)));
     for (const span of intervalSpans) updateSplitYs(span, y, splitSpans.has(span));
     return runs.map((run): Beam => {
       const { min, max } = getRunExtent(spans, run);

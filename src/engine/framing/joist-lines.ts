@@ -60,10 +60,8 @@ function findBreakPoints(faces: readonly Face[]): Point[] {
   const breakFaces = faces.filter((face, index) => {
     const next = getCyclicItem(faces, index + 1);
     if (getFacingSign(face) === getFacingSign(next)) return face.isLedger !== next.isLedger;
-    return (
-      getCrossProduct(subtractPoints(face.end, face.start), subtractPoints(next.end, next.start)) <
-      0
-    );
+    const vector = subtractPoints(face.end, face.start);
+    return getCrossProduct(vector, subtractPoints(next.end, next.start)) < 0;
   });
   return breakFaces.map((face) => face.end);
 }

@@ -1,14 +1,13 @@
 /** Positions the posts of all zones, in design coordinates. */
-import { HOUSE_CLEARANCE_MM, type Beam, type BeamEnd, type Post, type SupportedBeam } from './beam';
+import type { Beam, BeamEnd, Post, SupportedBeam } from './beam';
 import type { Junction } from './beam-junctions';
 import { getBoardLengthMm, getCenterline, getLongPointStations } from './board';
-import { getHouseEdges, type BoundaryEdge } from './boundary';
+import type { BoundaryEdge } from './boundary';
 import type { FrameSettings } from './frame-settings';
 import { movePostInside } from './post-clearance';
 import { selectPostStations } from './post-stations';
 import { getLinePoint, getOffset, getStation } from '../geometry/line';
 import { getCrossProduct, getDistance, getPerpendicular } from '../geometry/point';
-import { getDistanceToSegment } from '../geometry/segment';
 
 /** A junction closer than this to a post gets no post, and its beam keeps a free end. */
 const MIN_JUNCTION_DISTANCE_MM = 450;
@@ -37,9 +36,8 @@ function layoutFixedPosts(
     if (start.cornerPost) addPost(start.cornerPost, settings.minPostDistanceMm);
     if (end.cornerPost) addPost(end.cornerPost, settings.minPostDistanceMm);
   }
-  const walls = getHouseEdges(outline);
+
   for (const { host, point } of junctions) {
-    if (walls.some((wall) => getDistanceToSegment(point, wall) < HOUSE_CLEARANCE_MM)) continue;
     addPost(
       { center: point, widthDirection: getPerpendicular(host.direction) },
       MIN_JUNCTION_DISTANCE_MM,

@@ -2,6 +2,7 @@
 import { isBeamSquare } from './beam';
 import {
   getMaxUnassistedSpanMm,
+  getSetbackY,
   getSpanMm,
   MIN_SUPPORT_GAP_MM,
   planRows,
@@ -173,6 +174,7 @@ export function planBeamRows(
   reduceSetbacks(governingInput, setbacks, settings);
   if (joistCantileverMm === null) {
     alignSetbacks(planRows(input, setbacks, settings), settings);
+    setbacks.forEach((setbackMm, beam) => fixedBeamYs.push(getSetbackY(beam, setbackMm, settings)));
     reduceSetbacks(governingInput, setbacks, settings);
   }
   return planRows(input, setbacks, settings);

@@ -139,3 +139,10 @@ describe('a 32 x 12 ft deck that is 15 in high', () => {
     expect(footings[0]).toMatchObject({ postIds: [], topMm: expect.closeTo(76.2) });
   });
 });
+
+test('an edge that ends in a narrow spike keeps the beam under its joists', () => {
+  // prettier-ignore
+  const verticesFt = [[0, 0], [16, 0], [16, 9.95], [18, 10], [0, 10]];
+  const { joists } = generateFraming(createOutlineDesign(verticesFt, [0])).loadPath;
+  expect(joists.filter((joist) => joist.supports.length < 2)).toEqual([]);
+});

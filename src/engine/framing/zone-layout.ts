@@ -1,4 +1,5 @@
 import { createFreeEnd, isBeamSquare, type Beam } from './beam';
+import { getSetbackY } from './beam-rows';
 import { layoutBeamBlocking, layoutMidSpanBlocking } from './blocking';
 import { layoutEdgeBeams, type EdgeBeam } from './edge-beams';
 import type { FrameSettings } from './frame-settings';
@@ -27,9 +28,8 @@ export type ZoneLayout = {
 
 /** Returns `beam` moved to setbackMm from its edge and running toward +x. */
 function setBackBeam(beam: EdgeBeam, setbackMm: number, settings: FrameSettings): Beam {
-  const { start, end, direction, spanDirection } = beam;
-  const y =
-    (start.point.y + end.point.y) / 2 + Math.sign(direction.x) * (setbackMm - settings.beamInsetMm);
+  const { start, end, spanDirection } = beam;
+  const y = getSetbackY(beam, setbackMm, settings);
   return {
     start: createFreeEnd({ x: Math.min(start.point.x, end.point.x), y }),
     end: createFreeEnd({ x: Math.max(start.point.x, end.point.x), y }),
