@@ -92,6 +92,18 @@ function findAdjacentJoist(
   );
 }
 
+/** A joist that does not overlap `line` obstructs it only if it also covers the bay left behind. */
+function findObstructingJoist(
+  line: JoistLine,
+  joists: readonly JoistLine[],
+  minPitchMm: number,
+): JoistLine | undefined {
+  const other = findAdjacentJoist(line, joists, minPitchMm);
+  if (!other) return undefined;
+  const uncoveredMm = Math.max(other.start.y - line.start.y, line.end.y - other.end.y);
+  return uncoveredMm <= minPitchMm ? other : findAdjacentJoist(line, joists, FRAMING_THICKNESS_MM);
+}
+
 /** Returns an end joist for every side and the joists of the regular layout, ordered by x. */
 export function layoutJoistLines(
   edges: readonly ZoneEdge[],
@@ -122,7 +134,7 @@ export function layoutJoistLines(
         for (const sign of shiftSigns) addJoists(point.x + sign * HALF_THICKNESS_MM, range, [sign]);
         continue;
       }
-      const other = findAdjacentJoist(line, joists, minPitchMm);
+      const other = findObstructingJoist(line, joists, minPitchMm);
       if (!other) {
         joists.push(line);
         continue;
