@@ -5,6 +5,7 @@ import { generateFraming } from './framing/generate-framing';
 import type { Point3 } from './geometry/point';
 import { generateDeckGuards } from './guards/deck-guards';
 import { generateStairGuards } from './guards/stair-guards';
+import { layoutFlightSides } from './guards/stair-sides';
 import { layoutHouse, type House } from './house/layout-house';
 import type { FramingMember } from './members/member';
 import { generateRoof } from './roof/generate-roof';
@@ -30,14 +31,15 @@ export type DeckModel = {
 export function buildDeckModel(design: DeckDesign, framing = generateFraming(design)): DeckModel {
   const { footings, stairFlights } = framing;
   const house = layoutHouse(design);
+  const guardedFlights = layoutFlightSides(design, stairFlights, house);
   const decking = generateDecking(design.properties, framing);
   const roof = generateRoof(design);
   const roofPosts = roof.members.filter((member) => member.type === 'roof_post');
   const members = framing.members.concat(
     decking.boards,
     stairFlights.flatMap((flight) => generateTreads(design.properties, flight)),
-    generateDeckGuards(design, framing, roofPosts),
-    generateStairGuards(design, stairFlights, house),
+    generateDeckGuards(design, framing, guardedFlights, roofPosts),
+    generateStairGuards(design.properties, guardedFlights),
     roof.members,
   );
   return {

@@ -69,6 +69,14 @@ test('no post intersects a joist', () => {
   expect(intersecting).toEqual([]);
 });
 
+test('a post closes the gap between the house and a stair 4 in from it', () => {
+  const design = createShapeDesign('straight', {
+    stairs: [{ edgeIndex: 1, widthMm: 1219.2, offsetMm: 101.6 }],
+  });
+  const postBoundsIn = generateMembers(design, 'railpost').map(getMemberFootprint).map(getBoundsIn);
+  expect(postBoundsIn).toContainEqual([187, 1.5, 190.5, 5]);
+});
+
 test('caps are mitered at a corner', () => {
   const [, outerCap] = generateMembers(straightDesign, 'rail_cap');
   const cornersIn = getMemberFootprint(outerCap).map(({ x }) => convertToInches(x));

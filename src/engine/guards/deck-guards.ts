@@ -11,6 +11,7 @@ import { createCapFootprints, createRailFootprint, getPostRange } from './guard-
 import { createGuardKinds, layoutBalusters, type GuardKinds } from './guard-parts';
 import { layoutGuardPosts, type PostedRun } from './guard-posts';
 import { layoutGuards } from './layout-guards';
+import { getGuardOpening, type GuardedFlight } from './stair-sides';
 import type { DeckDesign, DeckProperties } from '../design/deck-design';
 import type { Framing } from '../framing/framing';
 import { getBeamStyle, getJoistBottomMm } from '../framing/levels';
@@ -112,6 +113,7 @@ function addBay(
 export function generateDeckGuards(
   design: DeckDesign,
   framing: Framing,
+  guardedFlights: GuardedFlight[],
   roofPosts: FramingMember[],
 ): FramingMember[] {
   const builder = new MemberBuilder('guard');
@@ -120,7 +122,8 @@ export function generateDeckGuards(
   const context = { builder, kinds, heights, posts: [...roofPosts] };
   const obstacles = framing.members.filter(({ type }) => type === 'joist' || type === 'blocking');
 
-  for (const run of layoutGuardPosts(layoutGuards(design, framing.stairFlights), obstacles)) {
+  const runs = layoutGuards(design, guardedFlights.map(getGuardOpening));
+  for (const run of layoutGuardPosts(runs, obstacles)) {
     const posts = run.postsMm.map((_, postIndex) => findOrAddPost(context, run, postIndex));
     for (let index = 1; index < posts.length; index++) {
       addBay(context, run, posts[index - 1], posts[index]);

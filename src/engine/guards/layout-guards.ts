@@ -42,14 +42,12 @@ function joinLines(line: InsetLine, next: InsetLine): void {
 function getOrientedEdges(vertices: Point[]): Edge[] {
   const edges = getEdges(vertices);
   if (getSignedArea(vertices) > 0) return edges;
-  return edges
-    .reverse()
-    .map((edge) => ({
-      ...edge,
-      start: edge.end,
-      end: edge.start,
-      direction: reverseVector(edge.direction),
-    }));
+  return edges.reverse().map((edge) => ({
+    ...edge,
+    start: edge.end,
+    end: edge.start,
+    direction: reverseVector(edge.direction),
+  }));
 }
 
 /** Returns the inset outline. The inset consumes a short edge beside a sharp corner. */
@@ -71,7 +69,10 @@ function insetOutline(vertices: Point[]): InsetLine[] {
 }
 
 /** Returns the centerlines of the guards on the open edges, with an opening for each flight. */
-export function layoutGuards(design: DeckDesign, flights: StairFlight[]): GuardRun[] {
+export function layoutGuards(
+  design: DeckDesign,
+  flights: Pick<StairFlight, 'edgeIndex' | 'opening'>[],
+): GuardRun[] {
   if (!design.properties.railing) return [];
   const halfPostMm = GUARD_POST_WIDTH_MM / 2;
   return insetOutline(design.vertices)

@@ -1,4 +1,5 @@
 import { generateStairGuards } from './stair-guards';
+import { layoutFlightSides } from './stair-sides';
 import {
   createShapeDesign,
   filterMembers,
@@ -17,7 +18,10 @@ function generateMembers(changes: Partial<DeckProperties>) {
     stairs: [FRONT_STAIR],
     ...changes,
   });
-  return generateStairGuards(design, layoutStairs(design), layoutHouse(design));
+  return generateStairGuards(
+    design.properties,
+    layoutFlightSides(design, layoutStairs(design), layoutHouse(design)),
+  );
 }
 
 test.each([

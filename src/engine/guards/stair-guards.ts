@@ -2,7 +2,6 @@ import {
   BALUSTER_WIDTH_MM,
   CAP_SECTION,
   GUARD_HEIGHT_MM,
-  GUARD_INSET_MM,
   GUARD_POST_WIDTH_MM,
   HANDRAIL_HEIGHT_MM,
   MAX_GUARD_POST_SPACING_MM,
@@ -10,15 +9,14 @@ import {
   RAIL_SECTION,
 } from './guard-dimensions';
 import { createGuardKinds, layoutBalusters, spliceOverPosts, type GuardKinds } from './guard-parts';
-import type { DeckDesign, DeckProperties } from '../design/deck-design';
+import type { FlightSide, GuardedFlight } from './stair-sides';
+import type { DeckProperties } from '../design/deck-design';
 import type { Interval } from '../geometry/clipping';
 import { divideEvenly } from '../geometry/divide-evenly';
 import type { Point } from '../geometry/point';
-import type { House } from '../house/layout-house';
 import { LUMBER_SECTIONS, MAX_STOCK_LENGTH_MM } from '../members/lumber';
 import type { FramingMember } from '../members/member';
 import { MemberBuilder, type MemberKind, type VerticalPlane } from '../members/member-builder';
-import { findObstacle } from '../stairs/stair-conflicts';
 import {
   getFlightPoint,
   getStringerUndersideMm,
@@ -33,19 +31,13 @@ const HANDRAIL_CLEARANCE_MM = 38.1;
 /** 1/2 in above the nosings, so the triangle under the rail stops a 6 in sphere (IRC R312.1.3). */
 const BOTTOM_RAIL_HEIGHT_MM = 12.7;
 const MIN_GROUND_CLEARANCE_MM = 25.4;
-/** The space that a guard outside the stringers takes, together with the guard of a neighbor. */
-const SIDE_CLEARANCE_MM = GUARD_POST_WIDTH_MM + CAP_SECTION.widthMm;
 
 /** One side of a flight. Offsets are measured from `centerMm` toward the middle of the flight. */
-type StairSide = {
+type StairSide = FlightSide & {
   builder: MemberBuilder;
   kinds: GuardKinds;
   properties: DeckProperties;
   flight: StairFlight;
-  /** Position of the post centers across the flight. */
-  centerMm: number;
-  inwardSign: 1 | -1;
-  isObstructed: boolean;
   /** Distances of the post centers from the deck. */
   postsMm: number[];
 };
@@ -186,48 +178,30 @@ function addHandrail(side: StairSide): void {
   }
 }
 
-/** Posts are bolted outside the outer stringers, or inside them where that side is obstructed. */
-function layoutSides(
-  design: DeckDesign,
-  flight: StairFlight,
-  isAreaObstructed: (area: Point[]) => boolean,
-  builder: MemberBuilder,
-): StairSide[] {
-  const { properties } = design;
-  const kinds = createGuardKinds(properties.species);
-  const postsMm = divideEvenly(
-    HALF_POST_MM,
-    flight.totalRunMm - PLUMB_CUT_SETBACK_MM - HALF_POST_MM,
-    MAX_GUARD_POST_SPACING_MM / getSlopeFactor(flight),
-  );
-  return ([1, -1] as const).map((inwardSign) => {
-    const sideMm = inwardSign === 1 ? 0 : flight.widthMm;
-    const clearanceMm = sideMm - inwardSign * SIDE_CLEARANCE_MM;
-    const isObstructed = isAreaObstructed([
-      getFlightPoint(flight, sideMm, 0),
-      getFlightPoint(flight, sideMm, flight.totalRunMm),
-      getFlightPoint(flight, clearanceMm, flight.totalRunMm),
-      getFlightPoint(flight, clearanceMm, 0),
-    ]);
-    const centerMm = sideMm + inwardSign * (isObstructed ? GUARD_INSET_MM : -HALF_POST_MM);
-    return { builder, kinds, properties, flight, centerMm, inwardSign, isObstructed, postsMm };
-  });
-}
-
 /** Returns a handrail for each flight of four or more risers, and its guards if `railing` is on. */
 export function generateStairGuards(
-  design: DeckDesign,
-  flights: StairFlight[],
-  house: House | null,
+  properties: DeckProperties,
+  guardedFlights: GuardedFlight[],
 ): FramingMember[] {
   const builder = new MemberBuilder('stair-guard');
-  for (const flight of flights) {
+  const kinds = createGuardKinds(properties.species);
+  for (const { flight, sides: flightSides } of guardedFlights) {
     if (flight.risers < MIN_HANDRAIL_RISER_COUNT) continue;
-    const isAreaObstructed = (area: Point[]): boolean =>
-      findObstacle(area, design, house, flights) !== null;
-    const sides = layoutSides(design, flight, isAreaObstructed, builder);
+    const postsMm = divideEvenly(
+      HALF_POST_MM,
+      flight.totalRunMm - PLUMB_CUT_SETBACK_MM - HALF_POST_MM,
+      MAX_GUARD_POST_SPACING_MM / getSlopeFactor(flight),
+    );
+    const sides = flightSides.map((side) => ({
+      ...side,
+      builder,
+      kinds,
+      properties,
+      flight,
+      postsMm,
+    }));
     const handrailSide = sides.find((side) => !side.isObstructed) ?? sides[0];
-    if (design.properties.railing) {
+    if (properties.railing) {
       sides.forEach(addPosts);
       sides.forEach(addInfill);
     } else {

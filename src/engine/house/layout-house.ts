@@ -8,7 +8,7 @@ import { subtractIntervals } from '../geometry/subtract-intervals';
 import { TOLERANCE_MM } from '../units/units';
 
 /** An exterior wall. `outwardNormal` is a unit vector that points out of the house. */
-export type HouseWall = Segment & { outwardNormal: Point };
+type HouseWall = Segment & { outwardNormal: Point };
 
 /** An illustrative house. Only the walls along the house edges are known from the design. */
 export type House = {

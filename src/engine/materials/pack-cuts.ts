@@ -2,7 +2,7 @@ import { MAX_STOCK_LENGTH_MM } from '../members/lumber';
 import { TOLERANCE_MM } from '../units/units';
 
 /** 8 to 20 ft in steps of 2 ft. */
-export const STOCK_LENGTHS_MM = [2438.4, 3048, 3657.6, 4267.2, 4876.8, 5486.4, MAX_STOCK_LENGTH_MM];
+const STOCK_LENGTHS_MM = [2438.4, 3048, 3657.6, 4267.2, 4876.8, 5486.4, MAX_STOCK_LENGTH_MM];
 const STOCK_STEP_MM = 609.6;
 /** The width of a saw cut: 1/8 in. It is lost between cuts only. */
 export const KERF_MM = 3.175;

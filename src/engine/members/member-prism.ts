@@ -13,7 +13,7 @@ export type Prism = { base: Point3[]; extrusion: Point3 };
 
 const X_AXIS: Point = { x: 1, y: 0 };
 
-export function isMemberVertical({ start, end }: FramingMember): boolean {
+function isMemberVertical({ start, end }: FramingMember): boolean {
   return start.x === end.x && start.y === end.y;
 }
 

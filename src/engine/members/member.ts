@@ -26,7 +26,7 @@ export type MemberType =
   | 'roof_header'
   | 'rafter';
 
-export type MemberCategory = 'framing' | 'decking' | 'railing' | 'stairs' | 'roof';
+type MemberCategory = 'framing' | 'decking' | 'railing' | 'stairs' | 'roof';
 export type MemberMaterial = Species | 'composite';
 
 /** One piece of lumber. Each ply of a beam is a separate member. */

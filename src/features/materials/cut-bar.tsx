@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { estimateTextWidth } from '../../drawing/labels';
 import type { CutRow, CutSegment } from '../../engine/materials/cut-sections';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING, useColors } from '../../ui/theme';
@@ -9,11 +10,11 @@ import { createThemedStyles, SPACING, useColors } from '../../ui/theme';
 const BAR_HEIGHT = 28;
 const KERF_WIDTH = 2;
 const HATCH_SPACING = 8;
-/** An upper bound for the mean width of a character in a length label. */
-const LABEL_CHARACTER_WIDTH = 7.5;
+/** The size of the caption variant. */
+const LABEL_FONT_SIZE = 13;
 
 export function doesLabelFit({ lengthMm, label }: CutSegment, pointsPerMm: number): boolean {
-  return label.length * LABEL_CHARACTER_WIDTH + SPACING.xs <= lengthMm * pointsPerMm;
+  return estimateTextWidth(label, LABEL_FONT_SIZE) + KERF_WIDTH <= lengthMm * pointsPerMm;
 }
 
 function createHatchPath(width: number): string {
