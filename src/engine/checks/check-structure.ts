@@ -14,6 +14,9 @@ import { measureLoadPath } from '../loads/measure-load-path';
 import { findStairConflicts } from '../stairs/stair-conflicts';
 import { TOLERANCE_MM } from '../units/units';
 
+/** The memberId of an issue on an outline that is too narrow to hold any member. */
+const WHOLE_DECK_ID = 'deck';
+
 function getUtilization({ quantity }: Rule, { actual, allowed }: Measurement): number {
   return quantity?.limit === 'minimum' ? allowed / actual : actual / allowed;
 }
@@ -66,7 +69,7 @@ function addIssueGroup(
   report.issueGroups.push({
     rule: ruleId,
     severity,
-    worstIssue: createIssue(worst, worst.members[0].id),
+    worstIssue: createIssue(worst, worst.members.at(0)?.id ?? WHOLE_DECK_ID),
     utilization: getUtilization(rule, worst),
     memberIds: [...issuesByMemberId.keys()],
     partCount: measurements.length,
