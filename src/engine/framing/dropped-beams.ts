@@ -69,34 +69,35 @@ function findEndAtLedger(corner: BeamCorner, centerline: Line): EndPosition {
     : { point, cutLine };
 }
 
+/** Returns an end that passes the corner, to carry a joist that ends on the square end of the rim. */
+function createSeatEnd(corner: BeamCorner, centerline: Line, trimLine: Line): EndPosition {
+  const cornerPoint = projectPoint(centerline, corner.first.end);
+  return {
+    point: movePoint(cornerPoint, getInwardDirection(corner), -END_JOIST_SEAT_MM),
+    trimLine,
+  };
+}
+
 /** At an inside corner the beam stops at the face of the end joist, which runs on past it. */
-function findEndAtInsideCorner(
-  { edge, neighbor, first }: BeamCorner,
-  centerline: Line,
-): EndPosition {
+function findEndAtInsideCorner(corner: BeamCorner, centerline: Line): EndPosition {
+  const { edge, neighbor, first } = corner;
+  if (isSideOutOfReach(edge, neighbor, false)) return createSeatEnd(corner, centerline, neighbor);
   const facePoint = intersectLines(centerline, neighbor);
   if (!edge.isSteep) return { point: facePoint, cutLine: neighbor };
   const cornerPoint = projectPoint(centerline, first.end);
-  const isFaceTooFar =
-    isSideOutOfReach(edge, neighbor, false) ||
-    getDistance(cornerPoint, facePoint) > getDistance(edge.start, edge.end) / 2;
+  const isFaceTooFar = getDistance(cornerPoint, facePoint) > getDistance(edge.start, edge.end) / 2;
   return { point: isFaceTooFar ? cornerPoint : facePoint };
 }
 
 /** At an outside corner the beam runs under the end joist and is trimmed to the outline. */
 function findEndAtOutsideCorner(corner: BeamCorner, centerline: Line): EndPosition {
-  const { edge, neighbor, first } = corner;
+  const { edge, neighbor } = corner;
+  if (isSideOutOfReach(edge, neighbor, true)) return createSeatEnd(corner, centerline, neighbor);
   if (Math.abs(edge.direction.y) < MAX_FULL_CUT_SINE) {
     return { point: intersectLines(centerline, neighbor), cutLine: neighbor };
   }
-  const inward = getInwardDirection(corner);
-  const point = isSideOutOfReach(edge, neighbor, true)
-    ? movePoint(projectPoint(centerline, first.end), inward, -END_JOIST_SEAT_MM)
-    : movePoint(
-        intersectLines(centerline, offsetLine(neighbor, HALF_THICKNESS_MM)),
-        inward,
-        -HALF_THICKNESS_MM,
-      );
+  const joistPoint = intersectLines(centerline, offsetLine(neighbor, HALF_THICKNESS_MM));
+  const point = movePoint(joistPoint, getInwardDirection(corner), -HALF_THICKNESS_MM);
   return { point, trimLine: neighbor };
 }
 
@@ -112,7 +113,10 @@ function findEndAtNeighbor(
       ? findEndAtOutsideCorner(corner, centerline)
       : findEndAtInsideCorner(corner, centerline);
   }
-  if (isSharpNotch(first, second)) return { point: projectPoint(centerline, first.end) };
+  if (isSharpNotch(first, second)) {
+    const bisector = createBisector(first.end, first.direction, second.direction);
+    return createSeatEnd(corner, centerline, bisector);
+  }
   return neighbor.role === 'ledger'
     ? findEndAtLedger(corner, centerline)
     : findEndAtBeam(corner, settings);

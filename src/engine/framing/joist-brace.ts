@@ -19,6 +19,9 @@ import { TOLERANCE_MM } from '../units/units';
 /** Centerlines in design coordinates. The obstacles are the beams and the edges of the outline. */
 export type BraceSurroundings = { joists: Segment[]; blocks: Segment[]; obstacles: Segment[] };
 
+/** Both joists continue this far beyond a block, which keeps the block clear of an angled rim. */
+const BLOCK_CLEARANCE_MM = 175;
+
 /** Returns the `segments` that enter the strip of halfWidthMm around `line`. */
 function selectSegmentsInStrip(
   segments: readonly Segment[],
@@ -64,7 +67,7 @@ function findBay(
   spacingMm: number,
 ): Interval | null {
   const bay = { min: -Infinity, max: Infinity };
-  for (const { start, end } of selectSegmentsInStrip(joists, line, spacingMm + TOLERANCE_MM)) {
+  for (const { start, end } of joists) {
     if (getStation(line, start) > stationMm === getStation(line, end) > stationMm) continue;
     const offsetMm = getOffset(line, start);
     if (offsetMm > TOLERANCE_MM) bay.max = Math.min(bay.max, offsetMm - HALF_THICKNESS_MM);
@@ -85,7 +88,8 @@ export function addJoistBrace(
   const { beamHeights, joistHeights, joistSpacingMm, postSection } = settings;
   const beamDepthMm = beamHeights.max - beamHeights.min;
   const axis = { origin: post.center, direction };
-  const bay = findBay(axis, surroundings.joists, postSection.widthMm + beamDepthMm, joistSpacingMm);
+  const joists = selectSegmentsInStrip(surroundings.joists, axis, joistSpacingMm + TOLERANCE_MM);
+  const bay = findBay(axis, joists, postSection.widthMm + beamDepthMm, joistSpacingMm);
   if (!bay) return;
 
   const plane = offsetLine(
@@ -105,6 +109,12 @@ export function addJoistBrace(
   if (runMm - beamDepthMm < MIN_BRACE_DROP_MM - TOLERANCE_MM) return;
 
   if (!hasBlock) {
+    const blockBay = findBay(axis, joists, blockMm + BLOCK_CLEARANCE_MM, joistSpacingMm);
+    if (
+      !blockBay ||
+      Math.abs(blockBay.min - bay.min) + Math.abs(blockBay.max - bay.max) > TOLERANCE_MM
+    )
+      return;
     const block = {
       start: getLinePoint(axis, blockMm, bay.min),
       end: getLinePoint(axis, blockMm, bay.max),

@@ -146,3 +146,11 @@ test('an edge that ends in a narrow spike keeps the beam under its joists', () =
   const { joists } = generateFraming(createOutlineDesign(verticesFt, [0])).loadPath;
   expect(joists.filter((joist) => joist.supports.length < 2)).toEqual([]);
 });
+
+test('a joist that ends in the tip of a narrow notch has 1.5 in of bearing', () => {
+  // prettier-ignore
+  const verticesFt = [[0, 0], [16, 0], [16, 12], [9, 12], [8, 6], [8, 12], [0, 12]];
+  const { joists } = generateFraming(createOutlineDesign(verticesFt, [0])).loadPath;
+  const bearingLengthsMm = joists.map((joist) => joist.bearingLengthMm ?? 0);
+  expect(Math.min(...bearingLengthsMm)).toBeGreaterThanOrEqual(38.1);
+});
