@@ -60,21 +60,27 @@ function listCalloutCenters(
   return ROW_SHIFTS.map((shift) => ({ x, y: center.y + shift * height }));
 }
 
-/** Places a note on the deck, or returns null where it would extend beyond the outline. */
+/** Places a note on the deck, or returns null where it would cover a post or the outline. */
 function placeDeckNote(context: CalloutContext, text: string, anchor: Point): Label | null {
   const { model, viewport, layout, theme } = context;
   const style = theme.labelStyles.plain;
   const { width, height } = createLabel(text, anchor, style);
   const isOnDeck = (x: number, y: number): boolean =>
-    isPointInPolygon(convertToPlan({ x, y }, viewport), model.design.vertices);
+    isPointInPolygon({ x, y }, model.design.vertices);
   const centers = listCalloutCenters(context, text, anchor, style).filter((center) => {
     const { minX, minY, maxX, maxY } = getLabelBounds({
-      center,
-      width: width + 2 * DIMENSION_GAP,
-      height: height + 2 * DIMENSION_GAP,
+      center: convertToPlan(center, viewport),
+      width: (width + 2 * DIMENSION_GAP) / viewport.scale,
+      height: (height + 2 * DIMENSION_GAP) / viewport.scale,
     });
     return (
-      isOnDeck(minX, minY) && isOnDeck(maxX, minY) && isOnDeck(minX, maxY) && isOnDeck(maxX, maxY)
+      !model.framing.footings.some(
+        ({ center: { x, y } }) => x > minX && x < maxX && y > minY && y < maxY,
+      ) &&
+      isOnDeck(minX, minY) &&
+      isOnDeck(maxX, minY) &&
+      isOnDeck(minX, maxY) &&
+      isOnDeck(maxX, maxY)
     );
   });
   return layout.placeLabel(text, centers, style);

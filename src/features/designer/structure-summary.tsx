@@ -30,7 +30,7 @@ export function StructureSummary(): ReactElement {
   const { setPropertiesOpen } = useProjectActions();
   const { properties } = design;
   const { members, stairFlights } = getFraming(design);
-  const postCount = members.filter((member) => member.type === 'post').length;
+  const postCount = members.filter(({ type }) => type === 'post' || type === 'stair_post').length;
   return (
     <View>
       <View style={styles.header}>
