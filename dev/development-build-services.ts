@@ -10,9 +10,12 @@ import { FakeBillingService } from '../test/fake-billing-service';
 /** Returns the device adapters with fake billing, and a fake backend unless a server is running. */
 export function createDevelopmentBuildServices(): Services {
   const serverUrl = getDevelopmentServerUrl(Constants.expoConfig?.hostUri ?? 'localhost');
+  const deviceServices = createDeviceServices(serverUrl ?? '', EXAMPLE_LEGAL_LINKS);
   return {
-    ...createDeviceServices(serverUrl ?? '', EXAMPLE_LEGAL_LINKS),
-    ...(serverUrl ? {} : createFakeBackendServices(new URLSearchParams())),
+    ...deviceServices,
+    ...(serverUrl
+      ? {}
+      : createFakeBackendServices(new URLSearchParams(), deviceServices.preferences)),
     billing: new FakeBillingService(),
   };
 }

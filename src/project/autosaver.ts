@@ -1,6 +1,7 @@
 import type { Subscription } from 'rxjs';
 
 import type { Project } from '../protocol/project-schema';
+import { hasSameContent } from '../storage/merge-projects';
 import type { ProjectChanges, ProjectRepository } from '../storage/project-repository';
 
 export type SaveStatus = 'saved' | 'saving' | 'failed';
@@ -56,7 +57,10 @@ export function createAutosaver({
     try {
       while (unsavedChanges) {
         const writtenChanges: ProjectChanges = unsavedChanges;
-        storedProject = await repository.updateProject(storedProject, writtenChanges);
+        const editedProject = { ...storedProject, ...writtenChanges };
+        const savedProject = await repository.updateProject(storedProject, writtenChanges);
+        // When the save merged a remote edit, its revision stays unknown until it is reported.
+        storedProject = hasSameContent(savedProject, editedProject) ? savedProject : editedProject;
         knownRevisionIds.add(storedProject.revisionId);
         if (unsavedChanges === writtenChanges) unsavedChanges = null;
       }

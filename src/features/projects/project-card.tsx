@@ -54,7 +54,7 @@ export const ProjectCard = memo(function ProjectCard({
           <DeckThumbnail design={design} style={styles.thumbnail} />
           {isConflictCopy && (
             <View style={styles.conflictBadge}>
-              <Badge tone="accent" icon={Copy} label="Edited on two devices" />
+              <Badge tone="accent" icon={Copy} label="Copy · edited on two devices" />
             </View>
           )}
         </View>
