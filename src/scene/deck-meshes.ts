@@ -23,8 +23,8 @@ type Builders = Record<
 >;
 
 /** Wood reflects some light untinted. Without it, redwood resembles the red of a weak member. */
-const WOOD_SHEEN = { color: new Color('#bdb8a6'), weight: 0.15 };
-const FOOTING_SIDE_COUNT = 20;
+const WOOD_SHEEN = { color: new Color('#c0c2a4'), weight: 0.16 };
+const FOOTING_SIDE_COUNT = 16;
 const POST_BASE = { heightMm: 75, thicknessMm: 3, color: new Color('#9aa0a4') };
 /** The shingles lie on the roof planes, and the ceiling is the underside of the sheathing. */
 const ROOFING = { shingleThicknessMm: 20, sheathingThicknessMm: 12.7 };

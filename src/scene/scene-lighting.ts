@@ -18,7 +18,7 @@ type LightSettings = {
 
 const SUN: LightSettings = {
   color: '#fff4e6',
-  intensity: 3.05,
+  intensity: 2.9,
   elevationDeg: 44,
   mapSize: 2048,
   blurRadius: 2,
@@ -33,7 +33,7 @@ const SKY_LIGHT: LightSettings = {
   blurRadius: 4,
   normalBias: 3,
 };
-const AMBIENT = { skyColor: '#e4edff', groundColor: '#cdc2b0', intensity: 1.25 };
+const AMBIENT = { skyColor: '#e4edff', groundColor: '#cdc2b0', intensity: 1.4 };
 
 /** Measured from the front toward the Corner view. No angle is parallel to a gap in the decking. */
 const AZIMUTHS_DEG = { sun: -35, sunWithSideWall: 66, skyLight: 22.5 };

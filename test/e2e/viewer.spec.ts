@@ -93,11 +93,15 @@ test('Snapshot saves a PNG of the deck', async ({ app, page }) => {
 });
 
 test('a pinch enlarges the deck', async ({ app, page }) => {
+  // Each touch event renders a frame, so a small window keeps software WebGL fast enough.
+  const [width, height] = [360, 440];
+  await page.setViewportSize({ width, height });
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.openProject(createTestProject(), '3d');
   await waitForViewer(page);
-  const { width, height } = page.viewportSize()!;
+
   const getTouchPoint = (offsetX: number) => ({ x: width / 2 + offsetX, y: height / 2 });
+  await expectPixelPercentage(page, isWood).toBeLessThan(20);
   await performTouchGesture(
     page,
     [getTouchPoint(-25), getTouchPoint(-170)],

@@ -44,7 +44,7 @@ export function DeckViewer(): ReactElement {
 
   async function createSnapshotPng(): Promise<Uint8Array> {
     // The capture blocks the JavaScript thread, so the busy indicator gets a frame first.
-    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestAnimationFrame(resolve));
     return encodePng(viewer.captureSnapshot());
   }
 
@@ -77,7 +77,7 @@ export function DeckViewer(): ReactElement {
         <ControlOverlay
           topControls={
             <>
-              <Card variant="floating" style={styles.modeCard}>
+              <Card variant="floating" style={[styles.modeCard, !isCompact && styles.wideModeCard]}>
                 <SegmentedControl
                   label="View mode"
                   options={MODE_OPTIONS}
@@ -109,4 +109,5 @@ export function DeckViewer(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   modeCard: { flexShrink: 1, padding: SPACING.xs },
+  wideModeCard: { minWidth: 200 },
 });

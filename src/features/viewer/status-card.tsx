@@ -30,7 +30,7 @@ export function StatusCard({ project, isCompact }: StatusCardProps): ReactElemen
         </View>
         {getCheckState(project) === 'fail' && (
           <Text variant="caption" color="textMuted">
-            Weak parts are red
+            Shown in red
           </Text>
         )}
       </Touchable>

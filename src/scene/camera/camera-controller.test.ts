@@ -116,3 +116,16 @@ test('a zoomed camera keeps its distance when the deck changes', () => {
   controller.advanceTime(Infinity);
   expect(controller.pose.distanceMm).toBe(initialPose.distanceMm / 2);
 });
+
+test('an orbited camera moves back for a larger deck', () => {
+  const controller = runCommands({ type: 'orbit', translation: { x: 10, y: 0 } });
+  controller.setSubject(largerLayout, TABLET_SIZE);
+  controller.advanceTime(Infinity);
+  expect(controller.pose.distanceMm).toBeGreaterThan(initialPose.distanceMm);
+});
+
+test('an orbited camera stays at rest when the subject is unchanged', () => {
+  const controller = runCommands({ type: 'orbit', translation: { x: 100, y: 0 } });
+  controller.setSubject({ ...layout }, { ...TABLET_SIZE });
+  expect(controller.isMoving).toBe(false);
+});

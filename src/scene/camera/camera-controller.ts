@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { fitPose, getPresetOrientation, type CameraPreset } from './fit-pose';
 import {
   constrainPose,
@@ -34,7 +36,7 @@ export class CameraController {
   /** null after the user has orbited away from a preset. */
   preset: CameraPreset | null = 'corner';
   private destination: OrbitPose;
-  /** A fitted camera fits again when the deck or the viewport changes. */
+  /** Until a pan or a zoom, the camera fits again when the deck or the viewport changes. */
   private isFitted = true;
 
   constructor(
@@ -50,6 +52,7 @@ export class CameraController {
   }
 
   setSubject(layout: SceneLayout, size: Size): void {
+    if (isEqual(layout, this.layout) && isEqual(size, this.size)) return;
     this.layout = layout;
     this.size = size;
     this.destination = this.isFitted
@@ -61,7 +64,7 @@ export class CameraController {
   applyCommand(command: CameraCommand): void {
     if (command.type === 'preset') this.preset = command.preset;
     if (command.type === 'orbit' && !isPlanPose(this.destination)) this.preset = null;
-    this.isFitted = command.type === 'preset' || command.type === 'fit';
+    else this.isFitted = command.type === 'preset' || command.type === 'fit';
     this.destination = constrainPose(this.getCommandPose(command), this.layout);
   }
 

@@ -44,18 +44,21 @@ function getPolygonNormal(points: Point3[]): Point3 {
   return normalizeVector3(sum);
 }
 
-/** Returns true when the diagonal from point 0 to point 2 lies inside the quadrilateral. */
-function hasInteriorDiagonal(quad: Point3[], normal: Point3): boolean {
-  const across = getCrossProduct3(normal, subtractPoints3(quad[2], quad[0]));
-  const diagonalOffset = getDotProduct3(quad[0], across);
-  return (
-    getDotProduct3(quad[1], across) <= diagonalOffset &&
-    getDotProduct3(quad[3], across) >= diagonalOffset
-  );
+/** Returns the triangles around point 0, or null when one of them would lie outside the polygon. */
+function triangulateFan(points: Point3[], normal: Point3): number[] | null {
+  const indexes: number[] = [];
+  let previousSpoke = subtractPoints3(points[1], points[0]);
+  for (let index = 2; index < points.length; index++) {
+    const spoke = subtractPoints3(points[index], points[0]);
+    if (getDotProduct3(getCrossProduct3(previousSpoke, spoke), normal) < 0) return null;
+    indexes.push(0, index - 1, index);
+    previousSpoke = spoke;
+  }
+  return indexes;
 }
 
-function triangulatePolygon(points: Point3[], normal: Point3): readonly number[] {
-  if (points.length === 4 && hasInteriorDiagonal(points, normal)) return QUAD_INDEXES;
+/** Ear clipping, which handles any polygon but is several times slower than a fan. */
+function triangulateConcave(points: Point3[], normal: Point3): number[] {
   const tangent = getLevelTangent(normal);
   const bitangent = getCrossProduct3(normal, tangent);
   const contour = points.map(
@@ -70,7 +73,11 @@ export function createFace(polygon: Point3[], facing: Point3): Face {
   const isReversed = getDotProduct3(windingNormal, facing) < 0;
   const points = isReversed ? polygon.slice().reverse() : polygon;
   const normal = isReversed ? scaleVector3(windingNormal, -1) : windingNormal;
-  return { points, normal, indexes: triangulatePolygon(points, normal) };
+  return {
+    points,
+    normal,
+    indexes: triangulateFan(points, normal) ?? triangulateConcave(points, normal),
+  };
 }
 
 /** Returns the outward faces of `prism`. */

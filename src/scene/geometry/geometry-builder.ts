@@ -9,7 +9,7 @@ import {
 } from 'three';
 
 import { getLevelTangent, getPrismFaces, type Face } from './face';
-import { getCrossProduct3 } from './vector3';
+import { getCrossProduct3, UP } from './vector3';
 import type { Point3 } from '../../engine/geometry/point';
 import type { Prism } from '../../engine/members/member-prism';
 
@@ -25,6 +25,9 @@ const ATTRIBUTES = [
 ];
 const STRIDE = 11;
 const INITIAL_VERTEX_CAPACITY = 256;
+
+/** Saves computing a mapping for a material without a texture. */
+export const UNUSED_MAPPING: TextureMapping = { uAxis: UP, uOffset: 0, vAxis: UP, vOffset: 0 };
 
 /** Maps u to the level distance and v to the distance up the face, both in mm. */
 function createSurfaceMapping(normal: Point3): TextureMapping {
@@ -45,22 +48,26 @@ export class GeometryBuilder {
   ): void {
     const firstIndex = this.vertexCount;
     const vertices = this.allocateVertices(points.length);
-    const { uAxis, uOffset, vAxis, vOffset } = mapping;
-    // This loop dominates the build time, so it inlines convertToWorld and getDotProduct3.
-    for (let index = 0; index < points.length; index++) {
+    // The loop below dominates the build time, so it uses only local variables.
+    const { x: normalX, y: normalY, z: normalZ } = normal;
+    const { r, g, b } = color;
+    const { x: uX, y: uY, z: uZ } = mapping.uAxis;
+    const { x: vX, y: vY, z: vZ } = mapping.vAxis;
+    const { uOffset, vOffset } = mapping;
+    let offset = firstIndex * STRIDE;
+    for (let index = 0, count = points.length; index < count; index++) {
       const { x, y, z } = points[index];
-      const offset = (firstIndex + index) * STRIDE;
-      vertices[offset] = x;
-      vertices[offset + 1] = z;
-      vertices[offset + 2] = y;
-      vertices[offset + 3] = normal.x;
-      vertices[offset + 4] = normal.z;
-      vertices[offset + 5] = normal.y;
-      vertices[offset + 6] = color.r;
-      vertices[offset + 7] = color.g;
-      vertices[offset + 8] = color.b;
-      vertices[offset + 9] = x * uAxis.x + y * uAxis.y + z * uAxis.z + uOffset;
-      vertices[offset + 10] = x * vAxis.x + y * vAxis.y + z * vAxis.z + vOffset;
+      vertices[offset++] = x;
+      vertices[offset++] = z;
+      vertices[offset++] = y;
+      vertices[offset++] = normalX;
+      vertices[offset++] = normalZ;
+      vertices[offset++] = normalY;
+      vertices[offset++] = r;
+      vertices[offset++] = g;
+      vertices[offset++] = b;
+      vertices[offset++] = x * uX + y * uY + z * uZ + uOffset;
+      vertices[offset++] = x * vX + y * vY + z * vZ + vOffset;
     }
     // Exchanging y and z is a reflection, so the winding is reversed to compensate.
     for (let position = indexes.length - 3; position >= 0; position -= 3) {
@@ -72,13 +79,16 @@ export class GeometryBuilder {
     }
   }
 
-  addPrism(prism: Prism, color: RGB): void {
-    for (const face of getPrismFaces(prism)) this.addFace(face, color);
+  addPrism(prism: Prism, color: RGB, mapping?: TextureMapping): void {
+    for (const face of getPrismFaces(prism)) this.addFace(face, color, mapping);
   }
 
   buildGeometry(): BufferGeometry {
     const geometry = new BufferGeometry();
-    const buffer = new InterleavedBuffer(this.vertices.slice(0, this.vertexCount * STRIDE), STRIDE);
+    const buffer = new InterleavedBuffer(
+      this.vertices.subarray(0, this.vertexCount * STRIDE),
+      STRIDE,
+    );
     for (const { name, size, offset } of ATTRIBUTES) {
       geometry.setAttribute(name, new InterleavedBufferAttribute(buffer, size, offset));
     }

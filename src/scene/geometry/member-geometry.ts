@@ -29,8 +29,10 @@ function createGrainMapping({ points, normal }: Face, grain: Grain): TextureMapp
   const across = isEndFace ? getLevelTangent(normal) : getCrossProduct3(normal, grain.direction);
   let min = Infinity;
   let max = -Infinity;
-  for (let index = 0; index < points.length; index++) {
-    const position = getDotProduct3(points[index], across);
+  const { x: acrossX, y: acrossY, z: acrossZ } = across;
+  for (let index = 0, count = points.length; index < count; index++) {
+    const { x, y, z } = points[index];
+    const position = x * acrossX + y * acrossY + z * acrossZ;
     if (position < min) min = position;
     if (position > max) max = position;
   }

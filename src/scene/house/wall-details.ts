@@ -11,7 +11,7 @@ import { createEdgeRectangle, getEdgePoint } from '../../engine/geometry/edge-co
 import { createPoint3 } from '../../engine/geometry/point';
 import type { Edge } from '../../engine/geometry/polygon';
 import { createFace, createVerticalPrism, type Face } from '../geometry/face';
-import type { GeometryBuilder } from '../geometry/geometry-builder';
+import { UNUSED_MAPPING, type GeometryBuilder } from '../geometry/geometry-builder';
 import { scaleVector3, UP } from '../geometry/vector3';
 
 /** A wall, and the builders that receive its details. */
@@ -23,11 +23,10 @@ type Molding = { widthMm: number; depthMm: number };
 const CASING: Molding = { widthMm: 90, depthMm: 32 };
 const SILL: Molding = { widthMm: 45, depthMm: 65 };
 const THRESHOLD: Molding = { widthMm: 25, depthMm: 55 };
-const SASH: Molding = { widthMm: 35, depthMm: 20 };
+const MEETING_RAIL: Molding = { widthMm: 55, depthMm: 20 };
 const DOOR_STILE: Molding = { widthMm: 95, depthMm: 18 };
 const MUNTIN: Molding = { widthMm: 16, depthMm: 14 };
-const SHUTTER: Molding = { widthMm: 320, depthMm: 16 };
-const SHUTTER_FRAME: Molding = { widthMm: 45, depthMm: 28 };
+const SHUTTER: Molding = { widthMm: 330, depthMm: 24 };
 const CORNER_BOARD: Molding = { widthMm: 110, depthMm: 22 };
 const FRIEZE: Molding = { widthMm: 160, depthMm: 16 };
 const DOOR_HANDLE = { widthMm: 26, depthMm: 60, heights: { min: 900, max: 1090 } };
@@ -62,6 +61,7 @@ function addBox(
   paint.addPrism(
     createVerticalPrism(createEdgeRectangle(wall, along, { min: 0, max: depthMm }), heights),
     color,
+    UNUSED_MAPPING,
   );
 }
 
@@ -127,17 +127,15 @@ export function addWindow(context: WallContext, area: WallArea): void {
     { along: expandInterval(casing.along, SILL.widthMm / 2), heights: sillHeights },
     SILL.depthMm,
   );
-  for (const heights of splitInterval(area.heights, 2))
-    addFrame(context, { along: area.along, heights }, SASH);
+  const meetingRailHeights = createCenteredInterval(
+    (area.heights.min + area.heights.max) / 2,
+    MEETING_RAIL.widthMm,
+  );
+  addBox(context, { along: area.along, heights: meetingRailHeights }, MEETING_RAIL.depthMm);
   addMuntins(context, area, 2, 1);
   for (const min of [casing.along.min - SHUTTER.widthMm, casing.along.max]) {
-    const shutter = { along: { min, max: min + SHUTTER.widthMm }, heights: area.heights };
-    addBox(
-      context,
-      addFrame(context, shutter, SHUTTER_FRAME, HOUSE_COLORS.shutter),
-      SHUTTER.depthMm,
-      HOUSE_COLORS.shutter,
-    );
+    const along = { min, max: min + SHUTTER.widthMm };
+    addBox(context, { along, heights: area.heights }, SHUTTER.depthMm, HOUSE_COLORS.shutter);
   }
 }
 

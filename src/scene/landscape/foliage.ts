@@ -14,13 +14,14 @@ import {
   scaleVector3,
   UP,
 } from '../geometry/vector3';
+import { sampleRange } from '../sample-range';
 
 /** The crown of a tree or a shrub: an ellipsoid of leaves. */
 export type Crown = { center: Point3; radiusMm: number; halfHeightMm: number; color: string };
 
 /** Lengths are fractions of the crown's radius. A card is a square with the leaf texture. */
-const LOBE = { count: 16, distance: 0.55, radius: 0.36 };
-const CARD = { countPerLobe: 22, size: 0.46 };
+const LOBE = { count: 16, distance: { min: 0.41, max: 0.69 }, radius: 0.36 };
+const CARD = { countPerLobe: 22, size: 0.46, normalBend: 0.5 };
 /** Both windings, so that the two sides of a card share one normal. */
 const CARD_INDEXES = [...QUAD_INDEXES, ...[...QUAD_INDEXES].reverse()];
 /** Leaves are darker toward the bottom of the crown, where less light reaches. */
@@ -48,7 +49,9 @@ function addCard(builder: GeometryBuilder, lobeCenter: Point3): void {
     movePoint3(origin, bitangent, CARD.size),
   ];
   // The normal follows the lobe and the crown instead of the card, which shades the crown as a volume.
-  const normal = normalizeVector3(movePoint3(movePoint3(center, outward, 0.5), UP, 0.5));
+  const normal = normalizeVector3(
+    movePoint3(movePoint3(center, outward, CARD.normalBend), UP, CARD.normalBend),
+  );
   const brightness = MathUtils.mapLinear(
     center.z,
     -1,
@@ -80,10 +83,7 @@ const getUnitCrown = memoize((): GeometryBuilder => {
       lobeIndex * Math.PI * (3 - Math.sqrt(5)),
       Math.asin((2 * lobeIndex + 1) / LOBE.count - 1),
     );
-    const lobeCenter = scaleVector3(
-      direction,
-      LOBE.distance * (0.75 + MathUtils.seededRandom() / 2),
-    );
+    const lobeCenter = scaleVector3(direction, sampleRange(LOBE.distance));
     for (let cardIndex = 0; cardIndex < CARD.countPerLobe; cardIndex++)
       addCard(builder, lobeCenter);
   }

@@ -6,6 +6,7 @@ import { createMesh } from '../geometry/create-mesh';
 import { createFace } from '../geometry/face';
 import { GeometryBuilder } from '../geometry/geometry-builder';
 import { convertToWorld, createDirection3, movePoint3, UP } from '../geometry/vector3';
+import { sampleRange } from '../sample-range';
 import { LAWN_LEVEL_MM, MAX_CAMERA_DISTANCE_RATIO, type SceneLayout } from '../scene-layout';
 import type { SceneMaterials } from '../scene-materials';
 
@@ -20,6 +21,7 @@ const TREE_RINGS = [
   { count: 64, distance: 1, crownRadius: 0.075, heightRatio: 0.65, centerHeightRatio: 0.3 },
   { count: 40, distance: 1.2, crownRadius: 0.12, heightRatio: 1.2, centerHeightRatio: 0.7 },
 ];
+const TREE_SCALE_RANGE = { min: 0.7, max: 1.3 };
 const TREE_COLORS = ['#5d8440', '#74964a', '#4b7342', '#86a050', '#567d4b'];
 const SKY_SEGMENT_COUNT = 24;
 
@@ -43,8 +45,7 @@ function layoutTrees(origin: Point3, yardRadiusMm: number): Crown[] {
   return TREE_RINGS.flatMap(({ count, distance, crownRadius, heightRatio, centerHeightRatio }) =>
     Array.from({ length: count }, (_, index) => {
       const azimuthRad = (2 * Math.PI * (index + MathUtils.seededRandom() / 2)) / count;
-      const radiusMm =
-        yardRadiusMm * crownRadius * MathUtils.lerp(0.7, 1.3, MathUtils.seededRandom());
+      const radiusMm = yardRadiusMm * crownRadius * sampleRange(TREE_SCALE_RANGE);
       const distanceMm = yardRadiusMm * (distance + crownRadius * MathUtils.seededRandom());
       const halfHeightMm = radiusMm * heightRatio;
       return {

@@ -1,4 +1,4 @@
-import { Color, MathUtils, type Mesh } from 'three';
+import { Color, type Mesh } from 'three';
 
 import { createFoliageMesh, type Crown } from './foliage';
 import type { DeckModel } from '../../engine/deck-model';
@@ -12,6 +12,7 @@ import { createFace } from '../geometry/face';
 import { GeometryBuilder } from '../geometry/geometry-builder';
 import { UP } from '../geometry/vector3';
 import { expandInterval, splitInterval } from '../house/wall-openings';
+import { sampleRange } from '../sample-range';
 import { LAWN_LEVEL_MM } from '../scene-layout';
 import type { SceneMaterials } from '../scene-materials';
 
@@ -54,11 +55,7 @@ function layoutPlots({ design, stairFlights }: DeckModel, walls: Edge[]): Plot[]
 }
 
 function createShrub({ center }: Plot, index: number): Crown {
-  const radiusMm = MathUtils.lerp(
-    SHRUB_RADIUS_RANGE_MM.min,
-    SHRUB_RADIUS_RANGE_MM.max,
-    MathUtils.seededRandom(index),
-  );
+  const radiusMm = sampleRange(SHRUB_RADIUS_RANGE_MM, index);
   return {
     center: createPoint3(center, (2 * radiusMm) / 3),
     radiusMm,

@@ -66,3 +66,9 @@ test('captureFrame reads pixels without presenting a frame', () => {
   renderer.captureFrame(createFrame());
   expect([gl.countCalls('readPixels'), gl.countCalls('endFrameEXP')]).toEqual([1, 0]);
 });
+
+test('captureFrame throws instead of returning a blank image', () => {
+  const { gl, renderer } = createRenderer();
+  gl.isReadSuccessful = false;
+  expect(() => renderer.captureFrame(createFrame())).toThrow('readPixels returned no image');
+});

@@ -89,6 +89,14 @@ test('a recreated context replaces the previous context', () => {
   expect([countRemainingFrames(gl), countRemainingFrames(recreatedGl)]).toEqual([0, 1]);
 });
 
+test('a resize between the loss of a context and its replacement is not an error', () => {
+  const { viewer, gl, listeners } = startViewer();
+  gl.isDestroyed = true;
+  viewer.setInputs({ ...INPUTS, size: { width: 300, height: 500 } });
+  jest.runAllTimers();
+  expect(listeners.onError).not.toHaveBeenCalled();
+});
+
 test('a shader that fails to link is reported', () => {
   const gl = new FakeGlContext();
   gl.isLinkSuccessful = false;

@@ -138,7 +138,8 @@ export class SceneViewer {
       );
     } catch (error) {
       this.cancelFrames();
-      this.listeners.onError(error);
+      // A lost context is not a failure: its replacement arrives through attachContext.
+      if (!this.renderer.isContextLost()) this.listeners.onError(error);
       return;
     }
     if (!this.hasPresentedFrame) this.listeners.onFirstFrame();

@@ -1,8 +1,8 @@
 /** Each bitmap holds several boards as horizontal strips. It multiplies the material's color. */
-import { MathUtils } from 'three';
 
 import { createNoise } from './noise';
 import { createBitmap, setPixel, type Bitmap } from '../bitmap';
+import { sampleRange } from '../sample-range';
 
 export const BOARD_STRIP_COUNT = 8;
 export const BOARD_STRIP_LENGTH_MM = 2600;
@@ -19,7 +19,13 @@ const WOOD_DARKNESS = { latewood: 0.24, fiber: 0.1, streak: 0.1, knot: 0.62 };
 /** Dark wood loses green and blue faster than red. */
 const WOOD_ABSORPTION = { green: 1.18, blue: 1.15 };
 /** Radii are in pixels. The rings bend around a knot up to `reach` radii from its center. */
-const KNOT = { radiusX: 1.8, radiusY: 6, reach: 6, ringShift: 1.5 };
+const KNOT = {
+  radiusX: 1.8,
+  radiusY: 6,
+  reach: 6,
+  ringShift: 1.5,
+  rowFraction: { min: 0.2, max: 0.8 },
+};
 const COMPOSITE_DARKNESS = { streak: 0.2, fiber: 0.13 };
 
 function getEdgeBrightness(y: number): number {
@@ -32,7 +38,7 @@ function createKnotField(): Float32Array {
   const field = new Float32Array(WIDTH * HEIGHT);
   const reachX = Math.ceil(KNOT.radiusX * KNOT.reach);
   for (let stripIndex = 0; stripIndex < BOARD_STRIP_COUNT; stripIndex++) {
-    const centerRow = MathUtils.lerp(0.2, 0.8, MathUtils.seededRandom(stripIndex)) * STRIP_HEIGHT;
+    const centerRow = sampleRange(KNOT.rowFraction, stripIndex) * STRIP_HEIGHT;
     for (let row = 0; row < STRIP_HEIGHT; row++) {
       const centerIndex = (stripIndex * STRIP_HEIGHT + row) * WIDTH + WIDTH / 2;
       for (let deltaX = -reachX; deltaX <= reachX; deltaX++) {

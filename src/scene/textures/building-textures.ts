@@ -16,6 +16,10 @@ const SHINGLES = {
 const SPECKLE = { size: 64, patchDarkness: 0.08, gritDarkness: 0.16 };
 const GLASS = { size: 64, treeColor: new Color('#1f2f33'), skyColor: new Color('#8fb0c9') };
 
+/** Fractions of the pane's height. */
+const TREE_LINE = { base: 0.2, crown: 0.3, leaf: 0.15, blur: 0.2 };
+const SKY_WEIGHTS = { aboveTrees: 0.4, gradient: 0.35 };
+
 /** One course of lap siding. */
 export function createSidingBitmap(): Bitmap {
   const bitmap = createBitmap(1, SIDING.height);
@@ -70,10 +74,11 @@ export function createGlassBitmap(): Bitmap {
   const color = new Color();
   createNoise(bitmap, { columnCount: 5, rowCount: 2, seed: 9 }).forEach((crown, index) => {
     const heightFraction = Math.floor(index / GLASS.size) / GLASS.size;
-    const treeLine = 0.2 + 0.3 * crown + 0.15 * leaves[index];
+    const treeLine = TREE_LINE.base + TREE_LINE.crown * crown + TREE_LINE.leaf * leaves[index];
     const skyWeight =
-      0.4 * MathUtils.smoothstep(heightFraction, treeLine, treeLine + 0.2) +
-      0.35 * heightFraction ** 2;
+      SKY_WEIGHTS.aboveTrees *
+        MathUtils.smoothstep(heightFraction, treeLine, treeLine + TREE_LINE.blur) +
+      SKY_WEIGHTS.gradient * heightFraction ** 2;
     color.lerpColors(GLASS.treeColor, GLASS.skyColor, skyWeight);
     setPixel(bitmap, index, color.r, color.g, color.b);
   });

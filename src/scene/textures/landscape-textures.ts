@@ -2,14 +2,37 @@ import { Color, MathUtils } from 'three';
 
 import { createNoise } from './noise';
 import { CHANNEL_COUNT, createBitmap, setPixel, type Bitmap } from '../bitmap';
+import { sampleRange } from '../sample-range';
 
-const GRASS = { size: 256, bladeCount: 9000, bladeLength: 7 };
-const LEAVES = { size: 128, count: 75, length: 17, halfWidth: 4.5, backgroundValue: 150 };
+const GRASS = {
+  size: 256,
+  bladeCount: 9000,
+  bladeLength: 7,
+  groundBrightness: 0.37,
+  tuftBrightness: 0.18,
+  bladeBrightness: { min: 0.41, max: 0.83 },
+  bladeRedness: { min: 0.85, max: 1.2 },
+};
+const LEAVES = {
+  size: 128,
+  count: 75,
+  length: 17,
+  halfWidth: 4.5,
+  backgroundValue: 150,
+  brightness: { min: 0.45, max: 1 },
+  shadedHalfBrightness: 0.82,
+  twistRad: { min: -1, max: 1 },
+};
+/** A step below 1 / sqrt(2) leaves no pixel of a rotated leaf uncovered. */
+const RASTER_STEP = 0.7;
 const SKY = {
   width: 512,
   height: 96,
   horizonColor: new Color('#dcebf5'),
   zenithColor: new Color('#4f93dc'),
+  hazeExponent: 7,
+  wispWeight: 0.28,
+  cloudDensity: { min: 0.52, max: 0.85 },
 };
 
 /** Short strokes over a mottled ground. Its color makes it a lawn or bark mulch. */
@@ -18,7 +41,7 @@ export function createGrassBitmap(): Bitmap {
   const bitmap = createBitmap(size, size);
   const tufts = createNoise(bitmap, { columnCount: 18, rowCount: 18, seed: 10 });
   for (let index = 0; index < tufts.length; index++) {
-    const brightness = 0.36 + 0.2 * tufts[index];
+    const brightness = GRASS.groundBrightness + GRASS.tuftBrightness * tufts[index];
     setPixel(bitmap, index, brightness, brightness, brightness);
   }
   for (let bladeIndex = 0; bladeIndex < bladeCount; bladeIndex++) {
@@ -26,12 +49,12 @@ export function createGrassBitmap(): Bitmap {
     const angleRad = MathUtils.seededRandom() * Math.PI;
     const stepX = Math.cos(angleRad);
     const stepY = Math.sin(angleRad);
-    const brightness = 0.42 + 0.42 * MathUtils.seededRandom() + 0.16 * tufts[rootIndex];
-    const dryness = 0.85 + 0.35 * MathUtils.seededRandom();
+    const brightness = sampleRange(GRASS.bladeBrightness) + GRASS.tuftBrightness * tufts[rootIndex];
+    const redness = sampleRange(GRASS.bladeRedness);
     for (let step = 0; step < bladeLength; step++) {
       const index =
         rootIndex + tufts.length + Math.round(step * stepY) * size + Math.round(step * stepX);
-      setPixel(bitmap, index % tufts.length, brightness * dryness, brightness, brightness);
+      setPixel(bitmap, index % tufts.length, brightness * redness, brightness, brightness);
     }
   }
   return bitmap;
@@ -51,16 +74,16 @@ export function createLeafBitmap(): Bitmap {
     const distance = Math.sqrt(MathUtils.seededRandom()) * (size / 2 - length - 2);
     const stemX = size / 2 + Math.cos(bearingRad) * distance;
     const stemY = size / 2 + Math.sin(bearingRad) * distance;
-    const angleRad = bearingRad + 2 * MathUtils.seededRandom() - 1;
+    const angleRad = bearingRad + sampleRange(LEAVES.twistRad);
     const [cosine, sine] = [Math.cos(angleRad), Math.sin(angleRad)];
-    const leafBrightness = 0.45 + 0.55 * MathUtils.seededRandom();
-    // A step below 1 / sqrt(2) leaves no pixel of a rotated leaf uncovered.
-    for (let along = 0; along < length; along += 0.7) {
+    const leafBrightness = sampleRange(LEAVES.brightness);
+    for (let along = 0; along < length; along += RASTER_STEP) {
       const maxAcross = halfWidth * Math.sin((Math.PI * along) / length);
-      for (let across = -maxAcross; across < maxAcross; across += 0.7) {
+      for (let across = -maxAcross; across < maxAcross; across += RASTER_STEP) {
         const x = Math.round(stemX + along * cosine - across * sine);
         const y = Math.round(stemY + along * sine + across * cosine);
-        const brightness = across < 0 ? leafBrightness : 0.82 * leafBrightness;
+        const brightness =
+          across < 0 ? leafBrightness : LEAVES.shadedHalfBrightness * leafBrightness;
         setPixel(bitmap, y * size + x, brightness, brightness, brightness);
       }
     }
@@ -78,10 +101,12 @@ export function createSkyBitmap(): Bitmap {
     const elevationFraction = y / (height - 1);
     const { r, g, b } = SKY.zenithColor
       .clone()
-      .lerp(SKY.horizonColor, (1 - elevationFraction) ** 7);
+      .lerp(SKY.horizonColor, (1 - elevationFraction) ** SKY.hazeExponent);
     for (let index = y * width; index < (y + 1) * width; index++) {
-      const density = 0.72 * banks[index] + 0.28 * wisps[index];
-      const cloud = MathUtils.smoothstep(density, 0.52, 0.85) * (1 - elevationFraction) ** 2;
+      const density = MathUtils.lerp(banks[index], wisps[index], SKY.wispWeight);
+      const cloud =
+        MathUtils.smoothstep(density, SKY.cloudDensity.min, SKY.cloudDensity.max) *
+        (1 - elevationFraction) ** 2;
       setPixel(bitmap, index, r + (1 - r) * cloud, g + (1 - g) * cloud, b + (1 - b) * cloud);
     }
   }
