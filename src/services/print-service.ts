@@ -10,6 +10,6 @@ export type PdfRequest = {
 
 export type PrintService = {
   createPdf: (request: PdfRequest) => Promise<PdfFile>;
-  /** Opens the print dialog. Cancellation resolves normally. */
+  /** Opens the print dialog, in landscape. Cancellation resolves normally. */
   printPdf: (file: PdfFile) => Promise<void>;
 };

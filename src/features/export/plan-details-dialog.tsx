@@ -1,0 +1,135 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { Controller, useForm, useFormState, useWatch, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { createFormSchema, getFormValues, type PlanDetailsFormValues } from './plan-details-form';
+import type { Units } from '../../engine/units/units';
+import { useProject, useProjectActions } from '../../project/project-context';
+import type { PlanDetails } from '../../protocol/plan-details-schema';
+import { Dialog } from '../../ui/dialog';
+import { LengthField } from '../../ui/length-field';
+import { SwitchRow } from '../../ui/switch-row';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { SPACING } from '../../ui/theme';
+
+type FormControl = Control<PlanDetailsFormValues, unknown, PlanDetails>;
+
+const TEXT_FIELDS = [
+  { name: 'client', label: 'Client', placeholder: 'Who the deck is for' },
+  { name: 'address', label: 'Address', placeholder: 'Where it will be built' },
+  { name: 'author', label: 'Drawn by', placeholder: 'Your name or company' },
+] as const;
+
+const LOT_FIELDS = [
+  { name: 'lot.widthMm', label: 'Lot width' },
+  { name: 'lot.depthMm', label: 'Lot depth' },
+  { name: 'lot.leftSetbackMm', label: 'Deck to left line' },
+  { name: 'lot.rearSetbackMm', label: 'Deck to rear line' },
+] as const;
+
+function LotFields({ control, units }: { control: FormControl; units: Units }): ReactElement {
+  return (
+    <>
+      <View style={styles.lotFields}>
+        {LOT_FIELDS.map(({ name, label }) => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            render={({ field, fieldState }) => (
+              <LengthField
+                ref={field.ref}
+                label={label}
+                units={units}
+                value={field.value}
+                onChangeText={field.onChange}
+                error={fieldState.error?.message}
+                style={styles.lotField}
+              />
+            )}
+          />
+        ))}
+      </View>
+      <Text variant="caption" color="textMuted">
+        Stand in the back yard and face the house: the left line is on your left, and the rear line
+        is behind you.
+      </Text>
+    </>
+  );
+}
+
+export function PlanDetailsDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { design, units, planDetails } = useProject();
+  const { updateMetadata } = useProjectActions();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { control, handleSubmit, setValue } = useForm({
+    defaultValues: getFormValues(planDetails, units),
+    resolver: zodResolver(createFormSchema(design, units)),
+  });
+  const { isDirty } = useFormState({ control });
+  const hasLot = useWatch({ control, name: 'hasLot' });
+
+  const saveDetails = handleSubmit((details) => {
+    updateMetadata({ planDetails: details });
+    onClose();
+  });
+
+  if (isConfirmingDiscard) {
+    return (
+      <Dialog
+        title="Discard your changes?"
+        message="What you typed in Plan details has not been saved."
+        confirmLabel="Discard"
+        confirmVariant="destructive"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
+  return (
+    <Dialog
+      title="Plan details"
+      message="Optional. They appear on every sheet."
+      confirmLabel="Save"
+      onConfirm={saveDetails}
+      onCancel={() => (isDirty ? setIsConfirmingDiscard(true) : onClose())}
+    >
+      <View style={styles.fields}>
+        {TEXT_FIELDS.map(({ name, ...labels }) => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            render={({ field, fieldState }) => (
+              <TextField
+                {...labels}
+                ref={field.ref}
+                autoCapitalize="words"
+                returnKeyType="done"
+                value={field.value}
+                onChangeText={field.onChange}
+                error={fieldState.error?.message}
+              />
+            )}
+          />
+        ))}
+        <SwitchRow
+          label="Site plan"
+          hint="Most permit offices ask for one"
+          value={hasLot}
+          onChange={(value) => setValue('hasLot', value, { shouldDirty: true })}
+        />
+        {hasLot && <LotFields control={control} units={units} />}
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.md },
+  lotFields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  lotField: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+});

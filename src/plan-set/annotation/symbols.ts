@@ -1,0 +1,32 @@
+import type { DrawingPath, Paint, ViewPoint } from '../../drawing/drawing';
+import { drawPolygons, drawSegments } from '../../drawing/paths';
+import { IDENTITY_VIEWPORT } from '../../drawing/viewport';
+import { getLinePoint } from '../../engine/geometry/line';
+import { getDirection } from '../../engine/geometry/point';
+import { drawPolyline } from '../page/sheet-element';
+import { PAINTS } from '../page/sheet-theme';
+
+const HEAD_LENGTH = 6;
+const HEAD_HALF_WIDTH = 2;
+const CROSS_HALF_SIZE = 4;
+
+export function drawCrosses(centers: readonly ViewPoint[], paint: Paint): DrawingPath {
+  const segments = centers.flatMap(({ x, y }) =>
+    [-CROSS_HALF_SIZE, CROSS_HALF_SIZE].map((rise) => ({
+      start: { x: x - CROSS_HALF_SIZE, y: y - rise },
+      end: { x: x + CROSS_HALF_SIZE, y: y + rise },
+    })),
+  );
+  return drawSegments(segments, IDENTITY_VIEWPORT, paint);
+}
+
+export function drawArrow(tail: ViewPoint, tip: ViewPoint): DrawingPath[] {
+  const axis = { origin: tip, direction: getDirection(tip, tail) };
+  const corners = [-HEAD_HALF_WIDTH, HEAD_HALF_WIDTH].map((offset) =>
+    getLinePoint(axis, HEAD_LENGTH, offset),
+  );
+  return [
+    drawPolyline([tail, getLinePoint(axis, HEAD_LENGTH)], PAINTS.border),
+    drawPolygons([[tip, ...corners]], IDENTITY_VIEWPORT, PAINTS.solid),
+  ];
+}

@@ -1,0 +1,74 @@
+import type { ViewSize } from '../../drawing/viewport';
+import type { Bounds } from '../../engine/geometry/bounds';
+import type { Units } from '../../engine/units/units';
+
+/** Landscape, in points. */
+export type PageSize = { name: string; width: number; height: number };
+
+export const PAGE_SIZES: Record<Units, PageSize> = {
+  imperial: { name: 'Letter', width: 792, height: 612 },
+  metric: { name: 'A4', width: 842, height: 595 },
+};
+
+/** Office printers cannot print within 18 pt of the edge. */
+const PAGE_MARGIN = 22;
+const TITLE_BLOCK_HEIGHT = 52;
+/** Space between a border and its content. */
+export const PADDING = 12;
+
+/** A sheet as tall as its page can overflow by a rounding error, which adds a blank page. */
+const PAGE_HEIGHT_RESERVE = 4;
+
+export function getSheetSize(units: Units): ViewSize {
+  const { width, height } = PAGE_SIZES[units];
+  return { width, height: height - PAGE_HEIGHT_RESERVE };
+}
+
+export function getBorderFrame(units: Units): Bounds {
+  const { width, height } = PAGE_SIZES[units];
+  return {
+    minX: PAGE_MARGIN,
+    minY: PAGE_MARGIN,
+    maxX: width - PAGE_MARGIN,
+    maxY: height - PAGE_MARGIN,
+  };
+}
+
+/** Returns the part of a sheet inside the border and above the title block. */
+export function getContentFrame(units: Units): Bounds {
+  const border = getBorderFrame(units);
+  return { ...border, maxY: border.maxY - TITLE_BLOCK_HEIGHT };
+}
+
+function divideRange(
+  min: number,
+  max: number,
+  weights: readonly number[],
+  gap: number,
+): [number, number][] {
+  const unit =
+    (max - min - gap * (weights.length - 1)) / weights.reduce((sum, weight) => sum + weight, 0);
+  let end = min - gap;
+  return weights.map((weight) => {
+    const start = end + gap;
+    end = start + weight * unit;
+    return [start, end];
+  });
+}
+
+/** Divides `frame` into columns whose widths are proportional to `weights`. */
+export function divideIntoColumns(frame: Bounds, weights: readonly number[], gap = 0): Bounds[] {
+  return divideRange(frame.minX, frame.maxX, weights, gap).map(([minX, maxX]) => ({
+    ...frame,
+    minX,
+    maxX,
+  }));
+}
+
+export function divideIntoRows(frame: Bounds, weights: readonly number[]): Bounds[] {
+  return divideRange(frame.minY, frame.maxY, weights, 0).map(([minY, maxY]) => ({
+    ...frame,
+    minY,
+    maxY,
+  }));
+}

@@ -1,0 +1,152 @@
+import { createParagraph, createSpacer, stackBlocks, type Block } from './blocks';
+import { divideIntoColumns } from './page-layout';
+import {
+  createFrame,
+  drawRule,
+  drawText,
+  getHeight,
+  getWidth,
+  type SheetElement,
+  type TextAnchor,
+  type TextStyle,
+} from './sheet-element';
+import { PAINTS, TEXT_STYLES } from './sheet-theme';
+import type { Bounds } from '../../engine/geometry/bounds';
+
+/** A function lays out custom content for the width of its column. */
+export type Cell = string | ((width: number) => Block);
+
+export type Column = { title?: string; weight: number; anchor?: TextAnchor; style?: TextStyle };
+
+export type Table = { title: string; subtitle?: string | null; columns: Column[]; rows: Cell[][] };
+
+export const TABLE_GAP = 12;
+const CELL_GAP = 5;
+const ROW_PADDING = 1.6;
+const HEADING_HEIGHT = 15;
+/** A table starts in a column only if this many of its rows fit there. */
+const MIN_LEADING_ROW_COUNT = 3;
+
+function createRow(cells: readonly Cell[], columns: readonly Column[], width: number): Block {
+  const weights = columns.map(({ weight }) => weight);
+  const frames = divideIntoColumns(createFrame({ x: 0, y: 0 }, width, 0), weights, CELL_GAP);
+  const blocks = cells.map((cell, index) => {
+    const { style = TEXT_STYLES.note, anchor } = columns[index];
+    const cellWidth = getWidth(frames[index]);
+    return typeof cell === 'string'
+      ? createParagraph(cell, style, cellWidth, anchor)
+      : cell(cellWidth);
+  });
+  const height = Math.max(...blocks.map((block) => block.height)) + 2 * ROW_PADDING;
+  return {
+    height,
+    draw: ({ x, y }) => [
+      ...blocks.flatMap((block, index) =>
+        block.draw({ x: x + frames[index].minX, y: y + ROW_PADDING }),
+      ),
+      drawRule({ x, y: y + height }, width, PAINTS.rule),
+    ],
+  };
+}
+
+function createHeader({ title, subtitle, columns }: Table, width: number): Block {
+  const heading: Block = {
+    height: HEADING_HEIGHT,
+    draw({ x, y }) {
+      const textY = y + HEADING_HEIGHT / 2 - 1;
+      return [
+        drawText(title, { x, y: textY }, TEXT_STYLES.heading),
+        ...(subtitle
+          ? [drawText(subtitle, { x: x + width, y: textY + 1 }, TEXT_STYLES.caption, 'end')]
+          : []),
+        drawRule({ x, y: y + HEADING_HEIGHT }, width, PAINTS.border),
+      ];
+    },
+  };
+  const titles = columns.map((column) => column.title ?? '');
+  const titleColumns = columns.map((column) => ({ ...column, style: TEXT_STYLES.caption }));
+  return stackBlocks([
+    heading,
+    titles.some(Boolean) ? createRow(titles, titleColumns, width) : createSpacer(1),
+  ]);
+}
+
+/** Returns `tables` one below the other, unbroken. */
+export function stackTables(tables: readonly Table[], width: number): Block {
+  const blocks = tables.map((table) =>
+    stackBlocks([
+      createHeader(table, width),
+      ...table.rows.map((row) => createRow(row, table.columns, width)),
+    ]),
+  );
+  return stackBlocks(blocks, TABLE_GAP);
+}
+
+export function createNotesTable(title: string, notes: readonly string[]): Table {
+  return {
+    title,
+    columns: [{ weight: 1 }],
+    rows: notes.map((note) => [note]),
+  };
+}
+
+export function createValueTable(title: string, rows: [label: string, value: string][]): Table {
+  return {
+    title,
+    columns: [
+      { weight: 2, style: TEXT_STYLES.body },
+      { weight: 3, anchor: 'end', style: TEXT_STYLES.strong },
+    ],
+    rows,
+  };
+}
+
+/** Returns a cell with each text below the previous one. A null text is omitted. */
+export function createStackedCell(...parts: [text: string | null, style: TextStyle][]): Cell {
+  return (width) =>
+    stackBlocks(parts.map(([text, style]) => createParagraph(text ?? '', style, width)));
+}
+
+/**
+ * Fills the equal `columnFrames` of one page after another, and returns the elements of each page.
+ * A table that continues in another column repeats its header there.
+ */
+export function paginateTables(
+  tables: readonly Table[],
+  columnFrames: readonly Bounds[],
+): SheetElement[][] {
+  const width = getWidth(columnFrames[0]);
+  const columnHeight = getHeight(columnFrames[0]);
+  const pages: SheetElement[][] = [];
+  let columnIndex = 0;
+  let usedHeight = 0;
+
+  function startColumn(): void {
+    columnIndex++;
+    usedHeight = 0;
+  }
+
+  function addBlock(block: Block): void {
+    const { minX, minY } = columnFrames[columnIndex % columnFrames.length];
+    const page = (pages[Math.floor(columnIndex / columnFrames.length)] ??= []);
+    page.push(...block.draw({ x: minX, y: minY + usedHeight }));
+    usedHeight += block.height;
+  }
+
+  for (const table of tables) {
+    const header = createHeader(table, width);
+    const rows = table.rows.map((row) => createRow(row, table.columns, width));
+    const leadingHeight = stackBlocks([header, ...rows.slice(0, MIN_LEADING_ROW_COUNT)]).height;
+    if (usedHeight > 0 && usedHeight + leadingHeight > columnHeight) startColumn();
+    addBlock(header);
+    for (const row of rows) {
+      if (usedHeight + row.height > columnHeight) {
+        startColumn();
+        addBlock(createHeader({ ...table, title: `${table.title} (continued)` }, width));
+      }
+      addBlock(row);
+    }
+    usedHeight += TABLE_GAP;
+  }
+  return pages;
+}

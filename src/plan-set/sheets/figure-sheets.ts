@@ -1,0 +1,105 @@
+import { createGuardDetails } from '../../drawing/detail/guard-details';
+import { createLedgerDetails } from '../../drawing/detail/ledger-details';
+import { createPostDetails } from '../../drawing/detail/post-detail';
+import { createStairDetails } from '../../drawing/detail/stair-details';
+import type { Figure } from '../../drawing/figure';
+import type { Bounds } from '../../engine/geometry/bounds';
+import type { Units } from '../../engine/units/units';
+import {
+  drawFigure,
+  orientFigure,
+  selectFigureScale,
+  type SheetFigure,
+} from '../annotation/draw-figure';
+import type { DrawingScale } from '../annotation/drawing-scale';
+import { divideIntoColumns, divideIntoRows, getContentFrame } from '../page/page-layout';
+import { drawBoxes, type SheetElement } from '../page/sheet-element';
+import { PAINTS } from '../page/sheet-theme';
+import type { ListSheetInput, SheetDraft } from '../sheet-draft';
+
+/** Related details, one above the other. The weights are relative sizes. */
+type DetailColumn = { figures: Figure[]; widthWeight: number; heightWeights: number[] };
+
+const COLUMNS_PER_SHEET = 2;
+/** The elevations share a sheet and a scale, unless that shrinks one by more than this factor. */
+const MAX_SHARING_REDUCTION = 1.6;
+
+function isMuchLarger(scale: DrawingScale, sharedScale: DrawingScale): boolean {
+  return scale.pointsPerMm > sharedScale.pointsPerMm * MAX_SHARING_REDUCTION;
+}
+
+function selectCommonScale(figures: SheetFigure[], cell: Bounds, units: Units): DrawingScale {
+  return figures
+    .map((figure) => selectFigureScale(figure, cell, units))
+    .reduce((a, b) => (b.pointsPerMm < a.pointsPerMm ? b : a));
+}
+
+export function createElevationSheets(elevations: SheetFigure[], units: Units): SheetDraft[] {
+  const content = getContentFrame(units);
+  const cells = divideIntoRows(
+    content,
+    elevations.map(() => 1),
+  );
+  const sharedScale = selectCommonScale(elevations, cells[0], units);
+  const fullScale = selectCommonScale(elevations, content, units);
+  if (isMuchLarger(fullScale, sharedScale)) {
+    return elevations.map((figure) => ({
+      kind: 'drawing',
+      title: figure.title,
+      elements: drawFigure(figure, content, fullScale, units),
+    }));
+  }
+  const elements = elevations.flatMap((figure, index) => {
+    const ownScale = selectFigureScale(figure, cells[index], units);
+    return drawFigure(
+      figure,
+      cells[index],
+      isMuchLarger(ownScale, sharedScale) ? ownScale : sharedScale,
+      units,
+    );
+  });
+  return [
+    {
+      kind: 'drawing',
+      title: 'Elevations',
+      elements: [...elements, drawBoxes(cells, PAINTS.border)],
+    },
+  ];
+}
+
+function drawDetailColumn(
+  { figures, heightWeights }: DetailColumn,
+  frame: Bounds,
+  units: Units,
+): SheetElement[] {
+  const cells = divideIntoRows(frame, heightWeights);
+  const elements = figures
+    .map(orientFigure)
+    .flatMap((figure, index) =>
+      drawFigure(figure, cells[index], selectFigureScale(figure, cells[index], units), units),
+    );
+  return [...elements, drawBoxes(cells, PAINTS.border)];
+}
+
+export function createDetailSheets(input: ListSheetInput): SheetDraft[] {
+  const columns: DetailColumn[] = [
+    { figures: createLedgerDetails(input), widthWeight: 10, heightWeights: [2.4, 1] },
+    { figures: createPostDetails(input), widthWeight: 10, heightWeights: [1] },
+    { figures: createGuardDetails(input), widthWeight: 9, heightWeights: [1, 1] },
+    { figures: createStairDetails(input), widthWeight: 13, heightWeights: [2.2, 1] },
+  ].filter(({ figures }) => figures.length > 0);
+
+  const sheets: SheetDraft[] = [];
+  for (let index = 0; index < columns.length; index += COLUMNS_PER_SHEET) {
+    const sheetColumns = columns.slice(index, index + COLUMNS_PER_SHEET);
+    const frames = divideIntoColumns(
+      getContentFrame(input.units),
+      sheetColumns.map(({ widthWeight }) => widthWeight),
+    );
+    const elements = sheetColumns.flatMap((column, columnIndex) =>
+      drawDetailColumn(column, frames[columnIndex], input.units),
+    );
+    sheets.push({ kind: 'drawing', title: 'Details', elements });
+  }
+  return sheets;
+}
