@@ -38,6 +38,13 @@ export default defineConfig({
     { name: 'tablet', testDir: 'test/e2e', use: { viewport: VIEWPORTS.tablet } },
     { name: 'phone', testDir: 'test/e2e', use: { viewport: VIEWPORTS.phone } },
     ...screenshotProjects,
+    {
+      name: 'bench',
+      testDir: 'bench/screens',
+      workers: 1,
+      timeout: 900_000,
+      use: { viewport: VIEWPORTS.phone },
+    },
   ],
   webServer: previewUrl
     ? undefined
