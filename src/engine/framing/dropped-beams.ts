@@ -51,7 +51,9 @@ function findEndAtBeam(corner: BeamCorner, settings: FrameSettings): EndPosition
   const point = isNearlyStraight(first, second)
     ? intersectLines(offsetLine(first, Math.max(firstInsetMm, secondInsetMm)), bisector)
     : intersectLines(offsetLine(first, firstInsetMm), offsetLine(second, secondInsetMm));
-  return { point, cutLine: { origin: point, direction: bisector.direction } };
+  const miter = { origin: point, direction: bisector.direction };
+  // In an acute corner, the tips of the miter would overhang the post.
+  return isAcuteCorner(corner) ? { point, trimLine: miter } : { point, cutLine: miter };
 }
 
 /** The beam stops at the ledger's miter, or earlier where its first post must clear the house. */

@@ -8,36 +8,42 @@ import {
   MIN_BRACE_DROP_MM,
 } from './brace-geometry';
 import { createMemberKind, HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
+import { getBounds, type Bounds } from '../geometry/bounds';
 import type { Interval } from '../geometry/clipping';
 import { getLinePoint, getOffset, getStation, offsetLine, type Line } from '../geometry/line';
-import { getCrossProduct, interpolatePoints, type Point } from '../geometry/point';
+import { interpolatePoints, type Point } from '../geometry/point';
 import type { Segment } from '../geometry/segment';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
 import type { MemberBuilder } from '../members/member-builder';
 import { TOLERANCE_MM } from '../units/units';
 
 /** Centerlines in design coordinates. The obstacles are the beams and the edges of the outline. */
-export type BraceSurroundings = { joists: Segment[]; blocks: Segment[]; obstacles: Segment[] };
+type BraceSurroundings = { joists: Segment[]; blocks: Segment[]; obstacles: Segment[] };
 
 /** Both joists continue this far beyond a block, which keeps the block clear of an angled rim. */
 const BLOCK_CLEARANCE_MM = 175;
+/** Exceeds twice the distance from a post to the block of its longest brace. */
+const SEARCH_LENGTH_MM = 2200;
 
-/** Returns the `segments` that enter the strip of halfWidthMm around `line`. */
-function selectSegmentsInStrip(
-  segments: readonly Segment[],
-  line: Line,
-  halfWidthMm: number,
-): Segment[] {
-  const { x, y } = line.direction;
-  const minMm = getCrossProduct(line.direction, line.origin) - halfWidthMm;
-  const maxMm = minMm + 2 * halfWidthMm;
+function getSearchBounds(line: Line, marginMm: number): Bounds {
+  const { minX, minY, maxX, maxY } = getBounds([line.origin, getLinePoint(line, SEARCH_LENGTH_MM)]);
+  return {
+    minX: minX - marginMm,
+    minY: minY - marginMm,
+    maxX: maxX + marginMm,
+    maxY: maxY + marginMm,
+  };
+}
+
+/** Returns the `segments` whose bounding boxes overlap `bounds`. */
+function selectSegmentsInBounds(segments: readonly Segment[], bounds: Bounds): Segment[] {
+  const { minX, minY, maxX, maxY } = bounds;
   const selected: Segment[] = [];
-  // This test runs for every brace and member, so the offsets are inlined: Hermes has no JIT.
+  // This test runs for every brace and member, so it is inlined: Hermes has no JIT.
   for (let index = 0; index < segments.length; index++) {
     const { start, end } = segments[index];
-    const startMm = x * start.y - y * start.x;
-    const endMm = x * end.y - y * end.x;
-    if ((startMm > maxMm && endMm > maxMm) || (startMm < minMm && endMm < minMm)) continue;
+    if ((start.x < minX && end.x < minX) || (start.x > maxX && end.x > maxX)) continue;
+    if ((start.y < minY && end.y < minY) || (start.y > maxY && end.y > maxY)) continue;
     selected.push(segments[index]);
   }
   return selected;
@@ -46,14 +52,13 @@ function selectSegmentsInStrip(
 /** Returns the least station above minStationMm at which one of `segments` meets a brace on `line`. */
 function findNextCrossing(line: Line, segments: readonly Segment[], minStationMm: number): number {
   let nearestMm = Infinity;
-  for (const { start, end } of selectSegmentsInStrip(
-    segments,
-    line,
-    HALF_THICKNESS_MM - TOLERANCE_MM,
-  )) {
-    const startOffsetMm = Math.abs(getOffset(line, start));
-    const fraction = startOffsetMm / (startOffsetMm + Math.abs(getOffset(line, end)));
-    const stationMm = getStation(line, interpolatePoints(start, end, fraction));
+  const bounds = getSearchBounds(line, HALF_THICKNESS_MM);
+  for (const { start, end } of selectSegmentsInBounds(segments, bounds)) {
+    const startOffsetMm = getOffset(line, start);
+    const fraction = startOffsetMm / (startOffsetMm - getOffset(line, end));
+    const point = interpolatePoints(start, end, Math.min(1, Math.max(0, fraction)));
+    if (Math.abs(getOffset(line, point)) > HALF_THICKNESS_MM - TOLERANCE_MM) continue;
+    const stationMm = getStation(line, point);
     if (stationMm > minStationMm && stationMm < nearestMm) nearestMm = stationMm;
   }
   return nearestMm;
@@ -88,7 +93,10 @@ export function addJoistBrace(
   const { beamHeights, joistHeights, joistSpacingMm, postSection } = settings;
   const beamDepthMm = beamHeights.max - beamHeights.min;
   const axis = { origin: post.center, direction };
-  const joists = selectSegmentsInStrip(surroundings.joists, axis, joistSpacingMm + TOLERANCE_MM);
+  const joists = selectSegmentsInBounds(
+    surroundings.joists,
+    getSearchBounds(axis, joistSpacingMm + TOLERANCE_MM),
+  );
   const bay = findBay(axis, joists, postSection.widthMm + beamDepthMm, joistSpacingMm);
   if (!bay) return;
 
