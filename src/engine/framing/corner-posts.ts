@@ -20,7 +20,7 @@ function findCornerPostCenter(
   const { edge, neighbor, first, second } = corner;
   if (neighbor.role === 'beam') return isSharpNotch(first, second) ? null : endPoint;
   const isConvex = getTurnSine(first, second) > 0;
-  if (neighbor.role === 'ledger' || neighbor.isShared || !isConvex || edge.isSquare) return null;
+  if (neighbor.isHouse || neighbor.isShared || !isConvex || edge.isSquare) return null;
 
   const centerline = { origin: endPoint, direction: edge.direction };
   if (isSideOutOfReach(edge, neighbor, isConvex)) return projectPoint(centerline, first.end);

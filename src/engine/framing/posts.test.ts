@@ -1,4 +1,9 @@
-import { createShapeDesign, getHeightsIn } from '../../../test/fixtures/finish-fixtures';
+import { generateFraming } from './generate-framing';
+import {
+  createShapeDesign,
+  filterMembers,
+  getHeightsIn,
+} from '../../../test/fixtures/finish-fixtures';
 import { generateMembers, getXPositionsIn } from '../../../test/fixtures/framing-fixtures';
 import { createRectangle } from '../../../test/fixtures/structural-fixtures';
 import { getDistance } from '../geometry/point';
@@ -32,4 +37,13 @@ test.each(['octagon', 'gazebo'] as const)('the %s has exactly one post in each c
     design.vertices.findIndex((vertex) => getDistance(vertex, post.start) < 125),
   );
   expect(cornerIndexes.sort()).toEqual([...design.vertices.keys()]);
+});
+
+test('an angled beam that ends at a house wall has a post centered on its footing', () => {
+  const design = { ...createShapeDesign('custom'), houseEdgeIndexes: [0, 1] };
+  const { members, footings } = generateFraming(design);
+  const eccentricPosts = filterMembers(members, 'post').filter((post) =>
+    footings.every((footing) => getDistance(footing.center, post.start) > 1),
+  );
+  expect(eccentricPosts).toEqual([]);
 });

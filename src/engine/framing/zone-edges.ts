@@ -13,6 +13,7 @@ export type ZoneEdge = Segment &
     role: 'side' | 'ledger' | 'beam';
     /** True when another zone lies beyond the edge. */
     isShared: boolean;
+    isHouse: boolean;
     /** True when the edge is within MAX_STEEP_ANGLE_RAD of the joists' direction. */
     isSteep: boolean;
     /** True when the edge is perpendicular to the joists. */
@@ -58,6 +59,7 @@ export function createZoneEdge(edge: BoundaryEdge, axis: Line): ZoneEdge {
   const start = convertToLocal(axis, edge.start);
   const end = convertToLocal(axis, edge.end);
   const isShared = edge.kind === 'shared';
+  const isHouse = edge.kind === 'house';
   if (Math.abs(end.x - start.x) <= MAX_SIDE_SKEW_MM) {
     const direction = { x: 0, y: end.y > start.y ? 1 : -1 };
     const innerX = direction.y > 0 ? Math.min(start.x, end.x) : Math.max(start.x, end.x);
@@ -69,6 +71,7 @@ export function createZoneEdge(edge: BoundaryEdge, axis: Line): ZoneEdge {
       direction,
       role: 'side',
       isShared,
+      isHouse,
       isSteep: false,
       isSquare: false,
     };
@@ -77,5 +80,5 @@ export function createZoneEdge(edge: BoundaryEdge, axis: Line): ZoneEdge {
   const role = edge.kind === 'house' ? 'ledger' : 'beam';
   const isSteep = isDirectionSteep(direction);
   const isSquare = Math.abs(end.y - start.y) <= MAX_SQUARE_SKEW_MM;
-  return { start, end, origin: start, direction, role, isShared, isSteep, isSquare };
+  return { start, end, origin: start, direction, role, isShared, isHouse, isSteep, isSquare };
 }
