@@ -7,10 +7,6 @@ export function createInterval(min: number, length: number): Interval {
   return { min, max: min + length };
 }
 
-export function createCenteredInterval(center: number, length: number): Interval {
-  return createInterval(center - length / 2, length);
-}
-
 export function expandInterval({ min, max }: Interval, margin: number): Interval {
   return { min: min - margin, max: max + margin };
 }

@@ -1,9 +1,9 @@
 /** The wording that the plans, the elevations and the details share for each part of a deck. */
+import type { DeckModel } from '../engine/deck-model';
 import type { DeckProperties } from '../engine/design/deck-design';
 import { DECKING_LABELS, formatLumberSize } from '../engine/design/labels';
 import { GUARD_HEIGHT_MM } from '../engine/guards/guard-dimensions';
 import { LAYOUT_SPACINGS_MM } from '../engine/members/lumber';
-import type { DeckModel } from '../engine/deck-model';
 import type { MemberType } from '../engine/members/member';
 import { LANDING_THICKNESS_MM } from '../engine/stairs/stair-dimensions';
 import type { StairFlight } from '../engine/stairs/stair-flight';
@@ -43,4 +43,9 @@ export function describeLanding(units: Units): string {
 export function formatMemberSizes({ members }: DeckModel, type: MemberType): string {
   const sizes = new Set(members.filter((member) => member.type === type).map(({ size }) => size));
   return [...sizes].map(formatLumberSize).join(' and ');
+}
+
+/** False also where `railing` is on but the house encloses the deck. */
+export function hasGuard({ members }: DeckModel): boolean {
+  return members.some(({ type }) => type === 'rail_cap');
 }

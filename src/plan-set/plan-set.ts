@@ -12,7 +12,6 @@ import { createDetailSheets, createElevationSheets } from './sheets/figure-sheet
 import { createFootingPlan } from './sheets/footing-plan';
 import { createFramingPlan } from './sheets/framing-plan';
 import { createCutSheets, createMaterialSheets } from './sheets/list-sheets';
-
 import { SCHEDULES_TITLE } from './sheets/plan-view';
 import { createSitePlan } from './sheets/site-plan';
 import { createListHeading, createTableSheets } from './sheets/table-sheets';

@@ -44,12 +44,15 @@ function readPreviewText() {
     .join('');
 }
 
-function renderExport(project = createCheckedProject(), isPremium = true) {
-  return renderApp({
+async function renderExport(project = createCheckedProject(), isPremium = true) {
+  const services = await renderApp({
     path: `/project/${project.id}/export`,
     projects: [project],
     services: { billing: new FakeBillingService({ isPremium }) },
   });
+  // The capture is the last step of drawing the previews.
+  await waitFor(() => expect(captureDeckImage).toHaveBeenCalled());
+  return services;
 }
 
 async function shareAndReadHtml({ print, share }: Services) {
@@ -66,7 +69,7 @@ function deferConversion({ print }: Services) {
 }
 
 beforeEach(() => {
-  jest.mocked(captureDeckImage).mockResolvedValue(DECK_IMAGE);
+  jest.mocked(captureDeckImage).mockReset().mockResolvedValue(DECK_IMAGE);
 });
 
 describe('PDF', () => {
@@ -201,6 +204,14 @@ describe('free user', () => {
       expect(print.createPdf).not.toHaveBeenCalled();
     },
   );
+
+  test('the export continues after a purchase', async () => {
+    const { share } = await renderExport(createCheckedProject(), false);
+    await pressButton('Share');
+    await pressButton('Subscribe');
+    await pressButton('Continue');
+    await waitFor(() => expect(share.sharePdf).toHaveBeenCalled());
+  });
 
   test('Save image to Photos saves the PNG of the native view', async () => {
     mockToDataUrl.mockImplementation((_tag, _options, callback) => callback('iVBORw=='));

@@ -78,3 +78,10 @@ test('a tall post is drawn shortened, with its true dimension', () => {
   expect(getShapeBounds(figure.shapes).maxY).toBeLessThan(1500);
   expect(readFigureText([figure])).toContain(`12'-0"`);
 });
+
+test.each([
+  ['2x8', '2 in and 5 1/2 in'],
+  ['2x12', '2 1/2 in and 7 1/2 in'],
+] as const)('a %s ledger has its rows %s below the top', (joistSize, depths) => {
+  expect(readFigureText(createLedgerDetails(createContext({ joistSize })))).toContain(depths);
+});

@@ -13,6 +13,7 @@ import {
 import type { DeckProperties } from '../../engine/design/deck-design';
 import { getFlushHeights } from '../../engine/framing/levels';
 import type { Bounds } from '../../engine/geometry/bounds';
+import { createCenteredInterval } from '../../engine/geometry/centered-interval';
 import type { Interval } from '../../engine/geometry/clipping';
 import { getGuardHeights } from '../../engine/guards/deck-guards';
 import {
@@ -33,12 +34,11 @@ import type { Figure } from '../figure';
 import {
   createBox,
   createBoxShape,
-  createCenteredInterval,
   createDimension,
   createInterval,
   expandInterval,
 } from '../figure-shapes';
-import { formatMemberSizes } from '../part-descriptions';
+import { formatMemberSizes, hasGuard } from '../part-descriptions';
 
 type PostBase = Pick<Figure, 'shapes' | 'callouts'>;
 
@@ -185,6 +185,6 @@ function createGuardSection(context: DetailContext): Figure {
 
 /** Returns no figure for a deck without a railing. */
 export function createGuardDetails(context: DetailContext): Figure[] {
-  if (!context.model.design.properties.railing) return [];
+  if (!hasGuard(context.model)) return [];
   return [createGuardElevation(context), createGuardSection(context)];
 }

@@ -10,6 +10,7 @@ import {
   PLATE_THICKNESS_MM,
   type DetailContext,
 } from './detail-parts';
+import { createCenteredInterval } from '../../engine/geometry/centered-interval';
 import type { Interval } from '../../engine/geometry/clipping';
 import { groupItems } from '../../engine/materials/collections';
 import { HARDWARE_SIZES } from '../../engine/materials/hardware-context';
@@ -21,7 +22,6 @@ import type { Figure, FigureShape } from '../figure';
 import {
   createBox,
   createBoxShape,
-  createCenteredInterval,
   createDimension,
   createHorizontalLine,
   createInterval,
@@ -36,8 +36,9 @@ type LagSpacing = { joistSpanMm: number; spacingMm: number | null };
 
 /** IRC Table R507.9.1.3(2). */
 const LAG_EDGE_DISTANCE_MM = 2 * MM_PER_INCH;
-/** The distance between the rows that fits the smallest ledger, a 2x8. */
-const LAG_ROW_DISTANCE_MM = 3.25 * MM_PER_INCH;
+/** The lower row is this far below the middle of the ledger, so that the load does not split it. */
+const LOWER_ROW_DROP_MM = 1.875 * MM_PER_INCH;
+const MAX_ROW_DISTANCE_MM = 5 * MM_PER_INCH;
 const LAG_LENGTH_MM = 5 * MM_PER_INCH;
 const SHEATHING_THICKNESS_MM = MM_PER_INCH / 2;
 const FLASHING_RISE_MM = 4 * MM_PER_INCH;
@@ -75,8 +76,11 @@ function describeLagScrews(context: DetailContext): string {
 }
 
 function getLagRowHeights(ledgerHeights: Interval): Interval {
-  const max = ledgerHeights.max - LAG_EDGE_DISTANCE_MM;
-  return { min: max - LAG_ROW_DISTANCE_MM, max };
+  const min = getIntervalCenter(ledgerHeights) - LOWER_ROW_DROP_MM;
+  return {
+    min,
+    max: Math.min(ledgerHeights.max - LAG_EDGE_DISTANCE_MM, min + MAX_ROW_DISTANCE_MM),
+  };
 }
 
 /** Returns a typical framed wall whose band joist is behind the ledger. */
@@ -148,7 +152,7 @@ function createLedgerSection(context: DetailContext, heights: Interval): Figure 
       { anchor: getBoxAnchor(boards[1]), text: describeDecking(properties) },
       { anchor: getBoxAnchor(joist, 0.2), text: describeJoists(properties, lists.units) },
       {
-        anchor: getBoxAnchor(ledger, 0),
+        anchor: getBoxAnchor(ledger, 0.05),
         text: `${formatMemberSizes(model, 'ledger')} ledger, lag screwed to a solid, fully supported band joist. Verify on site`,
       },
       ...createHardwareCallouts(lists, {
@@ -173,6 +177,9 @@ function createLagPattern(context: DetailContext, heights: Interval): Figure {
   ];
   const ledger = createBox({ min: 0, max: lags[2].x + 2 * LAG_EDGE_DISTANCE_MM }, heights);
   const spacing = spacingMm === null ? 'By engineer' : `${formatShortLength(spacingMm, units)} max`;
+  const rowDepths = [rows.max, rows.min].map((rowMm) =>
+    formatShortLength(heights.max - rowMm, units),
+  );
   const edgeDistance = formatShortLength(LAG_EDGE_DISTANCE_MM, units);
   return {
     title: 'Ledger fastener pattern',
@@ -182,7 +189,7 @@ function createLagPattern(context: DetailContext, heights: Interval): Figure {
       { anchor: lags[2], text: describeLagScrews(context) },
       {
         anchor: getBoxAnchor(ledger, 0.2),
-        text: `Two rows ${formatShortLength(LAG_ROW_DISTANCE_MM, units)} apart, ${edgeDistance} from the top and from the ends of the ledger`,
+        text: `Two rows, ${rowDepths.join(' and ')} below the top of the ledger. Start ${edgeDistance} from each end`,
       },
     ],
   };

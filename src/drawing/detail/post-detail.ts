@@ -15,6 +15,7 @@ import { formatBeamSize, formatLumberSize } from '../../engine/design/labels';
 import type { Footing, Framing } from '../../engine/framing/framing';
 import { getDroppedBeamHeights, getFlushHeights } from '../../engine/framing/levels';
 import type { Bounds } from '../../engine/geometry/bounds';
+import { createCenteredInterval } from '../../engine/geometry/centered-interval';
 import { FRAMING_THICKNESS_MM, LUMBER_SECTIONS } from '../../engine/members/lumber';
 import { formatExactLength, formatShortLength } from '../../engine/units/format';
 import { TOLERANCE_MM } from '../../engine/units/units';
@@ -22,7 +23,6 @@ import type { Figure } from '../figure';
 import {
   createBox,
   createBoxShape,
-  createCenteredInterval,
   createDimension,
   createGround,
   createInterval,

@@ -1,6 +1,5 @@
 import { clampValue } from '../../engine/geometry/clamp-value';
 import type { Interval } from '../../engine/geometry/clipping';
-import type { Point } from '../../engine/geometry/point';
 import type { Figure } from '../figure';
 import { createPolyline, getShapeBounds } from '../figure-shapes';
 import { transformFigure } from '../transform-figure';

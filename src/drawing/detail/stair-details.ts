@@ -1,7 +1,9 @@
 /** Sections along a flight. x is the distance from the edge of the deck. */
 import {
+  CONNECTOR_HEIGHT_MM,
   createCutLumber,
   createHardwareCallouts,
+  getBoxAnchor,
   getJoistHeights,
   layoutDeckBoards,
   type DetailContext,
@@ -17,7 +19,11 @@ import {
   MAX_BALUSTER_GAP_MM,
 } from '../../engine/guards/guard-dimensions';
 import { DECKING_WIDTH_MM, FRAMING_THICKNESS_MM } from '../../engine/members/lumber';
-import { LANDING_THICKNESS_MM, NOSING_MM } from '../../engine/stairs/stair-dimensions';
+import {
+  getStringerUndersideMm,
+  LANDING_THICKNESS_MM,
+  NOSING_MM,
+} from '../../engine/stairs/stair-dimensions';
 import type { StairFlight } from '../../engine/stairs/stair-flight';
 import { layoutStringers } from '../../engine/stairs/stair-framing';
 import { formatExactLength, formatShortLength } from '../../engine/units/format';
@@ -98,6 +104,11 @@ function createStairSection(context: DetailContext, flight: StairFlight, faces: 
   const { maxX, minY } = getShapeBounds(flightShapes);
   const soilDepthMm = LANDING_THICKNESS_MM / 2 - minY;
   const joistHeights = getJoistHeights(properties);
+  const seatMm = Math.max(0, getStringerUndersideMm(properties, flight.riserHeightMm, 0));
+  const connector = createBox(
+    { min: 0, max: 2 * FRAMING_THICKNESS_MM },
+    createInterval(seatMm, CONNECTOR_HEIGHT_MM),
+  );
   return {
     title: 'Stair section',
     shapes: [
@@ -106,6 +117,7 @@ function createStairSection(context: DetailContext, flight: StairFlight, faces: 
       ...createCutLumber('lumber', createBox({ min: -FRAMING_THICKNESS_MM, max: 0 }, joistHeights)),
       createBoxShape('decking', ...layoutDeckBoards(properties, VISIBLE_DECK_RANGE_MM)),
       ...flightShapes,
+      createBoxShape('steel', connector),
     ],
     dimensions: [
       createDimension(
@@ -135,12 +147,7 @@ function createStairSection(context: DetailContext, flight: StairFlight, faces: 
         landing: describeLanding(units),
         footing: `Footings carry ${formatMemberSizes(model, 'stair_post')} posts and a doubled ${formatMemberSizes(model, 'stair_header')} header`,
       }),
-      ...createHardwareCallouts(lists, {
-        'Stringer connectors': {
-          x: FRAMING_THICKNESS_MM,
-          y: joistHeights.max - flight.riserHeightMm - 2 * FRAMING_THICKNESS_MM,
-        },
-      }),
+      ...createHardwareCallouts(lists, { 'Stringer connectors': getBoxAnchor(connector) }),
     ],
   };
 }
@@ -152,7 +159,7 @@ function createStepDetail(context: DetailContext, flight: StairFlight, faces: Fa
     lists: { units },
   } = context;
   const { totalRunMm, treadRunMm, riserHeightMm } = flight;
-  const window = getBoxCorners(
+  const visibleArea = getBoxCorners(
     createBox(
       { min: totalRunMm - 2 * treadRunMm + TOLERANCE_MM, max: totalRunMm + TOLERANCE_MM },
       { min: 0, max: 2 * riserHeightMm + TOLERANCE_MM },
@@ -160,7 +167,7 @@ function createStepDetail(context: DetailContext, flight: StairFlight, faces: Fa
   );
   const stepFaces = faces
     .filter(({ partType }) => ['stringer', 'tread', 'riser'].includes(partType))
-    .map((face) => ({ ...face, polygon: clipPolygonToConvex(face.polygon, window) }))
+    .map((face) => ({ ...face, polygon: clipPolygonToConvex(face.polygon, visibleArea) }))
     .filter(({ polygon }) => polygon.length > 0);
   return {
     title: 'Rise and run',
@@ -168,7 +175,7 @@ function createStepDetail(context: DetailContext, flight: StairFlight, faces: Fa
     dimensions: [
       createDimension(
         'left',
-        Math.max(0, window[0].x),
+        Math.max(0, visibleArea[0].x),
         { min: 0, max: riserHeightMm },
         `${formatShortLength(riserHeightMm, units)} rise`,
       ),
@@ -180,7 +187,7 @@ function createStepDetail(context: DetailContext, flight: StairFlight, faces: Fa
       ),
     ],
     callouts: createFaceCallouts(stepFaces, {
-      tread: `Two ${formatMemberSizes(model, 'tread')} boards, with a nosing of ${formatShortLength(NOSING_MM, units)}`,
+      tread: `Two ${formatMemberSizes(model, 'tread')} tread boards, with a nosing of ${formatShortLength(NOSING_MM, units)}`,
       riser: `${formatMemberSizes(model, 'riser')} closed riser`,
       stringer: describeStringers(context),
     }),

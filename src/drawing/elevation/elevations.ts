@@ -40,6 +40,7 @@ import {
   describeLanding,
   describeSteps,
   formatMemberSizes,
+  hasGuard,
 } from '../part-descriptions';
 
 type ElevationView = { title: string; axis: Line; texts: Partial<Record<PartType, string>> };
@@ -119,7 +120,7 @@ function createElevation(
   { title, axis, texts }: ElevationView,
   units: Units,
 ): Figure {
-  const { heightMm, footingDepthMm, railing } = model.design.properties;
+  const { heightMm, footingDepthMm } = model.design.properties;
   const faces = sortVisibleFaces([
     ...projectMembers(model.members, axis),
     ...projectConcrete(model.footings, model.stairFlights, axis),
@@ -131,7 +132,7 @@ function createElevation(
   const house = projectHouse(model, axis, x, bounds.maxY);
 
   const levelsMm = [-footingDepthMm, 0, heightMm];
-  if (railing) levelsMm.push(heightMm + GUARD_HEIGHT_MM);
+  if (hasGuard(model)) levelsMm.push(heightMm + GUARD_HEIGHT_MM);
 
   return {
     title,

@@ -4,6 +4,7 @@
  */
 import type { Footing } from '../../engine/framing/framing';
 import { getBounds } from '../../engine/geometry/bounds';
+import { createCenteredInterval } from '../../engine/geometry/centered-interval';
 import { getOffset, getStation, type Line } from '../../engine/geometry/line';
 import { createPoint3, type Point, type Point3 } from '../../engine/geometry/point';
 import type { FramingMember, MemberType } from '../../engine/members/member';
@@ -12,7 +13,7 @@ import { LANDING_THICKNESS_MM } from '../../engine/stairs/stair-dimensions';
 import type { StairFlight } from '../../engine/stairs/stair-flight';
 import { TOLERANCE_MM } from '../../engine/units/units';
 import type { AreaStyle, FigureShape } from '../figure';
-import { createBox, createCenteredInterval, getBoxCorners } from '../figure-shapes';
+import { createBox, getBoxCorners } from '../figure-shapes';
 
 export type PartType = MemberType | 'footing' | 'landing';
 
@@ -28,6 +29,7 @@ const MEMBER_STYLES: Partial<Record<MemberType, AreaStyle>> = {
   roof_header: 'beam',
   decking: 'decking',
   tread: 'decking',
+  nosing: 'decking',
 };
 
 /** Returns x and y in the figure, and z toward the viewer. */

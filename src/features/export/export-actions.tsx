@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   barButton: {
     alignItems: 'center',
     justifyContent: 'center',
+    flexGrow: 1,
     gap: 2,
-    paddingHorizontal: SPACING.xs,
   },
 });

@@ -1,9 +1,8 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PlanDetailsCard } from './plan-details-card';
 import { CHECK_STATUS_TITLES, formatIssueCounts } from '../../engine/checks/describe-report';
 import type { CheckStatus } from '../../engine/checks/issue';
 import { formatCount } from '../../engine/units/format';
@@ -16,13 +15,9 @@ import { PremiumBadge } from '../../project/premium/premium-badge';
 import { useProject } from '../../project/project-context';
 import { switchProjectTab } from '../../project/project-tabs';
 import { useRunCheck } from '../../project/use-run-check';
-import type { PlanDetails } from '../../protocol/plan-details-schema';
 import { Banner } from '../../ui/banner';
-import { Card } from '../../ui/card';
-import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
 
 type ExportSummaryProps = {
   /** undefined until the sheets are drawn. */
@@ -65,11 +60,6 @@ function CheckBanner(): ReactElement {
   );
 }
 
-function summarizeDetails({ client, address, author, lot }: PlanDetails): string {
-  const entries = [client, address, author, lot && 'Site plan'].filter(Boolean);
-  return entries.join(' · ') || 'Add a client, an address and a site plan';
-}
-
 export function ExportSummary({
   sheetCount,
   isUnlocked,
@@ -109,18 +99,7 @@ export function ExportSummary({
           action={{ label: 'Edit lot', onPress: onEditDetails }}
         />
       )}
-      <Touchable label="Plan details" onPress={onEditDetails}>
-        <Card style={styles.detailsCard}>
-          <Icon icon={ClipboardPen} color="accent" />
-          <View style={styles.detailsText}>
-            <Text variant="label">Plan details</Text>
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
-              {summarizeDetails(planDetails)}
-            </Text>
-          </View>
-          <Icon icon={ChevronRight} color="textMuted" />
-        </Card>
-      </Touchable>
+      <PlanDetailsCard onPress={onEditDetails} />
     </View>
   );
 }
@@ -133,12 +112,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  detailsCard: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  detailsText: { flex: 1 },
 });

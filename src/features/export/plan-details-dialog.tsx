@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useFormState, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { FormModal } from './form-modal';
 import { createFormSchema, getFormValues, type PlanDetailsFormValues } from './plan-details-form';
 import type { Units } from '../../engine/units/units';
 import { useProject, useProjectActions } from '../../project/project-context';
@@ -76,60 +77,54 @@ export function PlanDetailsDialog({ onClose }: { onClose: () => void }): ReactEl
     onClose();
   });
 
-  if (isConfirmingDiscard) {
-    return (
-      <Dialog
-        title="Discard your changes?"
-        message="What you typed in Plan details has not been saved."
-        confirmLabel="Discard"
-        confirmVariant="destructive"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    );
-  }
   return (
-    <Dialog
+    <FormModal
       title="Plan details"
-      message="Optional. They appear on every sheet."
-      confirmLabel="Save"
-      onConfirm={saveDetails}
+      onSave={saveDetails}
       onCancel={() => (isDirty ? setIsConfirmingDiscard(true) : onClose())}
     >
-      <View style={styles.fields}>
-        {TEXT_FIELDS.map(({ name, ...labels }) => (
-          <Controller
-            key={name}
-            control={control}
-            name={name}
-            render={({ field, fieldState }) => (
-              <TextField
-                {...labels}
-                ref={field.ref}
-                autoCapitalize="words"
-                returnKeyType="done"
-                value={field.value}
-                onChangeText={field.onChange}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
-        ))}
-        <SwitchRow
-          label="Site plan"
-          hint="Most permit offices ask for one"
-          value={hasLot}
-          onChange={(value) => setValue('hasLot', value, { shouldDirty: true })}
+      <Text color="textMuted">Optional. They appear on every sheet.</Text>
+      {TEXT_FIELDS.map(({ name, ...labels }) => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <TextField
+              {...labels}
+              ref={field.ref}
+              autoCapitalize="words"
+              returnKeyType="done"
+              value={field.value}
+              onChangeText={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
         />
-        {hasLot && <LotFields control={control} units={units} />}
-      </View>
-    </Dialog>
+      ))}
+      <SwitchRow
+        label="Site plan"
+        hint="Most permit offices ask for one"
+        value={hasLot}
+        onChange={(value) => setValue('hasLot', value, { shouldDirty: true })}
+      />
+      {hasLot && <LotFields control={control} units={units} />}
+      {isConfirmingDiscard && (
+        <Dialog
+          title="Discard your changes?"
+          message="What you typed in Plan details has not been saved."
+          confirmLabel="Discard"
+          confirmVariant="destructive"
+          cancelLabel="Keep editing"
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </FormModal>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACING.md },
   lotFields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   lotField: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,7 @@ import type { Sheet } from '../../plan-set/plan-set';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
+import { WindowModal } from '../../ui/window-modal';
 
 type SheetViewerProps = {
   /** The sheets that the user may see. */
@@ -43,14 +44,7 @@ export function SheetViewer({
   );
   const sheet = sheets[index];
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label="Sheet viewer"
-      onRequestClose={onClose}
-    >
+    <WindowModal label="Sheet viewer" onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.viewer}>
         <View style={[styles.bar, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
           <View style={styles.barContent}>
@@ -94,7 +88,7 @@ export function SheetViewer({
           )}
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </WindowModal>
   );
 }
 

@@ -7,7 +7,7 @@ import { sumItems } from '../../engine/materials/collections';
 /** Content whose height is known before its position. `origin` is its top left corner. */
 export type Block = { height: number; draw: (origin: ViewPoint) => SheetElement[] };
 
-export const ANCHOR_FRACTIONS: Record<TextAnchor, number> = { start: 0, middle: 0.5, end: 1 };
+const ANCHOR_FRACTIONS: Record<TextAnchor, number> = { start: 0, middle: 0.5, end: 1 };
 
 export function createSpacer(height: number): Block {
   return { height, draw: () => [] };

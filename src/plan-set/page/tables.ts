@@ -1,4 +1,4 @@
-import { createParagraph, createSpacer, stackBlocks, type Block } from './blocks';
+import { createLinesBlock, createParagraph, createSpacer, stackBlocks, type Block } from './blocks';
 import { divideIntoColumns } from './page-layout';
 import {
   createFrame,
@@ -33,9 +33,11 @@ function createRow(cells: readonly Cell[], columns: readonly Column[], width: nu
   const blocks = cells.map((cell, index) => {
     const { style = TEXT_STYLES.note, anchor } = columns[index];
     const cellWidth = getWidth(frames[index]);
-    return typeof cell === 'string'
-      ? createParagraph(cell, style, cellWidth, anchor)
-      : cell(cellWidth);
+    if (typeof cell !== 'string') return cell(cellWidth);
+    // A right-aligned cell is a quantity. It extends into the gap instead of wrapping.
+    return anchor === 'end'
+      ? createLinesBlock({ lines: [cell], style }, cellWidth, anchor)
+      : createParagraph(cell, style, cellWidth, anchor);
   });
   const height = Math.max(...blocks.map((block) => block.height)) + 2 * ROW_PADDING;
   return {

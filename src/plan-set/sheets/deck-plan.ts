@@ -1,4 +1,5 @@
-import type { DeckModel } from '../../engine/deck-model';
+import { listInteriorPoints } from './interior-points';
+import { createLegend } from './legend';
 import {
   addCornerMarks,
   createEdgeTable,
@@ -13,8 +14,8 @@ import {
   drawOrigin,
   getDeckFitItems,
   ORIGIN_PAINT,
+  getEdgeDimensionFitItems,
 } from './plan-layers';
-import { createLegend } from './legend';
 import {
   createPlanView,
   drawPlanSheet,
@@ -23,23 +24,21 @@ import {
   type PlanView,
 } from './plan-view';
 import type { DrawingPath } from '../../drawing/drawing';
-import { listInteriorPoints } from './interior-points';
 import {
   describeDecking,
   describeGuard,
   describeLanding,
   describeSteps,
+  hasGuard,
 } from '../../drawing/part-descriptions';
 import { drawPolygons } from '../../drawing/paths';
-import { getDimensionFitItems } from '../../drawing/plan/edge-dimensions';
 import type { PlanModel } from '../../drawing/plan/plan-model';
 import { drawLandings, drawStairArrows, drawTreads } from '../../drawing/plan/stair-layers';
 import { drawDecking, drawMembers, filterMembers } from '../../drawing/plan/structure-layers';
 import { createFitItems } from '../../drawing/viewport';
+import type { DeckModel } from '../../engine/deck-model';
 import { getDeckingDirection } from '../../engine/decking/generate-decking';
-
 import { getBounds } from '../../engine/geometry/bounds';
-
 import { getConvexHull } from '../../engine/geometry/convex';
 import { getEdgePoint, projectOntoEdge } from '../../engine/geometry/edge-coordinates';
 import { getDistance, movePoint, type Point } from '../../engine/geometry/point';
@@ -150,7 +149,7 @@ function createDeckTables({ model, units }: PlanSetInput, datumNote?: string): T
         paint: DECK_PAINT,
         text: `${describeDecking(properties)}, ${angle} to the joists. Boards run with the arrow`,
       },
-      properties.railing && { symbol: 'bar', paint: GUARD_PAINT, text: describeGuard(units) },
+      hasGuard(model) && { symbol: 'bar', paint: GUARD_PAINT, text: describeGuard(units) },
       model.members.some(({ type }) => type === 'railpost' || type === 'roof_post') && {
         symbol: 'square',
         paint: PAINTS.solid,
@@ -177,7 +176,7 @@ function createDeckTables({ model, units }: PlanSetInput, datumNote?: string): T
       `Overall size ${size}, ${formatArea(getArea(vertices), units)}.`,
       `The top of the decking is ${formatExactLength(properties.heightMm, units)} above grade.`,
       'Dimensions are to the outer face of the frame.',
-      ...(properties.railing ? [] : ['This deck is drawn without a guard.']),
+      ...(hasGuard(model) ? [] : ['This deck is drawn without a guard.']),
       ...new Set(
         model.stairFlights.map((stairFlight) =>
           describeStairPosition(stairFlight, vertices, units),
@@ -203,7 +202,7 @@ function drawDeckPlan(
   const dimensionOptions = createEdgeDimensionOptions(units, true);
   const items = [
     ...getDeckFitItems(plan),
-    ...getDimensionFitItems(plan, dimensionOptions),
+    ...getEdgeDimensionFitItems(plan, dimensionOptions),
     ...createFitItems([...eaves, ...stairFlights.flatMap(({ landing }) => landing)]),
   ];
   const view = createPlanView(items, tables, units);

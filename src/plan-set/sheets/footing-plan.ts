@@ -1,5 +1,5 @@
-import { drawHouseStrip, drawOrigin, ORIGIN_PAINT } from './plan-layers';
 import { createLegend } from './legend';
+import { drawHouseStrip, drawOrigin, ORIGIN_PAINT } from './plan-layers';
 import {
   createPlanView,
   drawPlanSheet,

@@ -4,20 +4,20 @@ import {
   createBeamSchedule,
   groupBeams,
 } from './framing-annotations';
+import { listInteriorPoints } from './interior-points';
+import { createLegend } from './legend';
+import { isOutlineSquare } from './outline-table';
 import {
   addEdgeDimensions,
   addHouseLabel,
   createEdgeDimensionOptions,
   drawHouseStrip,
   getDeckFitItems,
+  getEdgeDimensionFitItems,
 } from './plan-layers';
-import { createLegend } from './legend';
-import { isOutlineSquare } from './outline-table';
 import { createPlanView, drawPlanSheet, placeSchedule, type PlanSheet } from './plan-view';
-
 import type { DrawingPath, Paint } from '../../drawing/drawing';
 import { describeJoists, formatMemberSizes } from '../../drawing/part-descriptions';
-import { getDimensionFitItems } from '../../drawing/plan/edge-dimensions';
 import { drawMarkedParts, getMarkedSegments } from '../../drawing/plan/issue-layers';
 import type { PlanModel } from '../../drawing/plan/plan-model';
 import { drawFootings, drawMembers, filterMembers } from '../../drawing/plan/structure-layers';
@@ -29,7 +29,8 @@ import { interpolatePoints } from '../../engine/geometry/point';
 import { MATERIAL_NAMES } from '../../engine/materials/material-labels';
 import type { MemberType } from '../../engine/members/member';
 import { getMemberFootprint } from '../../engine/members/member-prism';
-import { listInteriorPoints } from './interior-points';
+import { formatLength } from '../../engine/units/format';
+import type { Units } from '../../engine/units/units';
 import { LABEL_STYLES } from '../annotation/annotator';
 import { drawCrosses } from '../annotation/symbols';
 import { COLORS, PAINTS, scalePaint } from '../page/sheet-theme';
@@ -60,6 +61,14 @@ function drawWeakMembers(
     ...drawMarkedParts(framing, weakIds, viewport, scalePaint(WEAK_PAINT, viewport)),
     drawCrosses(centers, WEAK_PAINT),
   ];
+}
+
+function describeJoistSpans({ loadPath: { joists } }: Framing, units: Units): string {
+  const spanMm = Math.max(0, ...joists.map((joist) => joist.spanMm));
+  const cantileverMm = Math.max(0, ...joists.map((joist) => joist.cantileverMm));
+  const cantilever =
+    cantileverMm > 0 ? `, and cantilever up to ${formatLength(cantileverMm, units)}` : '';
+  return `Joists span up to ${formatLength(spanMm, units)}${cantilever}.`;
 }
 
 function createFramingTables({ model, units }: PlanSetInput, hasWeakMembers: boolean): Table[] {
@@ -104,6 +113,7 @@ function createFramingTables({ model, units }: PlanSetInput, hasWeakMembers: boo
     ]),
     createNotesTable('Notes', [
       `Framing is ${MATERIAL_NAMES[properties.species]}, No. 2 or better, treated or naturally durable.`,
+      describeJoistSpans(model.framing, units),
       'Spans run between the face of a ledger and the centers of beams and posts.',
       ...(memberTypes.has('rim') ? [`Rims are ${formatSize('rim')}.`] : []),
 
@@ -130,7 +140,7 @@ export function createFramingPlan(input: PlanSetInput, plan: PlanModel): PlanShe
   // The dimension of an angled edge would be confused with the span of the beam under it.
   const hasEdgeDimensions = isOutlineSquare(plan);
   const labelItems = hasEdgeDimensions
-    ? getDimensionFitItems(plan, dimensionOptions)
+    ? getEdgeDimensionFitItems(plan, dimensionOptions)
     : createFitItems(design.vertices, BEAM_MARK_MARGIN);
   const view = createPlanView([...getDeckFitItems(plan), ...labelItems], tables, units);
   const { viewport, annotator } = view;

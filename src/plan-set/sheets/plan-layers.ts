@@ -4,16 +4,17 @@ import type { DrawingPath } from '../../drawing/drawing';
 import { expandBox, getBoxCorners } from '../../drawing/figure-shapes';
 import { drawPolygons, drawSegments } from '../../drawing/paths';
 import {
+  getDimensionFitItems,
   layoutEdgeDimensions,
   type EdgeDimensionOptions,
 } from '../../drawing/plan/edge-dimensions';
 import { extendHouseWings, findLongestHouseEdge } from '../../drawing/plan/house-layers';
 import type { PlanModel } from '../../drawing/plan/plan-model';
 import { convertToView, createFitItems, type FitItem, type Viewport } from '../../drawing/viewport';
-import { getBounds } from '../../engine/geometry/bounds';
+import { getBounds, getBoundsCenter } from '../../engine/geometry/bounds';
 import { clipPolygonToConvex } from '../../engine/geometry/convex';
 import { clipEdgeLine, getEdgePoint } from '../../engine/geometry/edge-coordinates';
-import type { Point } from '../../engine/geometry/point';
+import { movePoint, type Point } from '../../engine/geometry/point';
 import { getEdges } from '../../engine/geometry/polygon';
 import type { Units } from '../../engine/units/units';
 import { LABEL_STYLES } from '../annotation/annotator';
@@ -49,6 +50,22 @@ export function createEdgeDimensionOptions(
   hasLandings: boolean,
 ): EdgeDimensionOptions {
   return { units, style: LABEL_STYLES.edge, gap: 6, minEdgeLength: 30, hasLandings };
+}
+
+/** Returns the space of the labels, and of the ends of the lines, which an angled edge extends. */
+export function getEdgeDimensionFitItems(
+  plan: PlanModel,
+  options: EdgeDimensionOptions,
+): FitItem[] {
+  return getDimensionFitItems(plan, options).flatMap((labelItem, edgeIndex) => {
+    const { direction, lengthMm } = plan.edges[edgeIndex];
+    const extent = getBounds([getBoundsCenter(labelItem.extent)]);
+    const endItems = [-lengthMm / 2, lengthMm / 2].map((distanceMm) => ({
+      anchor: movePoint(labelItem.anchor, direction, distanceMm),
+      extent,
+    }));
+    return [labelItem, ...endItems];
+  });
 }
 
 /** Returns the number of edges that had room for a dimension. */
