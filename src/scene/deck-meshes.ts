@@ -30,7 +30,9 @@ const POST_BASE = { heightMm: 75, thicknessMm: 3, color: new Color('#9aa0a4') };
 const ROOFING = { shingleThicknessMm: 20, sheathingThicknessMm: 12.7 };
 
 function isFinishMember({ category, type }: FramingMember): boolean {
-  return category === 'decking' || category === 'railing' || type === 'tread' || type === 'riser';
+  return (
+    category === 'decking' || category === 'railing' || ['tread', 'nosing', 'riser'].includes(type)
+  );
 }
 
 function addMembers(builders: Builders, { model, mode, weakMemberIds }: SceneContent): void {

@@ -16,12 +16,12 @@ function prepareCapture() {
   return { gl, design: createDesign({ shape: 'straight', attachment: 'house' }) };
 }
 
-test('captureDeckImage returns a JPEG of 1320 x 880 pixels', async () => {
+test('captureDeckImage returns a JPEG of 1080 x 720 pixels', async () => {
   const dataUri = await captureDeckImage(prepareCapture().design);
   const { width, height } = decode(
     Buffer.from(dataUri.replace('data:image/jpeg;base64,', ''), 'base64'),
   );
-  expect([width, height]).toEqual([1320, 880]);
+  expect([width, height]).toEqual([1080, 720]);
 });
 
 test('concurrent captures of one design share one context', async () => {

@@ -4,8 +4,8 @@ import type { DeckDesign } from '../../engine/design/deck-design';
 import { captureFinishedDeck } from '../../scene/rendering/capture-finished-deck';
 import { getDeckModel } from '../engine-cache';
 
-/** In pixels. */
-export const DECK_IMAGE_SIZE = { width: 1320, height: 880 };
+/** In pixels. Encoding blocks the JavaScript thread in proportion to the area. */
+const DECK_IMAGE_SIZE = { width: 1080, height: 720 };
 
 let latestCapture: { design: DeckDesign; dataUri: Promise<string> } | null = null;
 

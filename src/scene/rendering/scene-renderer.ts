@@ -18,7 +18,7 @@ export type FrameQuality = 'draft' | 'final';
 /** `scale` is the number of samples along each side of an output pixel. */
 const SAMPLING_LIMITS: Record<FrameQuality, { scale: number; sampleCount: number }> = {
   draft: { scale: 1, sampleCount: 2_000_000 },
-  final: { scale: 1.5, sampleCount: 5_000_000 },
+  final: { scale: 2, sampleCount: 5_000_000 },
 };
 
 export function scaleSize({ width, height }: Size, scale: number): Size {
