@@ -1,5 +1,9 @@
 import type { Segment } from '../../engine/geometry/segment';
-import { getFlightCrossLine, getFlightPoint } from '../../engine/stairs/stair-dimensions';
+import {
+  getFlightCrossLine,
+  getFlightPoint,
+  getNosingRunMm,
+} from '../../engine/stairs/stair-dimensions';
 import type { StairFlight } from '../../engine/stairs/stair-flight';
 import type { DrawingPath, Paint } from '../drawing';
 import { drawPolygons, drawSegments } from '../paths';
@@ -16,7 +20,7 @@ export function drawTreads(
 ): DrawingPath {
   const nosings = flights.flatMap((flight) =>
     Array.from({ length: flight.risers - 2 }, (_, index) =>
-      getFlightCrossLine(flight, (index + 1) * flight.treadRunMm),
+      getFlightCrossLine(flight, getNosingRunMm(index + 1)),
     ),
   );
   const rectangles = drawPolygons(

@@ -1,5 +1,7 @@
+import { selectFloorMembers } from './post-positions';
 import {
   convertToInches,
+  createOutlineDesign,
   createShapeDesign,
   filterMembers,
   FRONT_STAIR,
@@ -7,7 +9,7 @@ import {
   getHeightsIn,
 } from '../../../test/fixtures/finish-fixtures';
 import { buildDeckModel } from '../deck-model';
-import type { DeckDesign } from '../design/deck-design';
+import { SHAPES, type DeckDesign } from '../design/deck-design';
 import { doesPolygonOverlapConvex } from '../geometry/convex';
 import type { MemberType } from '../members/member';
 import { getMemberFootprint } from '../members/member-prism';
@@ -60,13 +62,38 @@ describe.each([6.5, 12.5, 16, 18.5, 31])('an outer edge of %d ft', (widthFt) => 
   });
 });
 
-test('no post intersects a joist', () => {
-  const design = createShapeDesign('straight', { stairs: [{ ...FRONT_STAIR, offsetMm: 1650 }] });
-  const joists = generateMembers(design, 'joist').map(getMemberFootprint);
-  const intersecting = generateMembers(design, 'railpost').filter((post) =>
-    joists.some((joist) => doesPolygonOverlapConvex(joist, getMemberFootprint(post))),
+test.each<[string, DeckDesign]>([
+  [
+    'a stair opening',
+    createShapeDesign('straight', { stairs: [{ ...FRONT_STAIR, offsetMm: 1650 }] }),
+  ],
+  ['a doubled end joist', createShapeDesign('straight', {}, [16.15, 12])],
+  ...SHAPES.map((shape): [string, DeckDesign] => [
+    `the ${shape} outline`,
+    createShapeDesign(shape),
+  ]),
+])('no post intersects the frame of a deck with %s', (_, design) => {
+  const { members } = buildDeckModel(design);
+  const footprints = selectFloorMembers(members).map(getMemberFootprint);
+
+  const intersecting = filterMembers(members, 'railpost').filter((post) =>
+    footprints.some((footprint) => doesPolygonOverlapConvex(footprint, getMemberFootprint(post))),
   );
   expect(intersecting).toEqual([]);
+});
+
+test('each bolted post has a block between the joists', () => {
+  const blocks = generateMembers(straightDesign, 'blocking');
+
+  expect(blocks.filter((block) => block.category === 'railing')).toHaveLength(8);
+});
+
+test('the block of a post on an end joist runs beside it to the next joist', () => {
+  const blockBoundsIn = generateMembers(straightDesign, 'blocking')
+    .map(getMemberFootprint)
+    .map(getBoundsIn);
+
+  expect(blockBoundsIn).toContainEqual([1.5, 5, 15.25, 6.5]);
 });
 
 test('a post closes the gap between the house and a stair 4 in from it', () => {
@@ -89,4 +116,26 @@ test('a cap over 20 ft is spliced', () => {
 
 test('the roof posts of a gazebo replace its corner guard posts', () => {
   expect(generateMembers(createShapeDesign('gazebo', {}, [10, 10]), 'railpost')).toEqual([]);
+});
+
+describe('a corner that a joist passes through', () => {
+  // prettier-ignore
+  const design = createOutlineDesign([[0, 0], [16, 0], [16, 10], [8, 14], [0, 10]], [0]);
+  const getCornerBoundsIn = (type: MemberType) =>
+    generateMembers(design, type)
+      .map((member) => getBoundsIn(getMemberFootprint(member)))
+      .filter(([minX, , maxX]) => minX > 84 && maxX < 108);
+
+  test('has a post on each side of the joist', () => {
+    expect(getCornerBoundsIn('railpost')).toHaveLength(2);
+  });
+
+  test('has no opening of 4 in', () => {
+    const bounds = [...getCornerBoundsIn('railpost'), ...getCornerBoundsIn('baluster')].sort(
+      (a, b) => a[0] - b[0],
+    );
+
+    const gapsIn = bounds.slice(1).map(([minX], index) => minX - bounds[index][2]);
+    expect(Math.max(...gapsIn)).toBeLessThan(4);
+  });
 });

@@ -13,9 +13,21 @@ export const HANDRAIL_HEIGHT_MM = 889;
 export const MIN_HANDRAIL_RISER_COUNT = 4;
 
 export const GUARD_POST_WIDTH_MM = LUMBER_SECTIONS['4x4'].widthMm;
+export const HALF_GUARD_POST_MM = GUARD_POST_WIDTH_MM / 2;
+export const HANDRAIL_WIDTH_MM = LUMBER_SECTIONS['2x2'].widthMm;
 export const BALUSTER_WIDTH_MM = LUMBER_SECTIONS['2x2'].widthMm;
 /** Rails stand on edge inside the centerline of the guard, and balusters outside it. */
 export const RAIL_SECTION = LUMBER_SECTIONS['2x4'];
 export const CAP_SECTION = LUMBER_SECTIONS['2x6'];
 /** Distance from the outline to the centerline. Posts are bolted to the inner face of the rim. */
 export const GUARD_INSET_MM = FRAMING_THICKNESS_MM + GUARD_POST_WIDTH_MM / 2;
+
+/** Distance from the centerline of a stair guard to the inner edge of its cap: 2 1/4 in. */
+export const STAIR_CAP_PROJECTION_MM = 57.15;
+
+/** IRC R311.7.8.3: 1 1/2 in between the handrail and the cap. */
+const HANDRAIL_CLEARANCE_MM = 38.1;
+
+/** Distance from the centerline of a stair guard to the inner face of its handrail. */
+export const HANDRAIL_PROJECTION_MM =
+  STAIR_CAP_PROJECTION_MM + HANDRAIL_CLEARANCE_MM + HANDRAIL_WIDTH_MM;

@@ -1,6 +1,6 @@
-import { CAP_SECTION, GUARD_INSET_MM, GUARD_POST_WIDTH_MM, RAIL_SECTION } from './guard-dimensions';
+import { CAP_SECTION, GUARD_INSET_MM, HALF_GUARD_POST_MM, RAIL_SECTION } from './guard-dimensions';
 import { spliceOverPosts } from './guard-parts';
-import type { PostedRun } from './guard-posts';
+import type { GuardRunLayout } from './guard-posts';
 import { clipPolygonToHalfPlane, type Interval } from '../geometry/clipping';
 import { clipEdgeLine, getEdgePoint, projectOntoEdge } from '../geometry/edge-coordinates';
 import { getDotProduct, interpolatePoints, type Point } from '../geometry/point';
@@ -12,6 +12,9 @@ import { getMemberFootprint } from '../members/member-prism';
 
 /** Returns the position along the edge of one end of a board, at `offsetMm` outside the centerline. */
 type EndLocator = (offsetMm: number) => number;
+
+/** The part of a run between two posts. A null post is the end of the run, beyond its last post. */
+export type GuardBay = { start: FramingMember | null; end: FramingMember | null };
 
 /** The point of a sharp miter is cut off 12 in beyond its post. */
 const MAX_CAP_OVERHANG_MM = 304.8;
@@ -58,44 +61,43 @@ function cutBoard(polygon: Point[], point: Point, axis: Point, side: 1 | -1): Po
   return clipPolygonToHalfPlane(polygon, normal, getDotProduct(point, normal));
 }
 
-/** Returns a rail that is cut to the faces of two posts, and mitered where a sharp corner needs it. */
-export function createRailFootprint(
-  run: PostedRun,
-  start: FramingMember,
-  end: FramingMember,
-): Point[] {
-  const { edge, previousDirection, nextDirection } = run;
+/** Locates the first (`side` -1) or last (`side` 1) end of `run`: its miter, or else a square end. */
+export function createRunEndLocator(
+  { edge, along, first, last }: GuardRunLayout,
+  side: 1 | -1,
+): EndLocator {
+  const endMm = side === 1 ? along.max : along.min;
+  const { neighborDirection } = side === 1 ? last : first;
+  if (!neighborDirection) return () => endMm + side * HALF_GUARD_POST_MM;
+
+  const normal = getMiterNormal(edge.direction, neighborDirection);
+  const skew = getDotProduct(normal, edge.outwardNormal) / getDotProduct(normal, edge.direction);
+  return (offsetMm) => endMm - offsetMm * skew;
+}
+
+/** Returns a rail that is cut to the faces of the posts of `bay`, and to the miters of `run`. */
+export function createRailFootprint(run: GuardRunLayout, { start, end }: GuardBay): Point[] {
+  const { edge, first, last } = run;
   let rail = createBoard(
     edge,
     { min: -RAIL_SECTION.thicknessMm, max: 0 },
-    (offsetMm) => getPostRange(edge, start, offsetMm).max,
-    (offsetMm) => getPostRange(edge, end, offsetMm).min,
+    start ? (offsetMm) => getPostRange(edge, start, offsetMm).max : createRunEndLocator(run, -1),
+    end ? (offsetMm) => getPostRange(edge, end, offsetMm).min : createRunEndLocator(run, 1),
   );
-  if (previousDirection) {
-    rail = cutBoard(rail, run.start, getMiterNormal(previousDirection, edge.direction), 1);
+  if (first.neighborDirection) {
+    rail = cutBoard(rail, run.start, getMiterNormal(first.neighborDirection, edge.direction), 1);
   }
-  if (nextDirection) {
-    rail = cutBoard(rail, run.end, getMiterNormal(edge.direction, nextDirection), -1);
+  if (last.neighborDirection) {
+    rail = cutBoard(rail, run.end, getMiterNormal(edge.direction, last.neighborDirection), -1);
   }
   return rail;
 }
 
-/** Locates the first (`side` -1) or last (`side` 1) end of a cap that covers its end post. */
-function createCapEndLocator(run: PostedRun, side: 1 | -1): EndLocator {
-  const { edge, postsMm } = run;
-  const postMm = side === 1 ? postsMm[postsMm.length - 1] : postsMm[0];
-  const neighborDirection = side === 1 ? run.nextDirection : run.previousDirection;
-  if (!neighborDirection) return () => postMm + (side * GUARD_POST_WIDTH_MM) / 2;
-  const normal = getMiterNormal(edge.direction, neighborDirection);
-  const skew = getDotProduct(normal, edge.outwardNormal) / getDotProduct(normal, edge.direction);
-  return (offsetMm) => postMm - offsetMm * skew;
-}
-
 /** Returns the cap of `run` in one piece: mitered at a corner, or butted to a roof post. */
-function createCapOutline(run: PostedRun, start: FramingMember, end: FramingMember): Point[] {
+function createCapOutline(run: GuardRunLayout, start: FramingMember, end: FramingMember): Point[] {
   const { edge } = run;
-  const getStartMm = createCapEndLocator(run, -1);
-  const getEndMm = createCapEndLocator(run, 1);
+  const getStartMm = createRunEndLocator(run, -1);
+  const getEndMm = createRunEndLocator(run, 1);
   return createBoard(
     edge,
     { min: -CAP_SECTION.widthMm / 2, max: CAP_SECTION.widthMm / 2 },
@@ -109,15 +111,16 @@ function createCapOutline(run: PostedRun, start: FramingMember, end: FramingMemb
 }
 
 /** Returns the boards of the cap of `run`, spliced over posts. */
-export function createCapFootprints(run: PostedRun, posts: FramingMember[]): Point[][] {
-  const { edge, postsMm } = run;
+export function createCapFootprints(run: GuardRunLayout, posts: FramingMember[]): Point[][] {
+  const { edge, along, innerPosts } = run;
+  const innerPostsMm = innerPosts.map(({ center }) => projectOntoEdge(edge, [center]).min);
   const cap = createCapOutline(run, posts[0], posts[posts.length - 1]);
   const extent = projectOntoEdge(edge, cap);
   const span = {
-    min: Math.max(extent.min, postsMm[0] - MAX_CAP_OVERHANG_MM),
-    max: Math.min(extent.max, postsMm[postsMm.length - 1] + MAX_CAP_OVERHANG_MM),
+    min: Math.max(extent.min, along.min - MAX_CAP_OVERHANG_MM),
+    max: Math.min(extent.max, along.max + MAX_CAP_OVERHANG_MM),
   };
-  return spliceOverPosts(span, postsMm.slice(1, -1), MAX_STOCK_LENGTH_MM).map(({ min, max }) => {
+  return spliceOverPosts(span, innerPostsMm, MAX_STOCK_LENGTH_MM).map(({ min, max }) => {
     const remainder = cutBoard(cap, getEdgePoint(edge, min, 0), edge.direction, 1);
     return cutBoard(remainder, getEdgePoint(edge, max, 0), edge.direction, -1);
   });

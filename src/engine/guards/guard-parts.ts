@@ -1,15 +1,15 @@
 import { BALUSTER_WIDTH_MM, MAX_BALUSTER_GAP_MM } from './guard-dimensions';
-import type { Species } from '../design/deck-design';
+import type { DeckProperties } from '../design/deck-design';
 import type { Interval } from '../geometry/clipping';
 import { divideEvenly } from '../geometry/divide-evenly';
 import type { MemberKind } from '../members/member-builder';
 
 export type GuardKinds = Record<
-  'post' | 'rail' | 'cap' | 'baluster' | 'handrail' | 'standoff',
+  'post' | 'rail' | 'cap' | 'baluster' | 'handrail' | 'standoff' | 'block',
   MemberKind
 >;
 
-export function createGuardKinds(material: Species): GuardKinds {
+export function createGuardKinds({ species: material, joistSize }: DeckProperties): GuardKinds {
   const category = 'railing';
   return {
     post: { type: 'railpost', category, material, size: '4x4' },
@@ -17,6 +17,7 @@ export function createGuardKinds(material: Species): GuardKinds {
     cap: { type: 'rail_cap', category, material, size: '2x6' },
     baluster: { type: 'baluster', category, material, size: '2x2' },
     handrail: { type: 'handrail', category, material, size: '2x2' },
+    block: { type: 'blocking', category, material, size: joistSize },
     standoff: { type: 'handrail_block', category, material, size: '2x6' },
   };
 }

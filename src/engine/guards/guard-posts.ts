@@ -1,96 +1,130 @@
-import { GUARD_INSET_MM, GUARD_POST_WIDTH_MM, MAX_GUARD_POST_SPACING_MM } from './guard-dimensions';
+import {
+  GUARD_INSET_MM,
+  GUARD_POST_WIDTH_MM,
+  HALF_GUARD_POST_MM,
+  MAX_GUARD_POST_SPACING_MM,
+} from './guard-dimensions';
 import type { GuardRun } from './layout-guards';
-import type { Interval } from '../geometry/clipping';
+import { findClearPosition, type FramedRun, type PostPosition } from './post-positions';
+import { getCyclicItem } from '../framing/boundary';
 import { divideEvenly } from '../geometry/divide-evenly';
-import { getDistance, getDotProduct, type Point } from '../geometry/point';
-import type { Edge } from '../geometry/polygon';
+import { getEdgePoint, projectOntoEdge } from '../geometry/edge-coordinates';
+import { getDistance, type Point } from '../geometry/point';
 import type { FramingMember } from '../members/member';
 import { TOLERANCE_MM } from '../units/units';
 
-/** A run with its posts. A neighbor's direction is present where the run shares a corner post. */
-export type PostedRun = GuardRun & {
-  /** Ascending post centers, measured from the start of the edge. */
-  postsMm: number[];
-  previousDirection?: Point;
-  nextDirection?: Point;
+export type GuardPost = { center: Point; widthDirection: Point };
+
+/** One end of a run. */
+type RunEnd = {
+  post: GuardPost;
+  /** The direction of the run that this end meets at a corner; null at a stair or the house. */
+  neighborDirection: Point | null;
+  /** True when `post` serves both runs. Otherwise the rails continue past it to the end. */
+  isShared: boolean;
 };
 
-/** The furthest that a post moves to clear a joist: the width of both, 5 in. */
-const MAX_POST_SHIFT_MM = 127;
-/** A post that overlaps a joist by less only touches it. */
-const TOUCH_EPSILON_MM = 1e-3;
+export type GuardRunLayout = FramedRun & {
+  first: RunEnd;
+  last: RunEnd;
+  /** The posts between the two ends, in order. */
+  innerPosts: GuardPost[];
+};
 
-/** Returns the ranges of post centers along `edge` at which a post would intersect an obstacle. */
-function findBlockedRanges(edge: Edge, obstacles: FramingMember[]): Interval[] {
-  const { direction, outwardNormal } = edge;
-  const originMm = getDotProduct(edge.start, direction);
-  const centerlineMm = getDotProduct(edge.start, outwardNormal) - GUARD_INSET_MM;
-  const ranges: Interval[] = [];
-  for (const { start, end, widthMm } of obstacles) {
-    const startOffsetMm = getDotProduct(start, outwardNormal) - centerlineMm;
-    const endOffsetMm = getDotProduct(end, outwardNormal) - centerlineMm;
-    if (startOffsetMm * endOffsetMm > -TOLERANCE_MM) continue;
-    const startMm = getDotProduct(start, direction);
-    const skew = (getDotProduct(end, direction) - startMm) / (endOffsetMm - startOffsetMm);
-    const crossingMm = startMm - startOffsetMm * skew - originMm;
-    const blockedMm = GUARD_POST_WIDTH_MM * (1 + Math.abs(skew)) + widthMm * Math.hypot(1, skew);
-    ranges.push({ min: crossingMm - blockedMm / 2, max: crossingMm + blockedMm / 2 });
-  }
-  return ranges;
+/** Posts closer than their diagonal could intersect, so one post serves both positions. */
+const MIN_POST_DISTANCE_MM = GUARD_POST_WIDTH_MM * Math.SQRT2;
+
+/** The furthest that a post moves: 10 in, which clears a joist that meets the edge at 45 degrees. */
+const MAX_POST_SHIFT_MM = 254;
+
+/** Distance from a corner at which the separate posts of its two runs clear each other: 4 in. */
+const CORNER_SETBACK_MM = 101.6;
+
+export function findCoincidentPost(
+  posts: readonly FramingMember[],
+  center: Point,
+): FramingMember | undefined {
+  return posts.find((post) => getDistance(post.start, center) < MIN_POST_DISTANCE_MM);
 }
 
-/** Returns the nearest center within `allowed` that is beside the obstacle at `postMm`, if any. */
-function shiftOffObstacle(postMm: number, blockedRanges: Interval[], allowed: Interval): number {
-  const blocked = blockedRanges.find(
-    ({ min, max }) => min + TOUCH_EPSILON_MM < postMm && postMm < max - TOUCH_EPSILON_MM,
-  );
-  if (!blocked) return postMm;
-  const isMinNearer = postMm - blocked.min < blocked.max - postMm + TOLERANCE_MM;
-  const shiftedMm = (isMinNearer ? [blocked.min, blocked.max] : [blocked.max, blocked.min]).find(
-    (centerMm) =>
-      centerMm >= allowed.min &&
-      centerMm <= allowed.max &&
-      Math.abs(centerMm - postMm) <= MAX_POST_SHIFT_MM,
-  );
-  return shiftedMm ?? postMm;
+/** Returns a post that is square to `edge`, so that it can be bolted to the rim. */
+function createPost({ edge }: GuardRun, { alongMm, insetMm }: PostPosition): GuardPost {
+  return {
+    center: getEdgePoint(edge, alongMm, -GUARD_INSET_MM - insetMm),
+    widthDirection: edge.direction,
+  };
 }
 
-/** Returns posts at both ends of `span` and between them, outside `blockedRanges`. */
-function spacePosts(span: Interval, blockedRanges: Interval[]): number[] {
-  const layoutPosts = (spacingMm: number): number[] => [
-    span.min,
-    ...divideEvenly(span.min, span.max, spacingMm)
-      .slice(1, -1)
-      .map((postMm) => shiftOffObstacle(postMm, blockedRanges, span)),
-    span.max,
+/** Returns a post at the nearest clear position, or at targetMm where there is none. */
+function layoutPost(run: FramedRun, targetMm: number): GuardPost {
+  return createPost(
+    run,
+    findClearPosition(run, targetMm, MAX_POST_SHIFT_MM) ?? { alongMm: targetMm, insetMm: 0 },
+  );
+}
+
+/** Returns the post that two runs share, or null where a joist at the corner requires one for each. */
+function layoutCornerPost(
+  run: FramedRun,
+  next: FramedRun,
+  roofPosts: readonly FramingMember[],
+): GuardPost | null {
+  const centeredPost = createPost(run, { alongMm: run.along.max, insetMm: 0 });
+  if (findCoincidentPost(roofPosts, run.end)) return centeredPost;
+
+  const ends = [
+    { owner: run, endMm: run.along.max },
+    { owner: next, endMm: next.along.min },
   ];
-  const postsMm = layoutPosts(MAX_GUARD_POST_SPACING_MM);
-  const hasLongBay = postsMm.some(
-    (postMm, index) =>
-      index > 0 && postMm - postsMm[index - 1] > MAX_GUARD_POST_SPACING_MM + TOLERANCE_MM,
-  );
-  return hasLongBay ? layoutPosts(MAX_GUARD_POST_SPACING_MM - 2 * MAX_POST_SHIFT_MM) : postsMm;
+  if (next.edge.lengthMm > run.edge.lengthMm + TOLERANCE_MM) ends.reverse();
+  for (const { owner, endMm } of ends) {
+    const position = findClearPosition(owner, endMm, HALF_GUARD_POST_MM);
+    if (position) return createPost(owner, position);
+  }
+  return ends.every(({ owner, endMm }) => findClearPosition(owner, endMm, MAX_POST_SHIFT_MM))
+    ? null
+    : centeredPost;
 }
 
-/** Every post except a corner post moves aside for `obstacles`: the joists and the blocking. */
-export function layoutGuardPosts(runs: GuardRun[], obstacles: FramingMember[]): PostedRun[] {
-  return runs.map((run, index) => {
-    const previous = runs[(index + runs.length - 1) % runs.length];
-    const next = runs[(index + 1) % runs.length];
-    const isStartShared = getDistance(previous.end, run.start) < TOLERANCE_MM;
-    const isEndShared = getDistance(run.end, next.start) < TOLERANCE_MM;
+/** Returns the fewest posts between `first` and `last` that are at most 6 ft apart. */
+function layoutInnerPosts(run: FramedRun, first: GuardPost, last: GuardPost): GuardPost[] {
+  const { min, max } = projectOntoEdge(run.edge, [first.center, last.center]);
+  const layoutSpacedPosts = (spacingMm: number): GuardPost[] =>
+    divideEvenly(min, max, spacingMm)
+      .slice(1, -1)
+      .map((centerMm) => layoutPost(run, centerMm));
 
-    const { along } = run;
-    const blockedRanges = findBlockedRanges(run.edge, obstacles);
-    const min = isStartShared ? along.min : shiftOffObstacle(along.min, blockedRanges, along);
-    const max = isEndShared
-      ? along.max
-      : shiftOffObstacle(along.max, blockedRanges, { ...along, min });
+  const posts = layoutSpacedPosts(MAX_GUARD_POST_SPACING_MM);
+  const hasLongBay = [...posts, last].some(
+    ({ center }, index) =>
+      getDistance(center, (posts[index - 1] ?? first).center) >
+      MAX_GUARD_POST_SPACING_MM + TOLERANCE_MM,
+  );
+  return hasLongBay ? layoutSpacedPosts(MAX_GUARD_POST_SPACING_MM - 2 * MAX_POST_SHIFT_MM) : posts;
+}
+
+/** Positions the posts of `runs`, which are in the order of the outline, clear of the framing. */
+export function layoutGuardPosts(
+  runs: FramedRun[],
+  roofPosts: readonly FramingMember[],
+): GuardRunLayout[] {
+  const layoutEnd = (run: FramedRun, neighbor: FramedRun, side: 1 | -1): RunEnd => {
+    const endMm = side === 1 ? run.along.max : run.along.min;
+    const [incoming, outgoing] = side === 1 ? [run, neighbor] : [neighbor, run];
+    if (getDistance(incoming.end, outgoing.start) >= TOLERANCE_MM) {
+      return { post: layoutPost(run, endMm), neighborDirection: null, isShared: false };
+    }
+    const cornerPost = layoutCornerPost(incoming, outgoing, roofPosts);
     return {
-      ...run,
-      postsMm: spacePosts({ min, max }, blockedRanges),
-      previousDirection: isStartShared ? previous.edge.direction : undefined,
-      nextDirection: isEndShared ? next.edge.direction : undefined,
+      post: cornerPost ?? layoutPost(run, endMm - side * CORNER_SETBACK_MM),
+      neighborDirection: neighbor.edge.direction,
+      isShared: cornerPost !== null,
     };
+  };
+
+  return runs.map((run, index) => {
+    const first = layoutEnd(run, getCyclicItem(runs, index - 1), -1);
+    const last = layoutEnd(run, getCyclicItem(runs, index + 1), 1);
+    return { ...run, first, last, innerPosts: layoutInnerPosts(run, first.post, last.post) };
   });
 }

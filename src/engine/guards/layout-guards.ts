@@ -1,4 +1,4 @@
-import { GUARD_INSET_MM, GUARD_POST_WIDTH_MM } from './guard-dimensions';
+import { GUARD_INSET_MM, HALF_GUARD_POST_MM } from './guard-dimensions';
 import type { DeckDesign } from '../design/deck-design';
 import type { Interval } from '../geometry/clipping';
 import { getEdgePoint, projectOntoEdge } from '../geometry/edge-coordinates';
@@ -74,14 +74,14 @@ export function layoutGuards(
   flights: Pick<StairFlight, 'edgeIndex' | 'opening'>[],
 ): GuardRun[] {
   if (!design.properties.railing) return [];
-  const halfPostMm = GUARD_POST_WIDTH_MM / 2;
+
   return insetOutline(design.vertices)
     .filter(({ edge }) => !design.houseEdgeIndexes.includes(edge.index))
     .flatMap(({ edge, along: edgeAlong }) => {
       const openings = flights
         .filter((flight) => flight.edgeIndex === edge.index)
         .map(({ opening }) => projectOntoEdge(edge, [opening.start, opening.end]))
-        .map(({ min, max }) => ({ min: min - halfPostMm, max: max + halfPostMm }));
+        .map(({ min, max }) => ({ min: min - HALF_GUARD_POST_MM, max: max + HALF_GUARD_POST_MM }));
       return subtractIntervals(edgeAlong, openings)
         .filter(({ min, max }) => max - min > TOLERANCE_MM)
         .map((along) => ({

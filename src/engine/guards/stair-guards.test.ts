@@ -42,7 +42,7 @@ test('with railing off, a flight keeps its handrail and the posts that carry it'
 
 test('the posts stand outside the width of the flight', () => {
   const posts = filterMembers(generateMembers({}), 'railpost');
-  expect(getBoundsIn(posts.flatMap(getMemberFootprint))).toEqual([68.5, 144, 123.5, 202.125]);
+  expect(getBoundsIn(posts.flatMap(getMemberFootprint))).toEqual([68.5, 144, 123.5, 203.125]);
 });
 
 test('beside the house wall, the posts move inside the outer stringer', () => {

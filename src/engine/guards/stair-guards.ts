@@ -3,31 +3,33 @@ import {
   CAP_SECTION,
   GUARD_HEIGHT_MM,
   GUARD_POST_WIDTH_MM,
+  HALF_GUARD_POST_MM,
   HANDRAIL_HEIGHT_MM,
+  HANDRAIL_PROJECTION_MM,
+  HANDRAIL_WIDTH_MM,
   MAX_GUARD_POST_SPACING_MM,
   MIN_HANDRAIL_RISER_COUNT,
   RAIL_SECTION,
+  STAIR_CAP_PROJECTION_MM,
 } from './guard-dimensions';
 import { createGuardKinds, layoutBalusters, spliceOverPosts, type GuardKinds } from './guard-parts';
-import type { FlightSide, GuardedFlight } from './stair-sides';
+import { selectHandrailSide, type FlightSide, type GuardedFlight } from './stair-sides';
 import type { DeckProperties } from '../design/deck-design';
+import { createCenteredInterval } from '../geometry/centered-interval';
 import type { Interval } from '../geometry/clipping';
 import { divideEvenly } from '../geometry/divide-evenly';
 import type { Point } from '../geometry/point';
-import { LUMBER_SECTIONS, MAX_STOCK_LENGTH_MM } from '../members/lumber';
+import { MAX_STOCK_LENGTH_MM } from '../members/lumber';
 import type { FramingMember } from '../members/member';
 import { MemberBuilder, type MemberKind, type VerticalPlane } from '../members/member-builder';
 import {
   getFlightPoint,
   getStringerUndersideMm,
   PLUMB_CUT_SETBACK_MM,
+  TOP_NOSING_MM,
 } from '../stairs/stair-dimensions';
 import type { StairFlight } from '../stairs/stair-flight';
 
-const HALF_POST_MM = GUARD_POST_WIDTH_MM / 2;
-const HANDRAIL_WIDTH_MM = LUMBER_SECTIONS['2x2'].widthMm;
-/** IRC R311.7.8.3: 1 1/2 in of finger room beside the handrail. */
-const HANDRAIL_CLEARANCE_MM = 38.1;
 /** 1/2 in above the nosings, so the triangle under the rail stops a 6 in sphere (IRC R312.1.3). */
 const BOTTOM_RAIL_HEIGHT_MM = 12.7;
 const MIN_GROUND_CLEARANCE_MM = 25.4;
@@ -60,10 +62,6 @@ function getSlopeFactor(flight: StairFlight): number {
   return Math.hypot(1, getPitch(flight));
 }
 
-function createCenteredInterval(centerMm: number, lengthMm: number): Interval {
-  return { min: centerMm - lengthMm / 2, max: centerMm + lengthMm / 2 };
-}
-
 function createPlane({ flight, centerMm, inwardSign }: StairSide, offsetMm: number): VerticalPlane {
   return {
     origin: getFlightPoint(flight, centerMm + inwardSign * offsetMm, 0),
@@ -79,7 +77,7 @@ function createSlopedLine(
 ): Point[] {
   return [run.min, run.max].map((x) => ({
     x,
-    y: properties.heightMm - x * getPitch(flight) + heightMm,
+    y: properties.heightMm - (x - TOP_NOSING_MM) * getPitch(flight) + heightMm,
   }));
 }
 
@@ -114,7 +112,7 @@ function getCapUndersideMm(flight: StairFlight): number {
 
 /** Returns the run from the deck to the far face of the last post. */
 function getGuardRun({ postsMm }: StairSide): Interval {
-  return { min: 0, max: postsMm[postsMm.length - 1] + HALF_POST_MM };
+  return { min: 0, max: postsMm[postsMm.length - 1] + HALF_GUARD_POST_MM };
 }
 
 function addPosts(side: StairSide): void {
@@ -134,7 +132,7 @@ function addInfill(side: StairSide): void {
   const { builder, kinds, flight, postsMm } = side;
   addSlopedBoard(side, kinds.cap, {
     run: getGuardRun(side),
-    offsetMm: 0,
+    offsetMm: STAIR_CAP_PROJECTION_MM - CAP_SECTION.widthMm / 2,
     topMm: GUARD_HEIGHT_MM,
     depthMm: CAP_SECTION.thicknessMm,
     widthMm: CAP_SECTION.widthMm,
@@ -144,7 +142,10 @@ function addInfill(side: StairSide): void {
   const { thicknessMm: widthMm, widthMm: depthMm } = RAIL_SECTION;
   const balusterPlane = createPlane(side, -BALUSTER_WIDTH_MM / 2);
   for (let index = 1; index < postsMm.length; index++) {
-    const run = { min: postsMm[index - 1] + HALF_POST_MM, max: postsMm[index] - HALF_POST_MM };
+    const run = {
+      min: postsMm[index - 1] + HALF_GUARD_POST_MM,
+      max: postsMm[index] - HALF_GUARD_POST_MM,
+    };
     for (const topMm of [heights.min + depthMm * getSlopeFactor(flight), heights.max]) {
       addSlopedBoard(side, kinds.rail, { run, offsetMm: widthMm / 2, topMm, depthMm, widthMm });
     }
@@ -159,10 +160,10 @@ function addInfill(side: StairSide): void {
 /** Adds a 2x2 grip on a standoff block at each post. */
 function addHandrail(side: StairSide): void {
   const { kinds, flight, postsMm } = side;
-  const reachMm = CAP_SECTION.widthMm / 2 + HANDRAIL_CLEARANCE_MM + HANDRAIL_WIDTH_MM;
+
   addSlopedBoard(side, kinds.handrail, {
-    run: { min: 0, max: flight.totalRunMm },
-    offsetMm: reachMm - HANDRAIL_WIDTH_MM / 2,
+    run: { min: TOP_NOSING_MM, max: flight.totalRunMm },
+    offsetMm: HANDRAIL_PROJECTION_MM - HANDRAIL_WIDTH_MM / 2,
     topMm: HANDRAIL_HEIGHT_MM,
     depthMm: HANDRAIL_WIDTH_MM,
     widthMm: HANDRAIL_WIDTH_MM,
@@ -170,10 +171,10 @@ function addHandrail(side: StairSide): void {
   for (const postMm of postsMm) {
     addSlopedBoard(side, kinds.standoff, {
       run: createCenteredInterval(postMm, GUARD_POST_WIDTH_MM),
-      offsetMm: (HALF_POST_MM + reachMm) / 2,
+      offsetMm: (HALF_GUARD_POST_MM + HANDRAIL_PROJECTION_MM) / 2,
       topMm: HANDRAIL_HEIGHT_MM - HANDRAIL_WIDTH_MM * getSlopeFactor(flight),
       depthMm: HANDRAIL_WIDTH_MM,
-      widthMm: reachMm - HALF_POST_MM,
+      widthMm: HANDRAIL_PROJECTION_MM - HALF_GUARD_POST_MM,
     });
   }
 }
@@ -184,12 +185,12 @@ export function generateStairGuards(
   guardedFlights: GuardedFlight[],
 ): FramingMember[] {
   const builder = new MemberBuilder('stair-guard');
-  const kinds = createGuardKinds(properties.species);
+  const kinds = createGuardKinds(properties);
   for (const { flight, sides: flightSides } of guardedFlights) {
     if (flight.risers < MIN_HANDRAIL_RISER_COUNT) continue;
     const postsMm = divideEvenly(
-      HALF_POST_MM,
-      flight.totalRunMm - PLUMB_CUT_SETBACK_MM - HALF_POST_MM,
+      HALF_GUARD_POST_MM,
+      flight.totalRunMm - PLUMB_CUT_SETBACK_MM - HALF_GUARD_POST_MM,
       MAX_GUARD_POST_SPACING_MM / getSlopeFactor(flight),
     );
     const sides = flightSides.map((side) => ({
@@ -200,7 +201,7 @@ export function generateStairGuards(
       flight,
       postsMm,
     }));
-    const handrailSide = sides.find((side) => !side.isObstructed) ?? sides[0];
+    const handrailSide = selectHandrailSide(sides);
     if (properties.railing) {
       sides.forEach(addPosts);
       sides.forEach(addInfill);

@@ -1,5 +1,12 @@
-import { CAP_SECTION, GUARD_INSET_MM, GUARD_POST_WIDTH_MM } from './guard-dimensions';
-import type { DeckDesign } from '../design/deck-design';
+import {
+  CAP_SECTION,
+  GUARD_INSET_MM,
+  HALF_GUARD_POST_MM,
+  HANDRAIL_PROJECTION_MM,
+  MIN_HANDRAIL_RISER_COUNT,
+  STAIR_CAP_PROJECTION_MM,
+} from './guard-dimensions';
+import type { DeckDesign, DeckProperties } from '../design/deck-design';
 import type { House } from '../house/layout-house';
 import { findObstacle } from '../stairs/stair-conflicts';
 import { getFlightPoint } from '../stairs/stair-dimensions';
@@ -14,9 +21,8 @@ export type FlightSide = {
 
 export type GuardedFlight = { flight: StairFlight; sides: FlightSide[] };
 
-const HALF_POST_MM = GUARD_POST_WIDTH_MM / 2;
 /** The space that a guard outside the stringers takes, together with the guard of a neighbor. */
-const SIDE_CLEARANCE_MM = GUARD_POST_WIDTH_MM + CAP_SECTION.widthMm;
+const SIDE_CLEARANCE_MM = 2 * (HALF_GUARD_POST_MM + CAP_SECTION.widthMm - STAIR_CAP_PROJECTION_MM);
 
 /** Posts are bolted outside the outer stringers, or inside them where that side is obstructed. */
 export function layoutFlightSides(
@@ -33,7 +39,7 @@ export function layoutFlightSides(
       getFlightPoint(flight, clearanceMm, 0),
     ];
     const isObstructed = findObstacle(area, design, house, flights) !== null;
-    const centerMm = sideMm + inwardSign * (isObstructed ? GUARD_INSET_MM : -HALF_POST_MM);
+    const centerMm = sideMm + inwardSign * (isObstructed ? GUARD_INSET_MM : -HALF_GUARD_POST_MM);
     return { centerMm, inwardSign, isObstructed };
   };
   return flights.map((flight) => ({
@@ -48,7 +54,26 @@ export function getGuardOpening({
   sides,
 }: GuardedFlight): Pick<StairFlight, 'edgeIndex' | 'opening'> {
   const [start, end] = sides.map(({ centerMm, inwardSign }) =>
-    getFlightPoint(flight, centerMm + inwardSign * HALF_POST_MM, 0),
+    getFlightPoint(flight, centerMm + inwardSign * HALF_GUARD_POST_MM, 0),
   );
   return { edgeIndex: flight.edgeIndex, opening: { start, end } };
+}
+
+export function selectHandrailSide<Side extends FlightSide>(sides: Side[]): Side {
+  return sides.find((side) => !side.isObstructed) ?? sides[0];
+}
+
+/** Returns the width of a flight between its handrail and the guard or edge opposite it. */
+export function getClearWidthMm(
+  { railing }: DeckProperties,
+  { flight, sides }: GuardedFlight,
+): number {
+  if (flight.risers < MIN_HANDRAIL_RISER_COUNT) return flight.widthMm;
+
+  const handrailSide = selectHandrailSide(sides);
+  const getInnerFaceMm = (side: FlightSide, edgeMm: number): number => {
+    if (side === handrailSide) return side.centerMm + side.inwardSign * HANDRAIL_PROJECTION_MM;
+    return railing ? side.centerMm + side.inwardSign * STAIR_CAP_PROJECTION_MM : edgeMm;
+  };
+  return getInnerFaceMm(sides[1], flight.widthMm) - getInnerFaceMm(sides[0], 0);
 }

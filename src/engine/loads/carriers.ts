@@ -11,9 +11,12 @@ type Ply = Interval & { member: FramingMember; offsetMm: number };
 /** The tributary width that one joist or stringer puts on each side of a carrier. */
 type CarrierLoad = {
   stationMm: number;
-  /** The width on the side of increasing offset. */
-  positiveWidthMm: number;
-  negativeWidthMm: number;
+  /** True when the span is on the side of increasing offset. */
+  isSpanPositive: boolean;
+  /** The width on the side of the span. */
+  spanWidthMm: number;
+  /** The width on the opposite side. */
+  overhangWidthMm: number;
   spanMm: number;
   /** Depth of a joist in a hanger; 0 for a member that bears on top. */
   hungDepthMm: number;
@@ -31,8 +34,6 @@ export type Carrier = {
   offsetMm: number;
   halfWidthMm: number;
   stations: Interval;
-  /** `stations`, extended to the outline where the carrier stops just short of it. */
-  loadedStations: Interval;
   topMm: number;
   bottomMm: number;
   /** Bounds of the centerline. */
@@ -45,9 +46,6 @@ type PlyGroup = Pick<Carrier, 'plies' | 'direction'>;
 
 /** Members are parallel when the sine of their angle is below this value. */
 export const PARALLEL_SINE = 1e-4;
-
-/** Decking reaches up to this far past the frame along an edge that is slightly out of square. */
-const MAX_OUTLINE_GAP_MM = 45;
 
 export function getCenterlinePoint(
   { direction, offsetMm }: Pick<Carrier, 'direction' | 'offsetMm'>,
@@ -88,21 +86,7 @@ function addToPlyGroups(groups: PlyGroup[], member: FramingMember): void {
   groups.push({ direction, plies: [createPly(member, direction)] });
 }
 
-function extendToOutline(
-  { min, max }: Interval,
-  direction: Point,
-  outline: readonly Point[],
-): Interval {
-  const extended = { min, max };
-  for (const { x, y } of outline) {
-    const stationMm = x * direction.x + y * direction.y;
-    if (stationMm < extended.min && stationMm > min - MAX_OUTLINE_GAP_MM) extended.min = stationMm;
-    if (stationMm > extended.max && stationMm < max + MAX_OUTLINE_GAP_MM) extended.max = stationMm;
-  }
-  return extended;
-}
-
-function createCarrier({ plies, direction }: PlyGroup, outline: readonly Point[]): Carrier {
+function createCarrier({ plies, direction }: PlyGroup): Carrier {
   const { type, start, widthMm, depthMm } = plies[0].member;
   const stations = { min: Infinity, max: -Infinity };
   const offsets = { min: Infinity, max: -Infinity };
@@ -121,7 +105,7 @@ function createCarrier({ plies, direction }: PlyGroup, outline: readonly Point[]
     offsetMm,
     halfWidthMm: (offsets.max - offsets.min + widthMm) / 2,
     stations,
-    loadedStations: extendToOutline(stations, direction, outline),
+
     topMm: start.z + depthMm / 2,
     bottomMm: start.z - depthMm / 2,
     bounds: getBounds([
@@ -133,23 +117,8 @@ function createCarrier({ plies, direction }: PlyGroup, outline: readonly Point[]
 }
 
 /** Groups horizontal `members` of one type into carriers. */
-export function groupCarriers(
-  members: readonly FramingMember[],
-  outline: readonly Point[],
-): Carrier[] {
+export function groupCarriers(members: readonly FramingMember[]): Carrier[] {
   const groups: PlyGroup[] = [];
   for (const member of members) addToPlyGroups(groups, member);
-  return groups.map((group) => createCarrier(group, outline));
-}
-
-/** Returns the largest tributary width of the loads between two stations, both sides summed. */
-export function getTributaryWidthMm(carrier: Carrier, minMm: number, maxMm: number): number {
-  let positiveWidthMm = carrier.halfWidthMm;
-  let negativeWidthMm = carrier.halfWidthMm;
-  for (const load of carrier.loads) {
-    if (load.stationMm < minMm || load.stationMm > maxMm) continue;
-    if (load.positiveWidthMm > positiveWidthMm) positiveWidthMm = load.positiveWidthMm;
-    if (load.negativeWidthMm > negativeWidthMm) negativeWidthMm = load.negativeWidthMm;
-  }
-  return positiveWidthMm + negativeWidthMm;
+  return groups.map(createCarrier);
 }

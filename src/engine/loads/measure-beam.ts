@@ -1,6 +1,8 @@
-import { getCenterlinePoint, getTributaryWidthMm, type Carrier } from './carriers';
+import { getCenterlinePoint, type Carrier } from './carriers';
 import type { BeamCantilever, BeamLoad, BeamSpan, BearingLoad } from './load-path';
-import { getCrossProduct, getDotProduct } from '../geometry/point';
+import { getLoadedStations, getTributaryWidthMm } from './tributary-extent';
+import { clampValue } from '../geometry/clamp-value';
+import { getCrossProduct, getDotProduct, type Point } from '../geometry/point';
 import type { FramingMember } from '../members/member';
 import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
 
@@ -41,7 +43,7 @@ function findSeats(carrier: Carrier, bearings: readonly BearingLoad[]): Seat[] {
 
 /** Returns the plies at middleMm, or at the nearest end of the beam if middleMm is beyond it. */
 function findPlies({ plies, stations }: Carrier, middleMm: number): FramingMember[] {
-  const stationMm = Math.min(Math.max(middleMm, stations.min), stations.max - TOLERANCE_MM);
+  const stationMm = clampValue(middleMm, stations.min, stations.max - TOLERANCE_MM);
   return plies
     .filter(({ min, max }) => min <= stationMm && stationMm < max)
     .map((ply) => ply.member);
@@ -65,20 +67,22 @@ function addTributaryAreas(
   carrier: Carrier,
   seats: Seat[],
   spans: BeamSpan[],
+  outline: readonly Point[],
   spacingMm: number,
 ): void {
+  const loadedStations = getLoadedStations(carrier, outline, spacingMm);
   // The nearest joist beyond each end of a span counts toward the width of that span.
-  const reachMm = spacingMm - TOLERANCE_MM;
+  const marginMm = spacingMm - TOLERANCE_MM;
   // Decking bears on the edge above a beam even where no joist ends on that beam.
   const getAreaMm2 = (minMm: number, maxMm: number): number =>
     Math.max(0, maxMm - minMm) *
-    Math.max(spacingMm, getTributaryWidthMm(carrier, minMm - reachMm, maxMm + reachMm));
+    Math.max(spacingMm, getTributaryWidthMm(carrier, minMm - marginMm, maxMm + marginMm));
 
-  let precedingAreaMm2 = getAreaMm2(carrier.loadedStations.min, seats[0].stationMm);
+  let precedingAreaMm2 = getAreaMm2(loadedStations.min, seats[0].stationMm);
   seats.forEach(({ bearing, stationMm }, index) => {
     const isLast = index === seats.length - 1;
     const followingAreaMm2 = isLast
-      ? getAreaMm2(stationMm, carrier.loadedStations.max)
+      ? getAreaMm2(stationMm, loadedStations.max)
       : getAreaMm2(stationMm, seats[index + 1].stationMm) / 2;
     const isContinuous =
       index > 0 &&
@@ -95,6 +99,7 @@ function addTributaryAreas(
 export function measureBeam(
   carrier: Carrier,
   bearings: readonly BearingLoad[],
+  outline: readonly Point[],
   joistSpacingMm: number,
 ): BeamLoad {
   const seats = findSeats(carrier, bearings);
@@ -113,7 +118,7 @@ export function measureBeam(
   if (seats.length > 0) {
     addCantilever(seats[0].stationMm - startMm, spans[0]);
     addCantilever(endMm - seats[seats.length - 1].stationMm, spans[spans.length - 1]);
-    addTributaryAreas(carrier, seats, spans, joistSpacingMm);
+    addTributaryAreas(carrier, seats, spans, outline, joistSpacingMm);
   }
 
   return {
@@ -123,7 +128,7 @@ export function measureBeam(
     bearingIds: seats.map((seat) => seat.bearing.id),
     spans,
     cantilevers,
-    tributaryWidthMm: getTributaryWidthMm(carrier, -Infinity, Infinity),
+    tributaryWidthMm: getTributaryWidthMm(carrier),
     hungJoistDepthMm: carrier.loads.reduce(
       (depthMm, load) => Math.max(depthMm, load.hungDepthMm),
       0,

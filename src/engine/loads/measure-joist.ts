@@ -20,8 +20,8 @@ const SEAT_MARGIN_MM = 304.8;
 
 /** Returns the distance, square to the carrier, from its centerline to the outer face of the rim. */
 function getSetbackMm({ carrier, sine }: Contact, overhangMm: number): number {
-  if (carrier.isLedger) return 2 * carrier.halfWidthMm;
-  return overhangMm > TOLERANCE_MM ? overhangMm * Math.abs(sine) + FRAMING_THICKNESS_MM : 0;
+  if (overhangMm > TOLERANCE_MM) return overhangMm * Math.abs(sine) + FRAMING_THICKNESS_MM;
+  return carrier.isLedger ? 2 * carrier.halfWidthMm : 0;
 }
 
 /** Returns 0 over a beam that lies under the edge at `tip`, inset by at most half a post. */
@@ -92,11 +92,12 @@ export function measureJoist(
       contact,
       isAtStart ? first.positionMm : lengthMm - last.positionMm,
     );
-    const isSpanPositive = isAtStart === contact.sine > 0;
+
     contact.carrier.loads.push({
       stationMm: getDotProduct(contact.carrier.direction, supports[index].point),
-      positiveWidthMm: isSpanPositive ? spanMm / 2 : setbackMm,
-      negativeWidthMm: isSpanPositive ? setbackMm : spanMm / 2,
+      isSpanPositive: isAtStart === contact.sine > 0,
+      spanWidthMm: spanMm / 2,
+      overhangWidthMm: setbackMm,
       spanMm,
       hungDepthMm: contact.isHung ? member.depthMm : 0,
     });

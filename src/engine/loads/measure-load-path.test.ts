@@ -135,3 +135,13 @@ test('a joist that runs past the end of a nearly parallel beam is a cantilever',
   ]);
   expect(convertToInches(joists[0].cantileverMm)).toBe(51.5);
 });
+
+test('a joist with both supports at its ledger end is a cantilever', () => {
+  const { joists } = measureMembers([
+    ['ledger', [0, 0.75], [47.9, 0.75]],
+    ['ledger', [48.1, 0.75], [96, 0.75]],
+    ['joist', [48, 1.5], [48, 100]],
+  ]);
+
+  expect(convertToInches(joists[0].cantileverMm)).toBe(100);
+});

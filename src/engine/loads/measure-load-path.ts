@@ -1,10 +1,13 @@
-import { getTributaryWidthMm, groupCarriers, type Carrier } from './carriers';
+import memoize from 'memoize-one';
+
+import { groupCarriers, type Carrier } from './carriers';
 import type { BearingLoad, LedgerLoad, LoadPath, Structure } from './load-path';
 import { measureBeam } from './measure-beam';
 import { measureJoist } from './measure-joist';
 import { measureStringer } from './measure-stringer';
+import { getLoadedStations, getTributaryWidthMm } from './tributary-extent';
 import type { DeckDesign } from '../design/deck-design';
-import { interpolatePoints } from '../geometry/point';
+import { interpolatePoints, type Point } from '../geometry/point';
 import { getDistanceToSegment } from '../geometry/segment';
 import { LAYOUT_SPACINGS_MM, LUMBER_SECTIONS } from '../members/lumber';
 import type { FramingMember, MemberType } from '../members/member';
@@ -20,10 +23,15 @@ function isAgainstHouse(
   });
 }
 
-function measureLedger(carrier: Carrier, joistSpacingMm: number): LedgerLoad[] {
+function measureLedger(
+  carrier: Carrier,
+  outline: readonly Point[],
+  joistSpacingMm: number,
+): LedgerLoad[] {
   const joistSpanMm = carrier.loads.reduce((spanMm, load) => Math.max(spanMm, load.spanMm), 0);
-  const widthMm = Math.max(joistSpacingMm, getTributaryWidthMm(carrier, -Infinity, Infinity));
-  const { stations, loadedStations } = carrier;
+  const widthMm = Math.max(joistSpacingMm, getTributaryWidthMm(carrier));
+  const { stations } = carrier;
+  const loadedStations = getLoadedStations(carrier, outline, joistSpacingMm);
   const areaMm2 = widthMm * (loadedStations.max - loadedStations.min);
   return carrier.plies.map(({ member, min, max }) => ({
     member,
@@ -32,8 +40,11 @@ function measureLedger(carrier: Carrier, joistSpacingMm: number): LedgerLoad[] {
   }));
 }
 
-/** Traces the load from the joists and stringers to the ledgers, posts and piers. */
-export function measureLoadPath(design: DeckDesign, { members, piers }: Structure): LoadPath {
+function traceLoads(
+  design: DeckDesign,
+  members: Structure['members'],
+  piers: Structure['piers'],
+): LoadPath {
   const joistSpacingMm = LAYOUT_SPACINGS_MM[design.properties.joistSpacingMm];
   const halfPostMm = LUMBER_SECTIONS[design.properties.postSize].widthMm / 2;
   const membersByType: Partial<Record<MemberType, FramingMember[]>> = {};
@@ -42,10 +53,9 @@ export function measureLoadPath(design: DeckDesign, { members, piers }: Structur
 
   const ledgers = groupCarriers(
     getMembers('ledger').filter((ledger) => isAgainstHouse(design, ledger)),
-    design.vertices,
   );
-  const beams = groupCarriers(getMembers('beam'), design.vertices);
-  const headers = groupCarriers(getMembers('stair_header'), []);
+  const beams = groupCarriers(getMembers('beam'));
+  const headers = groupCarriers(getMembers('stair_header'));
   const bearings: BearingLoad[] = [
     ...[...getMembers('post'), ...getMembers('stair_post')].map((post) => ({
       id: post.id,
@@ -62,8 +72,18 @@ export function measureLoadPath(design: DeckDesign, { members, piers }: Structur
   return {
     joists: getMembers('joist').map((joist) => measureJoist(joist, joistCarriers, halfPostMm)),
     stringers: getMembers('stringer').map((stringer) => measureStringer(stringer, headers)),
-    ledgers: ledgers.flatMap((ledger) => measureLedger(ledger, joistSpacingMm)),
-    beams: [...beams, ...headers].map((beam) => measureBeam(beam, bearings, joistSpacingMm)),
+    ledgers: ledgers.flatMap((ledger) => measureLedger(ledger, design.vertices, joistSpacingMm)),
+    beams: [...beams, ...headers].map((beam) =>
+      measureBeam(beam, bearings, design.vertices, joistSpacingMm),
+    ),
     bearings,
   };
+}
+
+// The footing layout and then the check measure the same immutable members.
+const getTracedLoads = memoize(traceLoads);
+
+/** Traces the load from the joists and stringers to the ledgers, posts and piers. */
+export function measureLoadPath(design: DeckDesign, { members, piers }: Structure): LoadPath {
+  return getTracedLoads(design, members, piers);
 }

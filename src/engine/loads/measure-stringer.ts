@@ -61,11 +61,12 @@ export function measureStringer(member: FramingMember, headers: readonly Carrier
     // The two pieces of a spliced stringer load opposite sides of their header.
     const middleOffsetMm =
       (getCrossProduct(header.direction, start) + getCrossProduct(header.direction, end)) / 2;
-    const isSpanPositive = middleOffsetMm > header.offsetMm;
+
     header.loads.push({
       stationMm: getDotProduct(header.direction, start),
-      positiveWidthMm: isSpanPositive ? getSeatWidthMm(index) : 0,
-      negativeWidthMm: isSpanPositive ? 0 : getSeatWidthMm(index),
+      isSpanPositive: middleOffsetMm > header.offsetMm,
+      spanWidthMm: getSeatWidthMm(index),
+      overhangWidthMm: 0,
       spanMm: 0,
       hungDepthMm: 0,
     });

@@ -3,6 +3,7 @@ import {
   getCrossProduct,
   getDirection,
   getDistance,
+  getDotProduct,
   interpolatePoints,
   type Point,
 } from '../geometry/point';
@@ -16,7 +17,10 @@ const MAX_BEAM_DISTANCE_MM = 100;
 /** A rim no longer than the widest joist bay is held by the members at its ends. */
 const MAX_UNSUPPORTED_LENGTH_MM = LAYOUT_SPACINGS_MM[610];
 
-/** Returns true when `rim` is short, a beam runs under it, or a joist ends near its middle. */
+/** A joist within 30 degrees of square carries a rim as a cantilever. */
+const MAX_SQUARE_COSINE = 0.5;
+
+/** Returns true when `rim` is short, a beam runs under it, or a joist square to it ends near its middle. */
 export function isRimSupported(rim: FramingMember, { beams, joists }: LoadPath): boolean {
   if (rim.lengthMm <= MAX_UNSUPPORTED_LENGTH_MM) return true;
   const middle = interpolatePoints(rim.start, rim.end, 0.5);
@@ -27,12 +31,15 @@ export function isRimSupported(rim: FramingMember, { beams, joists }: LoadPath):
   const isNearMiddle = (point: Point): boolean =>
     isNearRimLine(point) &&
     getDistance(point, middle) <= MAX_UNSUPPORTED_LENGTH_MM / 2 + rim.widthMm;
+  const isCarryingJoist = ({ start, end }: FramingMember): boolean =>
+    (isNearMiddle(end) || isNearMiddle(start)) &&
+    Math.abs(getDotProduct(direction, getDirection(start, end))) < MAX_SQUARE_COSINE;
   return (
     beams.some(
       (beam) =>
         isNearRimLine(beam.start) &&
         isNearRimLine(beam.end) &&
         getSegmentGap(rim, beam) <= MAX_BEAM_DISTANCE_MM,
-    ) || joists.some(({ member }) => isNearMiddle(member.end) || isNearMiddle(member.start))
+    ) || joists.some(({ member }) => isCarryingJoist(member))
   );
 }

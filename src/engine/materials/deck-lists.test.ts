@@ -93,6 +93,18 @@ describe('hardware', () => {
     expect(getQuantity(createShapeDesign('wraparound'), 'Lateral tension devices')).toBe(4);
   });
 
+  test.each([
+    ['4x4', 1],
+    ['8x8', 0],
+  ] as const)(
+    'two beams that meet over a %s post take %d beam hangers',
+    (postSize, expectedQuantity) => {
+      const design = createShapeDesign('wraparound', { postSize });
+
+      expect(getQuantity(design, 'Beam hangers')).toBe(expectedQuantity);
+    },
+  );
+
   test('joists on a flush beam have a hanger at both ends', () => {
     expect(getQuantity(createShapeDesign('straight', { heightMm: 381 }), 'Joist hangers')).toBe(26);
   });
@@ -130,7 +142,18 @@ describe('concrete', () => {
     expect(materials.filter((line) => line.unit === 'bag')).toMatchObject([expectedLine]);
   });
 
-  test('a pad of 48 x 56 x 4 in takes 11 bags', () => {
+  test('a 19 in footing takes a 20 in tube and the concrete that fills it', () => {
+    const wideFootings = [{ ...footings[0], diameterMm: 482.6 }];
+
+    const { materials } = buildDeckLists({ ...model, footings: wideFootings }, 'imperial');
+
+    expect(materials.filter((line) => line.category === 'concrete')).toMatchObject([
+      { qty: 15 },
+      { size: '20 in diameter' },
+    ]);
+  });
+
+  test('a pad of 48 x 57 x 4 in takes 11 bags', () => {
     const design = createShapeDesign('straight', { heightMm: 508, stairs: [FRONT_STAIR] });
     expect(getQuantity(design, 'Concrete mix for stairs')).toBe(11);
   });
@@ -140,4 +163,12 @@ test('a 12 ft gazebo has 190 sq ft of roof, which takes 7 sheets', () => {
   expect(findLines(createShapeDesign('gazebo'), 'Roof sheathing')).toMatchObject([
     { qty: 7, note: '190 sq ft of roof plus 10%' },
   ]);
+});
+
+test.each([
+  ['Post', 1219, 'Ground-contact treated southern pine'],
+  ['Joist', 1219, 'Treated southern pine'],
+  ['Joist', 330, 'Ground-contact treated southern pine'],
+])('the %s line of a deck %d mm high is %s', (item, heightMm, expectedNote) => {
+  expect(findLines(createShapeDesign('straight', { heightMm }), item)[0].note).toBe(expectedNote);
 });

@@ -1,7 +1,6 @@
 import { groupItems, sumItems } from './collections';
 import { HARDWARE_SIZES, type HardwareContext, type HardwareLine } from './hardware-context';
 import { getLengthQuantity } from './material-line';
-import { formatBeamSize, formatLumberSize } from '../design/labels';
 import { divideEvenly } from '../geometry/divide-evenly';
 import { getCrossProduct, getDirection, getDistance } from '../geometry/point';
 import type { BeamLoad, LedgerLoad } from '../loads/load-path';
@@ -76,65 +75,6 @@ export function listLedgerHardware({
       size: HARDWARE_SIZES.lateralTie[units],
       qty: countLedgerWalls(ledgers) * LATERAL_TIES_PER_WALL,
       note: 'Tie the deck to the house floor near each end',
-    },
-  ];
-}
-
-/** Returns the sheet-metal connectors of the joists, beams, posts, stringers and rafters. */
-export function listConnectors({
-  properties,
-  loadPath,
-  getMembers,
-}: HardwareContext): HardwareLine[] {
-  const supports = loadPath.joists.flatMap((joist) => joist.supports);
-  const hangers = supports.filter((support) => support.connection === 'hanger');
-  const skewedCount = hangers.filter((support) => support.isSkewed).length;
-  const joistSize = formatLumberSize(properties.joistSize);
-  const posts = [...getMembers('post'), ...getMembers('stair_post'), ...getMembers('roof_post')];
-
-  return [
-    {
-      item: 'Joist hangers',
-      size: joistSize,
-      qty: hangers.length - skewedCount,
-      note: 'One at each hung joist end',
-    },
-    {
-      item: 'Skewed joist hangers',
-      size: joistSize,
-      qty: skewedCount,
-      note: 'For joists that meet their support at an angle',
-    },
-    {
-      item: 'Hurricane ties',
-      size: joistSize,
-      qty: supports.length - hangers.length,
-      note: 'One where a joist sits on a beam',
-    },
-    ...groupItems(posts, (post) => post.size).flatMap((group) => {
-      const amount = { size: formatLumberSize(group[0].size), qty: group.length };
-      return [
-        { item: 'Post bases', ...amount, note: 'One under each post' },
-        { item: 'Post caps', ...amount, note: 'Join each post to its beam or header' },
-      ];
-    }),
-    {
-      item: 'Beam brackets',
-      size: formatBeamSize(properties),
-      qty: loadPath.bearings.filter((bearing) => bearing.post === null).length,
-      note: 'One where a beam sits on a footing',
-    },
-    {
-      item: 'Stringer connectors',
-      size: formatLumberSize('2x12'),
-      qty: getMembers('stringer').length,
-      note: 'One at the top of each stringer',
-    },
-    {
-      item: 'Rafter ties',
-      size: formatLumberSize('2x6'),
-      qty: getMembers('rafter').length,
-      note: 'Hold each rafter to its header',
     },
   ];
 }

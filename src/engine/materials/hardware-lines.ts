@@ -1,5 +1,6 @@
 import { groupItems, sumItems } from './collections';
-import { listConnectors, listFramingFasteners, listLedgerHardware } from './framing-hardware';
+import { listConnectors } from './connector-lines';
+import { listFramingFasteners, listLedgerHardware } from './framing-hardware';
 import { HARDWARE_SIZES, type HardwareContext, type HardwareLine } from './hardware-context';
 import type { MaterialLine } from './material-line';
 import type { DeckModel } from '../deck-model';
@@ -22,7 +23,7 @@ function listDeckingFasteners(context: HardwareContext): HardwareLine[] {
   const { deckingType } = properties;
   const screwSize = HARDWARE_SIZES[deckingType === 'wood_2x6' ? 'longScrew' : 'shortScrew'][units];
   const stringerCrossingCount = sumItems(
-    [...getMembers('tread'), ...getMembers('riser')],
+    [...getMembers('tread'), ...getMembers('nosing'), ...getMembers('riser')],
     (board) => layoutStringers(deckingType, board.lengthMm).length,
   );
   return [

@@ -4,19 +4,43 @@ import { MATERIAL_NAMES } from './material-labels';
 import { OVERAGE_FACTOR, roundUpQuantity, type MaterialLine } from './material-line';
 import type { DeckDesign, DeckProperties } from '../design/deck-design';
 import { COMPOSITE_COLOR_LABELS, SPECIES_LABELS } from '../design/labels';
+import { getDroppedBeamHeights } from '../framing/levels';
 import { getArea } from '../geometry/polygon';
 import { DECKING_WIDTH_MM } from '../members/lumber';
-import type { MemberMaterial } from '../members/member';
+import type { MemberMaterial, MemberType } from '../members/member';
 import { formatMemberTypes } from '../members/member-labels';
 
 /** These species resist decay without preservative treatment (IRC R507.2.1). */
 const DURABLE_SPECIES: MemberMaterial[] = ['cedar', 'redwood'];
 
-function describeMaterial(material: MemberMaterial, { compositeColor }: DeckProperties): string {
-  if (material === 'composite') return `${COMPOSITE_COLOR_LABELS[compositeColor]} composite`;
-  return DURABLE_SPECIES.includes(material)
-    ? SPECIES_LABELS[material]
-    : `Treated ${MATERIAL_NAMES[material]}`;
+/** Lumber closer to grade than this needs the treatment for ground contact: 6 in. */
+const MIN_ABOVE_GROUND_HEIGHT_MM = 152.4;
+
+/** These members end on a footing or on the pad of a stair. */
+const GROUND_MEMBER_TYPES: MemberType[] = [
+  'post',
+  'stair_post',
+  'stringer',
+  'stair_header',
+  'riser',
+];
+
+function isBoardNearGround({ category, cuts }: StockBoard, properties: DeckProperties): boolean {
+  const isFrameLow = getDroppedBeamHeights(properties).min < MIN_ABOVE_GROUND_HEIGHT_MM;
+  return (
+    (category === 'framing' && isFrameLow) ||
+    cuts.some((cut) => GROUND_MEMBER_TYPES.includes(cut.memberType))
+  );
+}
+
+function describeMaterial(boards: StockBoard[], properties: DeckProperties): string {
+  const { material } = boards[0];
+  if (material === 'composite')
+    return `${COMPOSITE_COLOR_LABELS[properties.compositeColor]} composite`;
+  if (DURABLE_SPECIES.includes(material)) return SPECIES_LABELS[material];
+
+  const isGroundContact = boards.some((board) => isBoardNearGround(board, properties));
+  return `${isGroundContact ? 'Ground-contact treated' : 'Treated'} ${MATERIAL_NAMES[material]}`;
 }
 
 /** Returns one line for `boards`, which are the same lumber and length, plus `spareCount` more. */
@@ -26,7 +50,7 @@ function createLumberLine(
   properties: DeckProperties,
 ): MaterialLine {
   const { category, material, size, stockLengthMm } = boards[0];
-  const description = describeMaterial(material, properties);
+  const description = describeMaterial(boards, properties);
   return {
     category,
     item: formatMemberTypes(boards.flatMap((board) => board.cuts.map((cut) => cut.memberType))),

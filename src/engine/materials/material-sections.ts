@@ -6,6 +6,7 @@ import { CATEGORY_LABELS, formatSpecialOrderWarning, formatStockLength } from '.
 import {
   OVERAGE_FACTOR,
   roundUpQuantity,
+  type MaterialCategory,
   type MaterialLine,
   type MaterialUnit,
 } from './material-line';
@@ -58,12 +59,18 @@ function createMaterialRow(line: MaterialLine, index: number, units: Units): Mat
 export function getMaterialSections(lists: DeckLists): ListSection<MaterialRow>[] {
   const { areaMm2, materials, units } = lists;
   const overage = `${formatArea(areaMm2, units)} + 10% overage = ${formatArea(getAreaWithOverageMm2(lists), units)}`;
+  // The tables assume No. 2 lumber, and IRC R507.2.3 requires corrosion-resistant hardware.
+  const subtitles: Partial<Record<MaterialCategory, string>> = {
+    framing: 'No. 2 grade or better',
+    decking: overage,
+    hardware: 'Hot-dip galvanized or stainless',
+  };
   return groupItems(materials, (line) => line.category).map((lines) => {
     const { category } = lines[0];
     return {
       key: category,
       title: CATEGORY_LABELS[category],
-      subtitle: category === 'decking' ? overage : null,
+      subtitle: subtitles[category] ?? null,
       rows: lines.map((line, index) => createMaterialRow(line, index, units)),
     };
   });

@@ -19,6 +19,7 @@ export const MEMBER_TYPE_LABELS: Record<MemberType, string> = {
   stair_header: 'Stair header',
   stair_post: 'Stair post',
   tread: 'Tread',
+  nosing: 'Top nosing',
   riser: 'Riser',
   roof_post: 'Roof post',
   roof_header: 'Roof header',

@@ -21,6 +21,7 @@ export type MemberType =
   | 'stair_header'
   | 'stair_post'
   | 'tread'
+  | 'nosing'
   | 'riser'
   | 'roof_post'
   | 'roof_header'

@@ -49,6 +49,12 @@ describe('fixAllIssues', () => {
     ]);
   });
 
+  test('widens a 36 in stair along the house wall to clear its guard', () => {
+    const stairs = [{ edgeIndex: 1, widthMm: 914.4, offsetMm: 0 }];
+
+    expect(listChanges(createRectangle(192, 144, { stairs }))).toContain('Stair widened to 48 in');
+  });
+
   test('never removes a stair that fits nowhere', () => {
     const stairs = [{ edgeIndex: 2, widthMm: 1219, offsetMm: 0 }];
     expect(fixAllIssues(createRectangle(30, 30, { stairs })).design.properties.stairs).toEqual(

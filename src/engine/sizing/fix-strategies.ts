@@ -132,6 +132,7 @@ export const FIX_STRATEGIES: Partial<Record<RuleId, FixStrategy[]>> = {
   guard_framing: [deepenJoists],
   guard_required: [addRailing],
   stair_width: [createStairRepair('Widen')],
+  stair_clear_width: [createStairRepair('Widen')],
   stair_rise: [removeAllStairs],
   stair_fit: [createStairRepair('Refit'), removeBlockedStairs],
   stair_collision: [createStairRepair('Move'), removeBlockedStairs],

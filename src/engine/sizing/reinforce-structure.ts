@@ -22,8 +22,10 @@ import { MAX_POST_HEIGHT_MM } from '../tables/post-limits';
 import { TOLERANCE_MM } from '../units/units';
 
 /** No member size or beam row changes the result of these rules. */
-const STAIR_LAYOUT_RULE_IDS: RuleId[] = [
+const SIZE_INDEPENDENT_RULE_IDS: RuleId[] = [
+  'roof_member_length',
   'stair_width',
+  'stair_clear_width',
   'stair_rise',
   'stair_fit',
   'stair_collision',
@@ -33,7 +35,7 @@ const MAX_BEAM_COUNT_ATTEMPTS = 8;
 
 function isResolvable({ rule, worstIssue }: IssueGroup): boolean {
   if (rule === 'post_height') return worstIssue.actual <= MAX_POST_HEIGHT_MM + TOLERANCE_MM;
-  return !STAIR_LAYOUT_RULE_IDS.includes(rule);
+  return !SIZE_INDEPENDENT_RULE_IDS.includes(rule);
 }
 
 /** Returns true when the report has an issue that other member sizes or beam rows could resolve. */

@@ -1,9 +1,16 @@
-import { MIN_STAIR_WIDTH_MM } from '../checks/rules/stair-rules';
 import type { DeckDesign, Stair } from '../design/deck-design';
 import { updateProperties } from '../design/update-properties';
+import { clampValue } from '../geometry/clamp-value';
 import { getEdges } from '../geometry/polygon';
+import { getClearWidthMm, layoutFlightSides } from '../guards/stair-sides';
+import { layoutHouse } from '../house/layout-house';
 import { layoutStairs } from '../stairs/layout-stairs';
 import { findStairConflicts } from '../stairs/stair-conflicts';
+import {
+  MIN_STAIR_CLEAR_WIDTH_MM,
+  MIN_STAIR_WIDTH_MM,
+  PREFERRED_STAIR_WIDTH_MM,
+} from '../stairs/stair-dimensions';
 import { findBestStair, findStairOnEdge } from '../stairs/stair-placement';
 import { TOLERANCE_MM } from '../units/units';
 
@@ -14,22 +21,34 @@ export function hasStairConflict(design: DeckDesign, stairs: Stair[], stairIndex
   );
 }
 
-/** Returns `stair` at a permitted width, as near its current center as its edge allows. */
-function fitStairToEdge(design: DeckDesign, stair: Stair): Stair {
+function isStairPermitted(design: DeckDesign, stairs: Stair[], stairIndex: number): boolean {
+  const flights = layoutStairs(updateProperties(design, { stairs }));
+  const guardedFlight = layoutFlightSides(design, flights, layoutHouse(design))[stairIndex];
+  return (
+    stairs[stairIndex].widthMm >= MIN_STAIR_WIDTH_MM - TOLERANCE_MM &&
+    getClearWidthMm(design.properties, guardedFlight) >= MIN_STAIR_CLEAR_WIDTH_MM - TOLERANCE_MM &&
+    !hasStairConflict(design, stairs, stairIndex)
+  );
+}
+
+/** Returns `stair` at least minWidthMm wide, as near its current center as its edge allows. */
+function fitStairToEdge(design: DeckDesign, stair: Stair, minWidthMm: number): Stair {
   const { lengthMm } = getEdges(design.vertices)[stair.edgeIndex];
-  const widthMm = Math.max(MIN_STAIR_WIDTH_MM, Math.min(stair.widthMm, lengthMm));
+  const widthMm = clampValue(stair.widthMm, minWidthMm, lengthMm);
   const offsetMm = stair.offsetMm + (stair.widthMm - widthMm) / 2;
-  return { ...stair, widthMm, offsetMm: Math.max(0, Math.min(offsetMm, lengthMm - widthMm)) };
+  return { ...stair, widthMm, offsetMm: clampValue(offsetMm, 0, lengthMm - widthMm) };
 }
 
 function repairStair(design: DeckDesign, stairs: Stair[], stairIndex: number): Stair {
   const stair = stairs[stairIndex];
-  const isWideEnough = stair.widthMm >= MIN_STAIR_WIDTH_MM - TOLERANCE_MM;
-  if (isWideEnough && !hasStairConflict(design, stairs, stairIndex)) return stair;
+  if (isStairPermitted(design, stairs, stairIndex)) return stair;
 
   const otherStairs = stairs.filter((_, index) => index !== stairIndex);
-  const fittedStair = fitStairToEdge(design, stair);
-  if (!hasStairConflict(design, [fittedStair, ...otherStairs], 0)) return fittedStair;
+  const fittedStair = [MIN_STAIR_WIDTH_MM, PREFERRED_STAIR_WIDTH_MM]
+    .map((minWidthMm) => fitStairToEdge(design, stair, minWidthMm))
+    .find((candidate) => isStairPermitted(design, [candidate, ...otherStairs], 0));
+  if (fittedStair) return fittedStair;
+
   const designWithoutStair = updateProperties(design, { stairs: otherStairs });
   return (
     findStairOnEdge(designWithoutStair, stair.edgeIndex) ??

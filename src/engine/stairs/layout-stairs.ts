@@ -1,5 +1,6 @@
 import {
   getFlightCrossLine,
+  getNosingRunMm,
   getStringerUndersideMm,
   hasStairPosts,
   MAX_RISER_HEIGHT_MM,
@@ -29,7 +30,7 @@ export function layoutFlight(
 ): StairFlight {
   const risers = getRiserCount(properties.heightMm);
   const riserHeightMm = properties.heightMm / risers;
-  const totalRunMm = (risers - 1) * TREAD_RUN_MM;
+  const totalRunMm = getNosingRunMm(risers - 1);
   const direction = edge.outwardNormal;
   const opening = {
     start: movePoint(edge.start, edge.direction, offsetMm),

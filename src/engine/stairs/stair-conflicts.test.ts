@@ -37,3 +37,9 @@ test('two overlapping stairs both conflict', () => {
   const stairs = [FRONT_STAIR, { ...FRONT_STAIR, offsetMm: 3000 }];
   expect(findCauses('straight', { stairs })).toEqual(['stair', 'stair']);
 });
+
+test('a stair that starts before its edge conflicts with the edge', () => {
+  expect(findCauses('straight', { stairs: [{ ...FRONT_STAIR, offsetMm: -100 }] })).toEqual([
+    'edge',
+  ]);
+});

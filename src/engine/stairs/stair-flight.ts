@@ -15,6 +15,7 @@ export type StairFlight = {
   riserHeightMm: number;
   /** Horizontal distance between consecutive nosings. */
   treadRunMm: number;
+  /** Horizontal distance from the outline to the last nosing. */
   totalRunMm: number;
   /** Plan rectangle of the treads. */
   footprint: Point[];

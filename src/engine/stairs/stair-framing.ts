@@ -1,6 +1,7 @@
 import {
   getFlightCrossLine,
   getFlightPoint,
+  getNosingRunMm,
   getStringerUndersideMm,
   hasStairPosts,
   PLUMB_CUT_SETBACK_MM,
@@ -39,7 +40,7 @@ const MIN_POST_LENGTH_MM = 101.6;
 type Support = { runMm: number; seatMm: number; plyCount: number };
 
 /** Returns evenly spaced member centers, the outer members flush with the sides of the flight. */
-function spaceAcrossFlight(
+function layoutMemberCenters(
   flightWidthMm: number,
   memberWidthMm: number,
   maxSpacingMm: number,
@@ -49,7 +50,7 @@ function spaceAcrossFlight(
 
 /** Returns the centers of the stringers, measured from one side of the flight. */
 export function layoutStringers(deckingType: DeckingType, flightWidthMm: number): number[] {
-  return spaceAcrossFlight(
+  return layoutMemberCenters(
     flightWidthMm,
     FRAMING_THICKNESS_MM,
     MAX_STRINGER_SPACINGS_MM[deckingType],
@@ -79,7 +80,7 @@ function layoutPadSupports(properties: DeckProperties, flight: StairFlight): Sup
 /** Returns the side view of a stringer: x is the distance from the deck and y the height. */
 function createStringerProfile(
   properties: DeckProperties,
-  { risers, riserHeightMm, treadRunMm }: StairFlight,
+  { risers, riserHeightMm }: StairFlight,
   supports: Support[],
 ): Point[] {
   const upperEdge: Point[] = [];
@@ -87,7 +88,7 @@ function createStringerProfile(
   for (let treadNumber = 1; treadNumber < risers; treadNumber++) {
     const y = getJoistTopMm(properties) - treadNumber * riserHeightMm;
     upperEdge.push({ x: plumbCutMm, y });
-    plumbCutMm = treadNumber * treadRunMm - PLUMB_CUT_SETBACK_MM;
+    plumbCutMm = getNosingRunMm(treadNumber) - PLUMB_CUT_SETBACK_MM;
     upperEdge.push({ x: plumbCutMm, y });
   }
 
@@ -147,7 +148,7 @@ function generateFlightFraming(properties: DeckProperties, flight: StairFlight):
       );
     }
     if (!hasPosts) continue;
-    for (const acrossMm of spaceAcrossFlight(
+    for (const acrossMm of layoutMemberCenters(
       flight.widthMm,
       postSection.widthMm,
       MAX_POST_SPACING_MM,

@@ -1,5 +1,6 @@
 import { layoutFlight, layoutStairs } from './layout-stairs';
 import { findObstacle, getFlightEnvelope } from './stair-conflicts';
+import { MIN_STAIR_WIDTH_MM, PREFERRED_STAIR_WIDTH_MM } from './stair-dimensions';
 import type { DeckDesign, Stair } from '../design/deck-design';
 import { MAX_STAIR_COUNT } from '../design/limits';
 import { getDotProduct, type Point } from '../geometry/point';
@@ -8,8 +9,9 @@ import { reverseVector } from '../geometry/vector';
 import { layoutHouse } from '../house/layout-house';
 import { MM_PER_FOOT, TOLERANCE_MM } from '../units/units';
 
-/** In order of preference: 4 ft, then the 36 in minimum of IRC R311.7.1. */
-const STAIR_WIDTHS_MM = [1219.2, 914.4];
+/** In order of preference. */
+const STAIR_WIDTHS_MM = [PREFERRED_STAIR_WIDTH_MM, MIN_STAIR_WIDTH_MM];
+
 /** Free space on each side of a new stair, for its guard and the guard of a neighbor. */
 const SIDE_CLEARANCE_MM = MM_PER_FOOT;
 const SEARCH_STEP_MM = MM_PER_FOOT / 2;

@@ -7,7 +7,7 @@ import {
   getBoundsIn,
   getHeightsIn,
 } from '../../../test/fixtures/finish-fixtures';
-import type { DeckingType } from '../design/deck-design';
+import { DECKING_TYPES, type DeckingType } from '../design/deck-design';
 import { getMemberFootprint } from '../members/member-prism';
 
 /** Returns the boards of a flight with three risers of 7 in. */
@@ -23,10 +23,10 @@ function generateBoards(deckingType: DeckingType) {
 test('each tread is two boards, and the top tread is ripped to the rim', () => {
   const treads = filterMembers(generateBoards('wood_5_4'), 'tread');
   expect(treads.map(getMemberFootprint).map(getBoundsIn)).toEqual([
-    [72, 148.5, 120, 154],
-    [72, 144, 120, 148.375],
-    [72, 158.5, 120, 164],
-    [72, 152.875, 120, 158.375],
+    [72, 149.5, 120, 155],
+    [72, 144, 120, 149.375],
+    [72, 159.5, 120, 165],
+    [72, 153.875, 120, 159.375],
   ]);
 });
 
@@ -41,4 +41,16 @@ test('a composite deck has composite treads and risers', () => {
   expect(new Set(generateBoards('composite').map((board) => board.material))).toEqual(
     new Set(['composite']),
   );
+});
+
+describe.each(DECKING_TYPES)('the top nosing of %s decking', (deckingType) => {
+  const [nosing] = filterMembers(generateBoards(deckingType), 'nosing');
+
+  test('projects 1 in from the rim across the flight', () => {
+    expect(getBoundsIn(getMemberFootprint(nosing))).toEqual([72, 144, 120, 145]);
+  });
+
+  test('is level with the decking and laps the rim', () => {
+    expect(getHeightsIn(nosing)).toEqual([17.5, 21]);
+  });
 });

@@ -1,4 +1,10 @@
-import { getFlightCrossLine, NOSING_MM, RISER_THICKNESS_MM } from './stair-dimensions';
+import {
+  getFlightCrossLine,
+  getNosingRunMm,
+  NOSING_MM,
+  RISER_THICKNESS_MM,
+  TOP_NOSING_MM,
+} from './stair-dimensions';
 import type { StairFlight } from './stair-flight';
 import { getDeckingMaterial } from '../decking/decking-material';
 import type { DeckProperties } from '../design/deck-design';
@@ -12,13 +18,23 @@ import {
 import type { FramingMember } from '../members/member';
 import { MemberBuilder } from '../members/member-builder';
 
-/** Returns two boards for each tread and a closed riser under it. The rim is the top riser. */
+/** The top nosing is a ripped deck board on edge, deep enough to be screwed to the rim: 3 1/2 in. */
+const TOP_NOSING_DEPTH_MM = 88.9;
+
+/** Returns the deck's nosing, and two boards and a riser for each tread. The rim is the top riser. */
 export function generateTreads(properties: DeckProperties, flight: StairFlight): FramingMember[] {
   const builder = new MemberBuilder(`stair-${flight.stairIndex}`);
   const lumber = { category: 'stairs', material: getDeckingMaterial(properties) } as const;
 
+  builder.addBox(
+    { ...lumber, type: 'nosing', size: DECKING_SIZES[properties.deckingType] },
+    getFlightCrossLine(flight, TOP_NOSING_MM / 2),
+    TOP_NOSING_MM,
+    { min: properties.heightMm - TOP_NOSING_DEPTH_MM, max: properties.heightMm },
+  );
+
   for (let treadNumber = 1; treadNumber < flight.risers; treadNumber++) {
-    const nosingMm = treadNumber * flight.treadRunMm;
+    const nosingMm = getNosingRunMm(treadNumber);
     const topMm = properties.heightMm - treadNumber * flight.riserHeightMm;
     const undersideMm = topMm - getDeckingThicknessMm(properties);
 

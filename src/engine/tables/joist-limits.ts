@@ -7,6 +7,9 @@ import { MM_PER_INCH } from '../units/units';
 /** A joist or beam cantilever is at most this fraction of the adjacent span (IRC R507.5, R507.6). */
 export const MAX_CANTILEVER_RATIO = 1 / 4;
 
+/** The end of a joist or beam bears on at least 1.5 in of wood or metal (IRC R507.5.1, R507.6.1). */
+export const MIN_BEARING_LENGTH_MM = 1.5 * MM_PER_INCH;
+
 const lookUpRow = createRowLookup(table, (row) => `${row.loadPsf}/${row.size}`);
 
 function getRow(properties: DeckProperties): (typeof table.rows)[number] {

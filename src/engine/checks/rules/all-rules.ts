@@ -18,8 +18,14 @@ import {
   JOIST_SPAN_RULE,
   LEDGER_FASTENERS_RULE,
 } from './joist-rules';
-import { GROUND_CLEARANCE_RULE, MEMBER_LENGTH_RULE, MEMBER_UNSUPPORTED_RULE } from './member-rules';
 import {
+  GROUND_CLEARANCE_RULE,
+  MEMBER_LENGTH_RULE,
+  MEMBER_UNSUPPORTED_RULE,
+  ROOF_MEMBER_LENGTH_RULE,
+} from './member-rules';
+import {
+  STAIR_CLEAR_WIDTH_RULE,
   STAIR_COLLISION_RULE,
   STAIR_FIT_RULE,
   STAIR_RISE_RULE,
@@ -48,8 +54,10 @@ export const RULES: Record<RuleId, Rule> = {
   flush_beam_depth: FLUSH_BEAM_DEPTH_RULE,
   footing_depth: FOOTING_DEPTH_RULE,
   member_length: MEMBER_LENGTH_RULE,
+  roof_member_length: ROOF_MEMBER_LENGTH_RULE,
   guard_framing: GUARD_FRAMING_RULE,
   stair_width: STAIR_WIDTH_RULE,
+  stair_clear_width: STAIR_CLEAR_WIDTH_RULE,
   stair_rise: STAIR_RISE_RULE,
   stair_riser_height: STAIR_RISER_HEIGHT_RULE,
   stair_fit: STAIR_FIT_RULE,

@@ -1,3 +1,4 @@
+import { createOutlineDesign } from '../../../../test/fixtures/finish-fixtures';
 import {
   checkRule,
   convertToMm,
@@ -66,6 +67,16 @@ describe('bracing_required', () => {
     const [origin, ...otherVertices] = rectangle.vertices;
     const vertices = [origin, { x: convertToMm(192 - shortfallIn), y: 0 }, ...otherVertices];
     expect(checkRule('bracing_required', { ...rectangle, vertices }).status).toBe(status);
+  });
+
+  test.each([
+    [11, 'pass'],
+    [9, 'warn'],
+  ])('two %d ft ledgers around a house corner of a 20 ft deck have status %s', (wallFt, status) => {
+    // prettier-ignore
+    const design = createOutlineDesign([[0, wallFt], [wallFt, wallFt], [wallFt, 0], [20, 0], [20, 20], [0, 20]], [0, 1]);
+
+    expect(checkRule('bracing_required', design).status).toBe(status);
   });
 });
 

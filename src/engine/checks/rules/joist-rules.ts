@@ -8,13 +8,14 @@ import {
 import { measureJoistBays } from '../../loads/measure-joist-bays';
 import { LAYOUT_SPACINGS_MM } from '../../members/lumber';
 import { getMaxDeckingSpanMm } from '../../tables/decking-limits';
-import { getMaxJoistCantileverMm, getMaxJoistSpanMm } from '../../tables/joist-limits';
+import {
+  getMaxJoistCantileverMm,
+  getMaxJoistSpanMm,
+  MIN_BEARING_LENGTH_MM,
+} from '../../tables/joist-limits';
 import { getMaxLedgerJoistSpanMm } from '../../tables/ledger-limits';
 import { formatShortLength } from '../../units/format';
-import { MM_PER_INCH } from '../../units/units';
 import { createCountTitle, type Rule } from '../rule';
-
-const MIN_BEARING_LENGTH_MM = 1.5 * MM_PER_INCH;
 
 function describeJoists({ species, joistSize }: DeckProperties): string {
   return `${SPECIES_LABELS[species]} ${formatLumberSize(joistSize)}`;

@@ -1,11 +1,15 @@
+import { createOutlineDesign } from '../../../../test/fixtures/finish-fixtures';
 import {
   checkRule,
   convertToMm,
   createRectangle,
+  measureMembers,
   moveMembers,
   removeMembers,
 } from '../../../../test/fixtures/structural-fixtures';
+import { createTemplateDesign } from '../../design/templates';
 import { generateFraming } from '../../framing/generate-framing';
+import { isRimSupported } from '../../loads/rim-support';
 import { checkStructure } from '../check-structure';
 
 describe('member_unsupported', () => {
@@ -64,6 +68,20 @@ describe('member_unsupported', () => {
     expect(checkRule('member_unsupported', skewedDesign, changed).status).toBe('fail');
   });
 
+  test('an outline too narrow for a joist fails', () => {
+    // prettier-ignore
+    const sliver = createOutlineDesign([[0, 0], [100, 0], [50, 0.01]], []);
+
+    expect(checkRule('member_unsupported', sliver).status).toBe('fail');
+  });
+
+  test('a joist that ends beside a nearly parallel rim does not support that rim', () => {
+    const { joists } = measureMembers([['joist', [2, 0], [2, 60]]]);
+    const rim = { ...joists[0].member, start: { x: 0, y: 0, z: 0 }, end: { x: 40, y: 3048, z: 0 } };
+
+    expect(isRimSupported(rim, { ...framing.loadPath, beams: [], joists })).toBe(false);
+  });
+
   test('removing the footing of a post fails', () => {
     const changed = { ...framing, footings: framing.footings.slice(1) };
     expect(checkRule('member_unsupported', design, changed).status).toBe('fail');
@@ -116,5 +134,26 @@ describe('member_length', () => {
   ])('a %d in joist has status %s', (lengthIn, status) => {
     const result = checkRule('member_length', createRectangle(192, lengthIn + 3));
     expect(result).toEqual({ status, actualIn: lengthIn, allowedIn: 240 });
+  });
+});
+
+describe('roof_member_length', () => {
+  test.each([
+    [350, 'pass'],
+    [360, 'fail'],
+  ])('a gazebo %d in across has status %s', (widthIn, status) => {
+    const design = createTemplateDesign({
+      shape: 'gazebo',
+      attachment: 'freestanding',
+      widthMm: convertToMm(widthIn),
+    });
+
+    expect(checkRule('roof_member_length', design)).toMatchObject({ status, allowedIn: 240 });
+  });
+
+  test('a header along a 21 ft edge fails', () => {
+    const design = { ...createRectangle(252, 120), shape: 'gazebo' as const };
+
+    expect(checkRule('roof_member_length', design).status).toBe('fail');
   });
 });

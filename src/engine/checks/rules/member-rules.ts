@@ -2,8 +2,11 @@ import type { BeamLoad } from '../../loads/load-path';
 import { isRimSupported } from '../../loads/rim-support';
 import { MAX_STOCK_LENGTH_MM } from '../../members/lumber';
 import type { FramingMember } from '../../members/member';
+import { generateRoof } from '../../roof/generate-roof';
 import { TOLERANCE_MM } from '../../units/units';
-import { createCountTitle, createViolation, type Rule } from '../rule';
+import { createCountTitle, createViolation, type Measurement, type Rule } from '../rule';
+
+const NO_JOIST_SUGGESTION = 'This outline is too narrow to hold a joist. Make the deck wider.';
 
 function getUndersideMm({ start, depthMm }: FramingMember): number {
   return start.z - depthMm / 2;
@@ -14,12 +17,18 @@ function isHeaderOnPad({ plies: [ply] }: BeamLoad): boolean {
   return ply.type === 'stair_header' && Math.abs(getUndersideMm(ply)) <= TOLERANCE_MM;
 }
 
+function measureLength(member: FramingMember): Measurement {
+  return { members: [member], actual: member.lengthMm, allowed: MAX_STOCK_LENGTH_MM };
+}
+
 export const MEMBER_UNSUPPORTED_RULE: Rule = {
   label: 'Load path',
   severity: 'fail',
   quantity: null,
   measure({ framing, loadPath, footingsByBearingId }) {
     const { joists, stringers, beams, bearings } = loadPath;
+    if (joists.length === 0) return [createViolation(framing.members, NO_JOIST_SUGGESTION)];
+
     const rims = framing.members.filter((member) => member.type === 'rim');
     const unsupportedBearings = bearings.filter(({ id }) => !footingsByBearingId.has(id));
     const isBeamUnsupported = (beam: BeamLoad): boolean =>
@@ -62,13 +71,16 @@ export const MEMBER_LENGTH_RULE: Rule = {
   label: 'Board length',
   severity: 'fail',
   quantity: { label: 'Length', dimension: 'length', limit: 'maximum' },
-  measure: ({ framing }) =>
-    framing.members.map((member) => ({
-      members: [member],
-      actual: member.lengthMm,
-      allowed: MAX_STOCK_LENGTH_MM,
-    })),
+  measure: ({ framing }) => framing.members.map(measureLength),
   getTitle: createCountTitle('board is too long to buy', 'boards are too long to buy'),
   suggestion: 'Add a beam, so that shorter boards can meet over it.',
   source: 'Longest stock lumber',
+};
+
+export const ROOF_MEMBER_LENGTH_RULE: Rule = {
+  ...MEMBER_LENGTH_RULE,
+  label: 'Roof board length',
+  measure: ({ design }) => generateRoof(design).members.map(measureLength),
+  getTitle: createCountTitle('roof board is too long to buy', 'roof boards are too long to buy'),
+  suggestion: 'Make the gazebo smaller, or have an engineer design its roof.',
 };

@@ -40,6 +40,33 @@ describe('stair_width', () => {
   });
 });
 
+describe('stair_clear_width', () => {
+  test('a 36 in stair with both guards outside its stringers has 32 in clear', () => {
+    const design = createDeckWithStair({ widthMm: convertToMm(36) });
+
+    expect(checkRule('stair_clear_width', design)).toEqual({
+      status: 'pass',
+      actualIn: 32,
+      allowedIn: 31.5,
+    });
+  });
+
+  test.each([
+    [40.5, 'pass', 31.5],
+    [40.4, 'fail', 31.4],
+  ])('a %d in stair along the house wall has status %s', (widthIn, status, actualIn) => {
+    const design = createDeckWithStair({ edgeIndex: 1, widthMm: convertToMm(widthIn) });
+
+    expect(checkRule('stair_clear_width', design)).toEqual({ status, actualIn, allowedIn: 31.5 });
+  });
+
+  test('a flight of three risers has no handrail to narrow it', () => {
+    const design = createDeckWithStair({ edgeIndex: 1, widthMm: convertToMm(36) }, 23);
+
+    expect(checkRule('stair_clear_width', design).actualIn).toBe(36);
+  });
+});
+
 describe('stair_rise', () => {
   test.each([
     [151, 'pass'],

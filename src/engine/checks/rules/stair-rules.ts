@@ -1,13 +1,18 @@
 import type { Framing } from '../../framing/framing';
+import { getClearWidthMm, layoutFlightSides } from '../../guards/stair-sides';
+import { layoutHouse } from '../../house/layout-house';
 import type { FramingMember } from '../../members/member';
 import type { StairObstacle } from '../../stairs/stair-conflicts';
-import { MAX_RISER_HEIGHT_MM } from '../../stairs/stair-dimensions';
+import {
+  MAX_RISER_HEIGHT_MM,
+  MIN_STAIR_CLEAR_WIDTH_MM,
+  MIN_STAIR_WIDTH_MM,
+} from '../../stairs/stair-dimensions';
 import type { StairFlight } from '../../stairs/stair-flight';
 import { getMaxStringerSpanMm } from '../../tables/stringer-limits';
-import { MM_PER_INCH } from '../../units/units';
+import { MM_PER_INCH, TOLERANCE_MM } from '../../units/units';
 import { createCountTitle, createViolation, type Rule } from '../rule';
 
-export const MIN_STAIR_WIDTH_MM = 36 * MM_PER_INCH;
 const MAX_FLIGHT_RISE_MM = 151 * MM_PER_INCH;
 
 const OBSTACLE_LABELS: Record<StairObstacle, string> = {
@@ -42,6 +47,29 @@ export const STAIR_WIDTH_RULE: Rule = {
   measure: createFlightMeasure((flight) => flight.widthMm, MIN_STAIR_WIDTH_MM),
   getTitle: createCountTitle('stair is too narrow', 'stairs are too narrow'),
   suggestion: 'Widen the stair.',
+  source: 'IRC R311.7.1',
+};
+
+export const STAIR_CLEAR_WIDTH_RULE: Rule = {
+  label: 'Width at the handrail',
+  severity: 'fail',
+  quantity: { label: 'Clear width', dimension: 'shortLength', limit: 'minimum' },
+  measure({ design, properties, framing }) {
+    if (framing.stairFlights.length === 0) return [];
+    // A narrower flight already fails stair_width.
+    return layoutFlightSides(design, framing.stairFlights, layoutHouse(design))
+      .filter(({ flight }) => flight.widthMm >= MIN_STAIR_WIDTH_MM - TOLERANCE_MM)
+      .map((guardedFlight) => ({
+        members: findStringers(framing, guardedFlight.flight.stairIndex),
+        actual: getClearWidthMm(properties, guardedFlight),
+        allowed: MIN_STAIR_CLEAR_WIDTH_MM,
+      }));
+  },
+  getTitle: createCountTitle(
+    'stair is too narrow at its handrail',
+    'stairs are too narrow at their handrails',
+  ),
+  suggestion: 'The railings take up part of the stair, most of all beside a wall. Widen the stair.',
   source: 'IRC R311.7.1',
 };
 
