@@ -71,7 +71,9 @@ export function findJoistSpans(
     if (supports.length < 2) {
       if (line.end.y - line.start.y <= MAX_CORNER_BLOCK_MM) continue;
       // The joist ends on a miter. The structural check measures whether it bears there.
-      supports.push({ y: line.start.y, beam: null }, { y: line.end.y, beam: null });
+      const spanSign = supports[0]?.beam?.spanDirection?.y;
+      if (spanSign !== 1) supports.push({ y: line.start.y, beam: null });
+      if (spanSign !== -1) supports.push({ y: line.end.y, beam: null });
     }
     supports.sort((a, b) => a.y - b.y);
     spans.push({ line, first: supports[0], last: supports[supports.length - 1], splitYs: [] });

@@ -154,3 +154,10 @@ test('a joist that ends in the tip of a narrow notch has 1.5 in of bearing', () 
   const bearingLengthsMm = joists.map((joist) => joist.bearingLengthMm ?? 0);
   expect(Math.min(...bearingLengthsMm)).toBeGreaterThanOrEqual(38.1);
 });
+
+test('a short joist that butts into the end of a ledger limits the setback of its beam', () => {
+  // prettier-ignore
+  const verticesFt = [[0, 0], [12, 0], [12, 9], [0, 9], [0, 6.75], [0.25, 4.5], [0, 2.25]];
+  const { joists } = generateFraming(createOutlineDesign(verticesFt, [0, 4, 5])).loadPath;
+  expect(Math.max(...joists.map((joist) => joist.cantileverMm))).toBeCloseTo(125);
+});
