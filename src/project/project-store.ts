@@ -18,6 +18,14 @@ import type { ProjectChanges, ProjectRepository } from '../storage/project-repos
 export type ProjectActions = {
   /** Saves `design` as one undo step. A design equal to the current one is ignored. */
   commitDesign: (design: DeckDesign) => void;
+  /**
+   * Registers the function that commits a field's typed text, or null. It runs once, before the
+   * next undo, redo, change of metadata, or opening or closing of Properties.
+   */
+  setPendingEdit: (commitEdit: (() => void) | null) => void;
+  commitPendingEdit: () => void;
+  /** Commits the pending edit, then the design that `editDesign` derives from the result. */
+  updateDesign: (editDesign: (design: DeckDesign) => DeckDesign) => void;
   undoEdit: () => void;
   redoEdit: () => void;
   /** Checks the current design and saves the result. */
@@ -54,6 +62,8 @@ export function createProjectStore(repository: ProjectRepository, project: Proje
       onRemoteChange: applyRemoteChange,
     });
 
+    let pendingEdit: (() => void) | null = null;
+
     function applyRemoteChange(remoteProject: Project | null): void {
       if (!remoteProject) {
         set({ isDeletedRemotely: true });
@@ -80,6 +90,16 @@ export function createProjectStore(repository: ProjectRepository, project: Proje
       applyChanges({ design: history.present });
     }
 
+    function commitDesign(design: DeckDesign): void {
+      applyHistory(recordStep(get().history, design));
+    }
+
+    function commitPendingEdit(): void {
+      const commitEdit = pendingEdit;
+      pendingEdit = null;
+      commitEdit?.();
+    }
+
     return {
       project,
       history: createUndoHistory(project.design),
@@ -89,14 +109,34 @@ export function createProjectStore(repository: ProjectRepository, project: Proje
       highlightedIssueGroup: null,
       isPropertiesOpen: false,
       actions: {
-        commitDesign: (design) => applyHistory(recordStep(get().history, design)),
-        undoEdit: () => applyHistory(undoStep(get().history)),
-        redoEdit: () => applyHistory(redoStep(get().history)),
+        commitDesign,
+        setPendingEdit(commitEdit) {
+          pendingEdit = commitEdit;
+        },
+        commitPendingEdit,
+        updateDesign(editDesign) {
+          commitPendingEdit();
+          commitDesign(editDesign(get().project.design));
+        },
+        undoEdit() {
+          commitPendingEdit();
+          applyHistory(undoStep(get().history));
+        },
+        redoEdit() {
+          commitPendingEdit();
+          applyHistory(redoStep(get().history));
+        },
         runCheck: () => applyChanges({ lastCheck: createLastCheck(get().project.design) }),
-        updateMetadata: applyChanges,
+        updateMetadata(changes) {
+          commitPendingEdit();
+          applyChanges(changes);
+        },
         retrySave: () => applyChanges({}),
         highlightIssueGroup: (highlightedIssueGroup) => set({ highlightedIssueGroup }),
-        setPropertiesOpen: (isPropertiesOpen) => set({ isPropertiesOpen }),
+        setPropertiesOpen(isPropertiesOpen) {
+          commitPendingEdit();
+          set({ isPropertiesOpen });
+        },
         startObserving: autosaver.startObserving,
       },
     };

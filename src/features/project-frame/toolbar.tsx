@@ -23,6 +23,17 @@ const SAVE_STATUS_LABELS: Record<SaveStatus, string> = {
   failed: 'Not saved',
 };
 
+function BackButton(): ReactElement {
+  const { commitPendingEdit } = useProjectActions();
+
+  function leaveProject(): void {
+    commitPendingEdit();
+    closeProject();
+  }
+
+  return <IconButton icon={ChevronLeft} label="Back to Projects" onPress={leaveProject} />;
+}
+
 function ProjectTitle(): ReactElement {
   const styles = useStyles();
   const name = useProjectState((state) => state.project.name);
@@ -80,7 +91,7 @@ export function Toolbar(): ReactElement {
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.toolbar}>
       <View style={[styles.row, isWideLayout && styles.wideRow, isShortLayout && styles.shortRow]}>
         <View style={styles.leading}>
-          <IconButton icon={ChevronLeft} label="Back to Projects" onPress={closeProject} />
+          <BackButton />
           <ProjectTitle />
         </View>
         {isWideLayout && (

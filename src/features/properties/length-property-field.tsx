@@ -33,6 +33,6 @@ function LengthDraftField({
 /** Edits a length in whole millimeters. */
 export function LengthPropertyField(props: LengthPropertyFieldProps): ReactElement {
   const units = useProjectState((state) => state.project.units);
-  // The key discards typed text, because a bare number has another meaning in other units.
+  // The key resets the typed text, because a bare number has another meaning in other units.
   return <LengthDraftField key={units} units={units} {...props} />;
 }

@@ -9,13 +9,15 @@ import { UNIT_OPTIONS } from '../../ui/unit-options';
 
 export function ProjectSection(): ReactElement {
   const { design, units } = useProject();
-  const { commitDesign, updateMetadata } = useProjectActions();
+  const { updateDesign, updateMetadata } = useProjectActions();
   return (
     <Section title="Project">
       <AttachmentField
         shape={design.shape}
         value={design.attachment}
-        onChange={(attachment) => commitDesign(setAttachment(design, attachment))}
+        onChange={(attachment) =>
+          updateDesign((latestDesign) => setAttachment(latestDesign, attachment))
+        }
       />
       <SegmentedField
         label="Units"

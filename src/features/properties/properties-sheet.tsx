@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { AppState } from 'react-native';
 
 import { AdvancedSection } from './advanced-section';
 import { BasicFields } from './basic-fields';
@@ -11,6 +12,31 @@ import { useProjectActions } from '../../project/project-context';
 import { usePropertiesLayout } from '../../project/use-properties-layout';
 import { Sheet, SheetBody } from '../../ui/sheet';
 
+function PropertiesForm(): ReactElement {
+  const { commitPendingEdit } = useProjectActions();
+
+  // Neither leaving the app nor the remount after a rotation blurs the focused input.
+  useLayoutEffect(() => {
+    const appStateListener = AppState.addEventListener('change', commitPendingEdit);
+    return () => {
+      appStateListener.remove();
+      commitPendingEdit();
+    };
+  }, [commitPendingEdit]);
+
+  return (
+    <SheetBody>
+      <BasicFields />
+      <BeamsSection />
+      <DeckingSection />
+      <StairsSection />
+      <LoadsSection />
+      <ProjectSection />
+      <AdvancedSection />
+    </SheetBody>
+  );
+}
+
 export function PropertiesSheet(): ReactElement {
   const { placement, height } = usePropertiesLayout();
   const { setPropertiesOpen } = useProjectActions();
@@ -22,15 +48,7 @@ export function PropertiesSheet(): ReactElement {
       height={height}
       onClose={() => setPropertiesOpen(false)}
     >
-      <SheetBody>
-        <BasicFields />
-        <BeamsSection />
-        <DeckingSection />
-        <StairsSection />
-        <LoadsSection />
-        <ProjectSection />
-        <AdvancedSection />
-      </SheetBody>
+      <PropertiesForm />
     </Sheet>
   );
 }

@@ -14,7 +14,7 @@ import {
   removeStair,
   setStairWidth,
 } from '../../editor/stair-edits';
-import type { Stair } from '../../engine/design/deck-design';
+import type { DeckDesign, Stair } from '../../engine/design/deck-design';
 import { STAIR_WIDTH_RANGE_MM } from '../../engine/design/limits';
 import { getRiserCount } from '../../engine/stairs/layout-stairs';
 import { formatCount, formatShortLength } from '../../engine/units/format';
@@ -32,15 +32,18 @@ export function StairEditor({
   stairIndex: number;
 }): ReactElement {
   const { design, units } = useProject();
-  const { commitDesign } = useProjectActions();
+  const { updateDesign } = useProjectActions();
   const { heightMm, stairs } = design.properties;
   const title = stairs.length > 1 ? `Stairs ${stairIndex + 1}` : 'Stairs';
   const riserCount = getRiserCount(heightMm);
   const edgeLengthMm = getStairEdge(design, stairIndex).lengthMm;
 
-  function applyEdit({ design: editedDesign, error }: EditResult): void {
-    if (error) toast.error(getEditErrorMessage(error, units));
-    else commitDesign(editedDesign);
+  function applyEdit(editDesign: (design: DeckDesign) => EditResult): void {
+    updateDesign((latestDesign) => {
+      const { design: editedDesign, error } = editDesign(latestDesign);
+      if (error) toast.error(getEditErrorMessage(error, units));
+      return error ? latestDesign : editedDesign;
+    });
   }
 
   return (
@@ -55,7 +58,7 @@ export function StairEditor({
         <IconButton
           icon={Trash}
           label={`Remove ${title.toLowerCase()}`}
-          onPress={() => commitDesign(removeStair(design, stairIndex))}
+          onPress={() => updateDesign((latestDesign) => removeStair(latestDesign, stairIndex))}
         />
       </View>
       <EdgePicker
@@ -64,20 +67,26 @@ export function StairEditor({
         units={units}
         minLengthMm={STAIR_WIDTH_RANGE_MM.min}
         edgeIndex={stair.edgeIndex}
-        onChange={(edgeIndex) => applyEdit(setStairEdge(design, stairIndex, edgeIndex))}
+        onChange={(edgeIndex) =>
+          applyEdit((latestDesign) => setStairEdge(latestDesign, stairIndex, edgeIndex))
+        }
       />
       <LengthPropertyField
         label="Stair width"
         range={{ min: STAIR_WIDTH_RANGE_MM.min, max: getMaxStairWidthMm(design, stairIndex) }}
         value={stair.widthMm}
-        onChange={(widthMm) => commitDesign(setStairWidth(design, stairIndex, widthMm))}
+        onChange={(widthMm) =>
+          updateDesign((latestDesign) => setStairWidth(latestDesign, stairIndex, widthMm))
+        }
       />
       <LengthPropertyField
         label="Distance from the corner"
         hint="You can also slide the stairs on the plan"
         range={{ min: 0, max: Math.max(0, edgeLengthMm - stair.widthMm) }}
         value={stair.offsetMm}
-        onChange={(offsetMm) => applyEdit(moveStair(design, stairIndex, offsetMm))}
+        onChange={(offsetMm) =>
+          applyEdit((latestDesign) => moveStair(latestDesign, stairIndex, offsetMm))
+        }
       />
     </Card>
   );

@@ -1,6 +1,6 @@
 import type { DeckProperties } from '../../engine/design/deck-design';
 import { updateProperties } from '../../engine/design/update-properties';
-import { useProjectState, useProjectStore } from '../../project/project-context';
+import { useProjectActions, useProjectState } from '../../project/project-context';
 
 export type PropertyBinding<Value> = { value: Value; onChange: (value: Value) => void };
 
@@ -8,12 +8,9 @@ export type PropertyBinding<Value> = { value: Value; onChange: (value: Value) =>
 export function useProperty<Key extends keyof DeckProperties>(
   key: Key,
 ): PropertyBinding<DeckProperties[Key]> {
-  const store = useProjectStore();
+  const { updateDesign } = useProjectActions();
   return {
     value: useProjectState((state) => state.project.design.properties[key]),
-    onChange(value) {
-      const { project, actions } = store.getState();
-      actions.commitDesign(updateProperties(project.design, { [key]: value }));
-    },
+    onChange: (value) => updateDesign((design) => updateProperties(design, { [key]: value })),
   };
 }

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import type { z } from 'zod';
 
 import type { PropertyBinding } from './use-property';
+import { useProjectActions } from '../../project/project-context';
 
 type Draft = {
   text: string;
@@ -18,17 +19,21 @@ type TextFieldBinding = {
   onBlur: () => void;
 };
 
-/** Holds the text of a numeric field, and commits it when the field loses focus or unmounts. */
+/**
+ * Holds the text of a numeric field as the project's pending edit. A tap on another control does not
+ * blur an input on a device, so the blur is only one of the events that commit the text.
+ */
 export function useTextDraft(
   { value, onChange }: PropertyBinding<number>,
   formattedValue: string,
   schema: z.ZodType<number, string>,
 ): TextFieldBinding {
+  const { setPendingEdit, commitPendingEdit } = useProjectActions();
   const [draft, setDraft] = useState<Draft | null>(null);
   if (draft && draft.value !== value) setDraft(null);
 
-  function commitDraft(): void {
-    if (!draft || draft.isCommitted) return;
+  const commitDraft = useEffectEvent(() => {
+    if (!draft) return;
     const { data, error } = schema.safeParse(draft.text);
     setDraft({
       text: draft.text,
@@ -37,15 +42,18 @@ export function useTextDraft(
       error: error?.issues[0].message,
     });
     if (!error) onChange(data);
-  }
+  });
 
-  const commitLatestDraft = useEffectEvent(commitDraft);
-  useEffect(() => () => commitLatestDraft(), []);
+  useLayoutEffect(() => {
+    if (!draft || draft.isCommitted) return;
+    setPendingEdit(() => commitDraft());
+    return () => setPendingEdit(null);
+  }, [draft, setPendingEdit]);
 
   return {
     value: draft?.text ?? formattedValue,
     error: draft?.error,
     onChangeText: (text) => setDraft({ text, value, isCommitted: false }),
-    onBlur: commitDraft,
+    onBlur: commitPendingEdit,
   };
 }
