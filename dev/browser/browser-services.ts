@@ -20,8 +20,10 @@ declare global {
 
 /** Returns the services of the browser preview. Query parameters select simulated states. */
 export async function createBrowserServices(): Promise<Services> {
-  // BottomSheetTextInput calls this method on blur, and react-native-web does not implement it.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // react-native-web does not implement this method of React Native.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.querySelector('input:focus'),
+  });
 
   const params = new URLSearchParams(window.location.search);
   const serverUrl = params.get('serverUrl') ?? getDevelopmentServerUrl(window.location.host);

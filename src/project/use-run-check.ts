@@ -1,7 +1,9 @@
 import { useCallback } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { getCheckReport } from './engine-cache';
 import { useProjectStore } from './project-context';
+import { CHECK_STATUS_TITLES } from '../engine/checks/describe-report';
 import { playResultHaptic } from '../ui/haptics';
 
 /** Returns the handler of every "Run check" button. */
@@ -10,6 +12,8 @@ export function useRunCheck(): () => void {
   return useCallback(() => {
     const { actions, project } = store.getState();
     actions.runCheck();
-    playResultHaptic(getCheckReport(project.design).status);
+    const { status } = getCheckReport(project.design);
+    playResultHaptic(status);
+    AccessibilityInfo.announceForAccessibility(CHECK_STATUS_TITLES[status]);
   }, [store]);
 }

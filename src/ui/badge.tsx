@@ -14,7 +14,7 @@ export function Badge({ tone, icon, label }: BadgeProps): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} color={foreground} size={14} />}
-      <Text variant="caption" weight="semibold" color={foreground}>
+      <Text variant="caption" weight="semibold" color={foreground} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -23,6 +23,7 @@ export function Badge({ tone, icon, label }: BadgeProps): ReactElement {
 
 const styles = StyleSheet.create({
   badge: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
@@ -30,4 +31,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
   },
+  label: { flexShrink: 1 },
 });

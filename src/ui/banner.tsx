@@ -4,8 +4,10 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Button } from './button';
 import { Icon } from './icon';
+import { useHasLargeText } from './layout';
 import { Text } from './text';
 import { RADII, SPACING, TONE_COLORS, useColors, type Tone } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 type BannerProps = {
   tone: Tone;
@@ -20,6 +22,8 @@ type BannerProps = {
 export function Banner({ tone, icon, title, message, action, style }: BannerProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = TONE_COLORS[tone];
+  const hasLargeText = useHasLargeText();
+  useAnnouncement(title);
   return (
     <View
       role="alert"
@@ -34,8 +38,11 @@ export function Banner({ tone, icon, title, message, action, style }: BannerProp
             {message}
           </Text>
         )}
+        {action && hasLargeText && (
+          <Button variant="plain" {...action} style={styles.stackedAction} />
+        )}
       </View>
-      {action && <Button variant="plain" {...action} style={styles.action} />}
+      {action && !hasLargeText && <Button variant="plain" {...action} style={styles.action} />}
     </View>
   );
 }
@@ -49,5 +56,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   text: { flex: 1, paddingVertical: SPACING.md },
+  stackedAction: { alignSelf: 'flex-start' },
   action: { maxWidth: '40%' },
 });

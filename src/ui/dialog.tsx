@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonVariant } from './button';
 import { Text } from './text';
 import { BACKDROP_COLOR, createThemedStyles, RADII, SHADOWS, SPACING } from './theme';
+import { useFocusedInputScroll } from './use-focused-input-scroll';
 
 type DialogProps = {
   title: string;
@@ -14,6 +16,8 @@ type DialogProps = {
   isBusy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Called once the dialog is on screen, which is when an input in it can take the focus. */
+  onShow?: () => void;
   children?: ReactNode;
 };
 
@@ -27,9 +31,12 @@ export function Dialog({
   isBusy,
   onConfirm,
   onCancel,
+  onShow,
   children,
 }: DialogProps): ReactElement {
   const styles = useStyles();
+  const scrollProps = useFocusedInputScroll();
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -39,10 +46,11 @@ export function Dialog({
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onCancel}
+      onShow={onShow}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.viewport}>
-          <View style={styles.dialog}>
+        <ScrollView {...scrollProps} contentContainerStyle={styles.viewport}>
+          <View style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}>
             <View style={styles.text}>
               <Text variant="heading" role="heading">
                 {title}

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SegmentedControl, type SegmentedControlProps } from './segmented-control';
 import { Text } from './text';
 import { SPACING } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export type FieldProps = {
   label: string;
@@ -21,6 +22,7 @@ export function Field({
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   const message = error ?? hint;
   return (
     <View style={[styles.field, style]}>

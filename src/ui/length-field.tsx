@@ -40,12 +40,19 @@ export function LengthField({
   const styles = useStyles();
   const inputRef = useRef<TextInputHandle>(null);
   useImperativeHandle(ref, () => inputRef.current!, []);
-  const [isAppending, setIsAppending] = useState(false);
+  // With selectTextOnFocus, Android selects the text again when the unit keys resize the input, and
+  // the second typed digit would replace the first.
+  const [isEdited, setIsEdited] = useState(false);
 
-  // Focus follows the render that disables selectTextOnFocus, so the next digit replaces nothing.
+  // A unit key focuses the input after the render that disables selectTextOnFocus.
   useEffect(() => {
-    if (isAppending) inputRef.current?.focus();
-  }, [isAppending]);
+    if (isEdited) inputRef.current?.focus();
+  }, [isEdited]);
+
+  function changeText(text: string): void {
+    setIsEdited(true);
+    onChangeText(text);
+  }
 
   const lengthMm = parseLength(value, units);
   const parsedText = lengthMm === null ? value : formatExactLength(lengthMm, units);
@@ -54,10 +61,7 @@ export function LengthField({
     <Touchable
       key={symbol}
       label={`Insert ${name}`}
-      onPress={() => {
-        onChangeText(`${value.trimEnd()} ${symbol} `);
-        setIsAppending(true);
-      }}
+      onPress={() => changeText(`${value.trimEnd()} ${symbol} `)}
       style={styles.keyTarget}
     >
       <View style={styles.key}>
@@ -74,13 +78,13 @@ export function LengthField({
       autoCorrect={false}
       keyboardType="numbers-and-punctuation"
       returnKeyType="done"
-      selectTextOnFocus={!isAppending}
+      selectTextOnFocus={!isEdited}
       {...props}
       ref={inputRef}
       value={value}
-      onChangeText={onChangeText}
+      onChangeText={changeText}
       onBlur={() => {
-        setIsAppending(false);
+        setIsEdited(false);
         onBlur?.();
       }}
       hint={parsedText === value ? hint : `= ${parsedText}`}

@@ -17,7 +17,9 @@ export function ListRow({ label, value, hasDivider = true, children }: ListRowPr
   const styles = useStyles();
   return (
     <View accessible={!children} style={[styles.row, hasDivider && styles.divider]}>
-      <Text color="textMuted">{label}</Text>
+      <Text color="textMuted" style={styles.label}>
+        {label}
+      </Text>
       <Text weight="medium" align="right" style={styles.value}>
         {value}
       </Text>
@@ -35,5 +37,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.sm,
   },
   divider: { borderTopWidth: 1, borderColor: colors.border },
+  label: { maxWidth: '55%' },
   value: { flex: 1 },
 }));

@@ -24,7 +24,7 @@ export function Menu({ title, anchor, items, onClose }: MenuProps): ReactElement
   const insets = useSafeAreaInsets();
   useBackHandler(onClose);
 
-  const left = Math.max(SPACING.lg, anchor.pageX - MENU_WIDTH);
+  const left = Math.max(insets.left + SPACING.lg, anchor.pageX - MENU_WIDTH);
   const verticalPosition =
     anchor.pageY < height / 2
       ? { top: Math.max(insets.top, anchor.pageY) + SPACING.lg }

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Dialog } from './dialog';
-import { TextField } from './text-field';
+import { TextField, type TextInputHandle } from './text-field';
 import { useAsyncAction } from './use-async-action';
 import { WRITE_FAILURE_HINT } from './write-failure-hint';
 
@@ -29,6 +29,7 @@ export function NameDialog({
     defaultValues: { name: initialName },
   });
   const { field, fieldState } = useController({ control, name: 'name' });
+  const inputRef = useRef<TextInputHandle>(null);
 
   const { runAction: submitForm, isRunning } = useAsyncAction(
     handleSubmit(async ({ name }) => {
@@ -45,10 +46,12 @@ export function NameDialog({
       isBusy={isRunning}
       onConfirm={submitForm}
       onCancel={onClose}
+      // On iOS, only focus() selects the current name; autoFocus would append the typed text to it.
+      onShow={() => inputRef.current?.focus()}
     >
       <TextField
+        ref={inputRef}
         label="Name"
-        autoFocus
         selectTextOnFocus
         returnKeyType="done"
         value={field.value}

@@ -1,17 +1,21 @@
 import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetScrollView,
+  BottomSheetHandle,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './button';
-import { SIDE_PANEL_WIDTH } from './layout';
+import { SIDE_PANEL_WIDTH, useIsShortLayout } from './layout';
 import { Text } from './text';
 import { BACKDROP_COLOR, createThemedStyles, RADII, SHADOWS, SPACING } from './theme';
 import { useBackHandler } from './use-back-handler';
+import { useFocusedInputScroll } from './use-focused-input-scroll';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 
 export const MAX_SHEET_WIDTH = 640;
 
@@ -44,7 +48,23 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-/** A bottom sheet that opens on mount. Render it as the last child of the view that it covers. */
+/** The library's own background and handle are screen reader elements without an action. */
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={style} />;
+}
+
+function Handle(props: BottomSheetHandleProps): ReactElement {
+  return (
+    <View aria-hidden>
+      <BottomSheetHandle {...props} />
+    </View>
+  );
+}
+
+/**
+ * A bottom sheet that opens on mount. Render it as the last child of the view that it covers.
+ * A rotation remounts `children`, so the state of a form belongs in the parent.
+ */
 export function Sheet({
   title,
   closeLabel,
@@ -56,7 +76,10 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height: windowHeight } = useWindowDimensions();
+  const orientation = width > windowHeight ? 'landscape' : 'portrait';
+  const topInset = isModal ? insets.top + SPACING.sm : 0;
+  const isFullHeight = topInset + height >= windowHeight;
   const sheetRef = useRef<BottomSheet>(null);
   const snapPoints = useMemo(() => [height], [height]);
   const closeSheet = useCallback(() => {
@@ -64,14 +87,19 @@ export function Sheet({
     sheetRef.current?.forceClose();
   }, []);
   useBackHandler(closeSheet);
+  // The sheet does not avoid a keyboard that was open before it.
+  useEffect(() => Keyboard.dismiss(), []);
 
   const margins =
     placement === 'side'
       ? { marginLeft: width - SIDE_PANEL_WIDTH - insets.right, marginRight: insets.right }
-      : { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) };
+      : { marginHorizontal: Math.max(insets.left, insets.right, (width - MAX_SHEET_WIDTH) / 2) };
 
   return (
     <BottomSheet
+      // The library reads the screen height once for its keyboard offset, and does not move a sheet
+      // to the top of a resized parent.
+      key={`${orientation}-${isFullHeight}`}
       ref={sheetRef}
       // The library's default merges the whole sheet into one accessibility element on iOS.
       accessible={false}
@@ -85,8 +113,10 @@ export function Sheet({
       enableContentPanningGesture={false}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
-      topInset={isModal ? insets.top + SPACING.sm : 0}
+      topInset={topInset}
       backdropComponent={isModal ? Backdrop : undefined}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       onClose={onClose}
       style={margins}
       backgroundStyle={styles.background}
@@ -121,13 +151,19 @@ export function SheetBody({
   footer?: ReactNode;
 }): ReactElement {
   const styles = useStyles();
-  const bottomPadding = { paddingBottom: useSafeAreaInsets().bottom + SPACING.lg };
+  const scrollProps = useFocusedInputScroll();
+  const insets = useSafeAreaInsets();
+  const isShortLayout = useIsShortLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Above the keyboard, a phone in landscape has room for the focused field only.
+  const hasFooter = footer !== undefined && !(isShortLayout && isKeyboardVisible);
+  const bottomPadding = { paddingBottom: (isKeyboardVisible ? 0 : insets.bottom) + SPACING.lg };
   return (
     <>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.body, !footer && bottomPadding]}>{children}</View>
-      </BottomSheetScrollView>
-      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+      <ScrollView {...scrollProps}>
+        <View style={[styles.body, !hasFooter && bottomPadding]}>{children}</View>
+      </ScrollView>
+      {hasFooter && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
     </>
   );
 }

@@ -2,9 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Toaster } from 'sonner-native';
 
 import { Icon } from './icon';
@@ -22,6 +23,15 @@ const ICONS = {
   info: <Icon icon={Info} color="accent" />,
 };
 
+/** The library's own overlay hides the rest of the app from VoiceOver while a toast is visible. */
+function NonModalOverlay({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
+
 /** Displays the messages passed to sonner-native's `toast`. */
 export function ToastHost(): ReactElement {
   const colors = useColors();
@@ -29,6 +39,7 @@ export function ToastHost(): ReactElement {
   const { width } = useWindowDimensions();
   return (
     <Toaster
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
       icons={ICONS}
       offset={insets.top + TOP_OFFSET}
       visibleToasts={2}

@@ -34,7 +34,7 @@ export function CheckHeader({ project, report }: CheckHeaderProps): ReactElement
     <View style={styles.header}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.text}>
-        <Text variant="heading" role="heading" aria-live="polite">
+        <Text variant="heading" role="heading">
           {report ? CHECK_STATUS_TITLES[report.status] : pendingTitle}
         </Text>
         {lastCheck && (

@@ -10,6 +10,7 @@ import type { IssueGroup } from '../../engine/checks/issue';
 import { getCurrentCheckReport } from '../../project/check-state';
 import { usePremiumGate } from '../../project/premium/use-premium-gate';
 import { useProject } from '../../project/project-context';
+import { useHasLargeText } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 
@@ -23,6 +24,12 @@ export function CheckPanel({
   const project = useProject();
   const report = getCurrentCheckReport(project);
   const { isUnlocked } = usePremiumGate('issue_detail');
+  const isDisclaimerPinned = !useHasLargeText();
+  const disclaimer = (
+    <Text variant="caption" color="textMuted" style={isDisclaimerPinned && styles.pinnedDisclaimer}>
+      {CHECK_DISCLAIMER}
+    </Text>
+  );
   return (
     <>
       <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
@@ -36,17 +43,16 @@ export function CheckPanel({
             onFixApplied={() => scrollRef.current?.scrollTo({ y: 0 })}
           />
         )}
+        {!isDisclaimerPinned && disclaimer}
       </ScrollView>
-      <Text variant="caption" color="textMuted" style={styles.disclaimer}>
-        {CHECK_DISCLAIMER}
-      </Text>
+      {isDisclaimerPinned && disclaimer}
     </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   content: { gap: SPACING.lg, padding: SPACING.xl },
-  disclaimer: {
+  pinnedDisclaimer: {
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.md,
     borderTopWidth: 1,

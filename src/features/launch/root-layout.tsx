@@ -13,11 +13,13 @@ import { StorageErrorScreen } from './storage-error-screen';
 import { EntitlementProvider } from '../../project/premium/entitlement-provider';
 import { SessionProvider } from '../../session/session-provider';
 import { LoadingState } from '../../ui/loading-state';
+import { useColors } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast-host';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
 export function RootLayout(): ReactElement | null {
+  const colors = useColors();
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isReady = areFontsLoaded || fontError !== null;
 
@@ -27,7 +29,7 @@ export function RootLayout(): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <StatusBar style="auto" />
       <EntitlementProvider>
         <SessionProvider

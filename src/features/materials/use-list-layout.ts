@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useProjectState } from '../../project/project-context';
 import { usePropertiesLayout } from '../../project/use-properties-layout';
-import { useIsWideLayout, usePagePadding } from '../../ui/layout';
+import { useHasLargeText, useIsWideLayout, usePagePadding } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
 
 type ListLayout = {
@@ -17,11 +17,10 @@ type ListLayout = {
 
 export const ROW_PADDING = SPACING.lg;
 export const ROW_BORDER_WIDTH = 1;
-/** Larger text does not fit the fixed columns of a table. */
-const MAX_TABLE_FONT_SCALE = 1.3;
 
 export function useListLayout(): ListLayout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const { paddingLeft, paddingRight } = usePagePadding();
   const insets = useSafeAreaInsets();
   const { coveredInsets } = usePropertiesLayout();
@@ -30,7 +29,7 @@ export function useListLayout(): ListLayout {
 
   const pageWidth = isPropertiesOpen ? width - coveredInsets.paddingRight : width;
   return {
-    isTable: isWideLayout && !isPropertiesOpen && fontScale <= MAX_TABLE_FONT_SCALE,
+    isTable: isWideLayout && !isPropertiesOpen && !hasLargeText,
     rowWidth: pageWidth - paddingLeft - paddingRight - 2 * (ROW_PADDING + ROW_BORDER_WIDTH),
     contentPadding: { paddingLeft, paddingRight, paddingBottom: insets.bottom + SPACING.xxl },
   };

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatMonthlyEquivalent, getYearlySavingPercent } from './pricing';
 import { PLAN_LABELS } from '../../project/premium/describe-entitlement';
@@ -12,12 +12,10 @@ import {
 } from '../../services/billing-service';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
+import { useHasLargeText } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADII, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-
-/** Above this font scale a price no longer fits half of a phone's width. */
-const SIDE_BY_SIDE_MAX_FONT_SCALE = 1.3;
 
 type PlanOptionProps = {
   productId: ProductId;
@@ -97,7 +95,7 @@ type PlanPickerProps = {
 
 export function PlanPicker({ prices, value, isDisabled, onChange }: PlanPickerProps): ReactElement {
   const styles = useStyles();
-  const isSideBySide = useWindowDimensions().fontScale <= SIDE_BY_SIDE_MAX_FONT_SCALE;
+  const isSideBySide = !useHasLargeText();
   return (
     <View
       role="radiogroup"

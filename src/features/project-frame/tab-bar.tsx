@@ -8,6 +8,9 @@ import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
+/** At this scale the five labels fit a phone's width in one size. */
+const MAX_LABEL_FONT_SCALE = 1.2;
+
 export function TabBar(): ReactElement {
   const styles = useStyles();
   const isShortLayout = useIsShortLayout();
@@ -34,6 +37,7 @@ export function TabBar(): ReactElement {
               weight="semibold"
               color={color}
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               adjustsFontSizeToFit
             >
               {label}

@@ -92,7 +92,13 @@ const styles = StyleSheet.create({
   target: { flexGrow: 1 },
   picture: { height: PICTURE_HEIGHT, pointerEvents: 'none' },
   thumbnail: { flex: 1, marginVertical: SPACING.xl, marginHorizontal: SPACING.xxl },
-  conflictBadge: { position: 'absolute', top: SPACING.md, left: SPACING.md },
+  conflictBadge: {
+    position: 'absolute',
+    top: SPACING.md,
+    left: SPACING.md,
+    right: SPACING.md,
+    flexDirection: 'row',
+  },
   details: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.md, padding: SPACING.lg },
   heading: { paddingRight: MIN_TOUCH_SIZE - SPACING.sm },
   footer: {

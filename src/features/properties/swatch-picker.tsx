@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../ui/layout';
 import { OptionGrid, type OptionGridProps } from '../../ui/option-grid';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-
-const TWO_COLUMN_MAX_FONT_SCALE = 1.2;
 
 type SwatchPickerProps<Value extends string> = OptionGridProps<Value> & {
   colors: Record<Value, string>;
@@ -15,11 +14,11 @@ export function SwatchPicker<Value extends string>({
   colors,
   ...props
 }: SwatchPickerProps<Value>): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   return (
     <OptionGrid
       {...props}
-      columnCount={fontScale > TWO_COLUMN_MAX_FONT_SCALE ? 1 : 2}
+      columnCount={hasLargeText ? 1 : 2}
       optionStyle={styles.option}
       renderOption={(value) => (
         <>

@@ -8,6 +8,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { useBackHandler } from '../../ui/use-back-handler';
+import { useFocusedInputScroll } from '../../ui/use-focused-input-scroll';
 
 const FORM_MAX_WIDTH = 400;
 
@@ -32,6 +33,7 @@ export function SignInLayout({
   children,
 }: SignInLayoutProps): ReactElement {
   const styles = useStyles();
+  const scrollProps = useFocusedInputScroll();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
 
@@ -47,7 +49,7 @@ export function SignInLayout({
       <SafeAreaView style={styles.columns}>
         {isLandscape && artwork}
         <ScrollView
-          keyboardShouldPersistTaps="handled"
+          {...scrollProps}
           style={styles.scrollView}
           contentContainerStyle={styles.scrollContent}
         >

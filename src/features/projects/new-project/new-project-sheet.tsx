@@ -24,23 +24,28 @@ import { WRITE_FAILURE_HINT } from '../../../ui/write-failure-hint';
 /** The height of the form when the sheet has its maximum width. */
 const WIDE_SHEET_HEIGHT = 680;
 
-function NewProjectForm({ onClose }: { onClose: () => void }): ReactElement {
+export function NewProjectSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { width, height } = useWindowDimensions();
   const repository = useProjectRepository();
   const { form, selectShape, selectUnits } = useNewProjectForm(useDefaultUnits());
   const { control } = form;
   const [shape, attachment, units] = useWatch({ control, name: ['shape', 'attachment', 'units'] });
 
+  const createProject = form.handleSubmit(async ({ name, template }) => {
+    const project = await repository.createProject({
+      name,
+      units,
+      design: createDesign({ ...template, units }),
+    });
+    onClose();
+    openProject(project.id);
+  });
   const { runAction: submitForm, isRunning } = useAsyncAction(
-    form.handleSubmit(async ({ name, template }) => {
-      const project = await repository.createProject({
-        name,
-        units,
-        design: createDesign({ ...template, units }),
-      });
+    () => {
+      // An invalid field scrolls into view by taking the focus, so it must not have it already.
       Keyboard.dismiss();
-      onClose();
-      openProject(project.id);
-    }),
+      return createProject();
+    },
     () => toast.error('The deck could not be saved', { description: WRITE_FAILURE_HINT }),
   );
 
@@ -63,49 +68,6 @@ function NewProjectForm({ onClose }: { onClose: () => void }): ReactElement {
   );
 
   return (
-    <SheetBody footer={<Button label="Create deck" isBusy={isRunning} onPress={submitForm} />}>
-      <Controller
-        control={control}
-        name="name"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label="Name"
-            placeholder="For example, Backyard deck"
-            returnKeyType="done"
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <ShapePicker value={shape} onChange={selectShape} />
-      <View style={styles.row}>
-        {renderSizeField('width', isRegularShape(shape) ? 'Width, side to side' : 'Width')}
-        {!isRegularShape(shape) && renderSizeField('depth', 'Depth')}
-      </View>
-      <View style={styles.row}>
-        <AttachmentField
-          shape={shape}
-          value={attachment}
-          onChange={(value) => form.setValue('attachment', value)}
-          style={styles.choiceField}
-        />
-        <SegmentedField
-          label="Units"
-          options={UNIT_OPTIONS}
-          value={units}
-          onChange={selectUnits}
-          style={styles.choiceField}
-        />
-      </View>
-    </SheetBody>
-  );
-}
-
-export function NewProjectSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { width, height } = useWindowDimensions();
-  return (
     <Sheet
       isModal
       title="New project"
@@ -113,7 +75,43 @@ export function NewProjectSheet({ onClose }: { onClose: () => void }): ReactElem
       height={width < MAX_SHEET_WIDTH ? height : WIDE_SHEET_HEIGHT}
       onClose={onClose}
     >
-      <NewProjectForm onClose={onClose} />
+      <SheetBody footer={<Button label="Create deck" isBusy={isRunning} onPress={submitForm} />}>
+        <Controller
+          control={control}
+          name="name"
+          render={({ field, fieldState }) => (
+            <TextField
+              ref={field.ref}
+              label="Name"
+              placeholder="For example, Backyard deck"
+              returnKeyType="done"
+              value={field.value}
+              onChangeText={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+        <ShapePicker value={shape} onChange={selectShape} />
+        <View style={styles.row}>
+          {renderSizeField('width', isRegularShape(shape) ? 'Width, side to side' : 'Width')}
+          {!isRegularShape(shape) && renderSizeField('depth', 'Depth')}
+        </View>
+        <View style={styles.row}>
+          <AttachmentField
+            shape={shape}
+            value={attachment}
+            onChange={(value) => form.setValue('attachment', value)}
+            style={styles.choiceField}
+          />
+          <SegmentedField
+            label="Units"
+            options={UNIT_OPTIONS}
+            value={units}
+            onChange={selectUnits}
+            style={styles.choiceField}
+          />
+        </View>
+      </SheetBody>
     </Sheet>
   );
 }
