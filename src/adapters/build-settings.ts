@@ -12,9 +12,11 @@ const buildSettingsSchema = z.object({
 
 /** Returns the settings that the bundler inlines into a release. Throws if one is invalid. */
 export function readBuildSettings(): z.infer<typeof buildSettingsSchema> {
-  return buildSettingsSchema.parse({
+  const { data, error } = buildSettingsSchema.safeParse({
     serverUrl: process.env.EXPO_PUBLIC_SERVER_URL,
     termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,
     privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
   });
+  if (error) throw new Error(error.issues.map((issue) => issue.message).join('\n'));
+  return data;
 }

@@ -8,7 +8,7 @@ import type { KeyValueStore } from '../services/key-value-store';
 import type { StorageService } from '../services/storage-service';
 import { createSqliteStorage } from '../storage/sqlite-storage';
 
-/** Excludes the values from backups, so that a token never reaches another device. */
+/** A restored backup cannot decrypt these values on another device, as is always so on Android. */
 const SECURE_STORE_OPTIONS: SecureStore.SecureStoreOptions = {
   keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
 };
