@@ -5,18 +5,25 @@ import type { DeckDesign } from './design/deck-design';
 import { getEdges } from './geometry/polygon';
 import { groupItems, sumItems } from './materials/collections';
 import { getLumberKey } from './materials/cut-list';
+import { evaluateDesign } from './sizing/evaluation';
 import {
   anyFinishedDesignArbitrary,
   finishedDesignArbitrary,
   PROPERTY_OPTIONS,
 } from '../../test/fixtures/finish-arbitraries';
 
-async function assertForAnalyses(
+async function assertAnalysisProperty(
   assertAnalysis: (analysis: ReturnType<typeof analyzeDeck>) => void,
 ) {
   await fc.assert(
     fc.property(anyFinishedDesignArbitrary, (design) => assertAnalysis(analyzeDeck(design))),
     PROPERTY_OPTIONS,
+  );
+}
+
+function listIssueGroups(design: DeckDesign): string[] {
+  return evaluateDesign(design).report.issueGroups.map(
+    ({ severity, rule, partCount }) => `${severity} ${rule} ${partCount}`,
   );
 }
 
@@ -44,7 +51,7 @@ function reverseWinding(design: DeckDesign): DeckDesign {
 }
 
 test('every member is cut exactly once, to its length, from its own lumber', async () => {
-  await assertForAnalyses(({ members, stockBoards }) => {
+  await assertAnalysisProperty(({ members, stockBoards }) => {
     const cuts = stockBoards.flatMap((board) =>
       board.cuts.map((cut) => `${cut.memberId} ${cut.lengthMm} ${getLumberKey(board)}`),
     );
@@ -55,7 +62,7 @@ test('every member is cut exactly once, to its length, from its own lumber', asy
 });
 
 test('the cuts of every board fit with a 1/8 in kerf between them', async () => {
-  await assertForAnalyses(({ stockBoards }) => {
+  await assertAnalysisProperty(({ stockBoards }) => {
     const overfullBoards = stockBoards.filter(
       ({ cuts, stockLengthMm }) =>
         sumItems(cuts, (cut) => cut.lengthMm) + (cuts.length - 1) * 3.175 > stockLengthMm + 1,
@@ -65,7 +72,7 @@ test('the cuts of every board fit with a 1/8 in kerf between them', async () => 
 });
 
 test('the material list buys at least the boards that the cut list uses', async () => {
-  await assertForAnalyses(({ materials, stockBoards }) => {
+  await assertAnalysisProperty(({ materials, stockBoards }) => {
     const getKey = ({
       category,
       material,
@@ -81,7 +88,7 @@ test('the material list buys at least the boards that the cut list uses', async 
 });
 
 test('the decking to buy covers the area plus 10%', async () => {
-  await assertForAnalyses(({ materials, areaMm2 }) => {
+  await assertAnalysisProperty(({ materials, areaMm2 }) => {
     const lines = materials.filter((line) => line.category === 'decking');
     expect(sumItems(lines, (line) => line.qty * line.stockLengthMm! * 139.7)).toBeGreaterThan(
       areaMm2 * 1.1 - 1,
@@ -90,19 +97,36 @@ test('the decking to buy covers the area plus 10%', async () => {
 });
 
 test('every quantity is a positive integer', async () => {
-  await assertForAnalyses(({ materials }) => {
+  await assertAnalysisProperty(({ materials }) => {
     expect(materials.filter(({ qty }) => !Number.isInteger(qty) || qty < 1)).toEqual([]);
   });
 });
 
-test.each([
+test('every member over 20 ft fails the check', async () => {
+  await assertAnalysisProperty(({ members, issues }) => {
+    const failedIds = issues
+      .filter((issue) => issue.severity === 'fail')
+      .map((issue) => issue.memberId);
+
+    expect(
+      members.filter(({ id, lengthMm }) => lengthMm > 6097 && !failedIds.includes(id)),
+    ).toEqual([]);
+  });
+});
+
+describe.each([
   ['translating the outline', translateDesign],
   ['reversing the winding', reverseWinding],
-])('%s does not change the material list', async (_, transformDesign) => {
-  await fc.assert(
-    fc.property(finishedDesignArbitrary, (design) => {
-      expect(analyzeDeck(transformDesign(design)).materials).toEqual(analyzeDeck(design).materials);
-    }),
-    PROPERTY_OPTIONS,
-  );
+])('%s', (_, transformDesign) => {
+  test.each([
+    ['material list', (design: DeckDesign) => analyzeDeck(design).materials],
+    ['check', listIssueGroups],
+  ])('does not change the %s', async (_name, getResult) => {
+    await fc.assert(
+      fc.property(finishedDesignArbitrary, (design) => {
+        expect(getResult(transformDesign(design))).toEqual(getResult(design));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
 });

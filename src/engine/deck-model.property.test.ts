@@ -17,7 +17,7 @@ import {
 } from '../../test/fixtures/finish-arbitraries';
 import { filterMembers } from '../../test/fixtures/finish-fixtures';
 
-async function assertForModels(
+async function assertModelProperty(
   designs: typeof finishedDesignArbitrary,
   assertModel: (model: DeckModel) => void,
 ) {
@@ -36,13 +36,13 @@ function isPointOnDeck(point: Point, vertices: Point[]) {
 
 describe('for any valid outline', () => {
   test('member ids are unique', async () => {
-    await assertForModels(anyFinishedDesignArbitrary, ({ members }) => {
+    await assertModelProperty(anyFinishedDesignArbitrary, ({ members }) => {
       expect(new Set(members.map((member) => member.id)).size).toBe(members.length);
     });
   });
 
   test('every member has a positive length and a finite solid', async () => {
-    await assertForModels(anyFinishedDesignArbitrary, ({ members }) => {
+    await assertModelProperty(anyFinishedDesignArbitrary, ({ members }) => {
       const invalidMembers = members.filter((member) => {
         const { base, extrusion } = getMemberPrism(member);
         return !(
@@ -55,7 +55,7 @@ describe('for any valid outline', () => {
   });
 
   test('the cross-section of every member fits its lumber', async () => {
-    await assertForModels(anyFinishedDesignArbitrary, ({ members }) => {
+    await assertModelProperty(anyFinishedDesignArbitrary, ({ members }) => {
       const oversizedMembers = members.filter(({ size, widthMm, depthMm }) => {
         const section = LUMBER_SECTIONS[size];
         return (
@@ -68,14 +68,14 @@ describe('for any valid outline', () => {
   });
 
   test('deck boards stay inside the outline', async () => {
-    await assertForModels(anyFinishedDesignArbitrary, ({ design, members }) => {
+    await assertModelProperty(anyFinishedDesignArbitrary, ({ design, members }) => {
       const corners = filterMembers(members, 'decking').flatMap(getMemberFootprint);
       expect(corners.filter((corner) => !isPointOnDeck(corner, design.vertices))).toEqual([]);
     });
   });
 
   test('no deck board or railing member is longer than 20 ft', async () => {
-    await assertForModels(anyFinishedDesignArbitrary, ({ members }) => {
+    await assertModelProperty(anyFinishedDesignArbitrary, ({ members }) => {
       const finishes = members.filter(
         ({ category }) => category === 'decking' || category === 'railing',
       );
@@ -84,7 +84,7 @@ describe('for any valid outline', () => {
   });
 
   test('the house never overlaps the deck', async () => {
-    await assertForModels(anyFinishedDesignArbitrary, ({ design, house }) => {
+    await assertModelProperty(anyFinishedDesignArbitrary, ({ design, house }) => {
       expect(
         (house?.wings ?? []).filter((wing) => doesPolygonOverlapConvex(design.vertices, wing)),
       ).toEqual([]);
@@ -92,18 +92,18 @@ describe('for any valid outline', () => {
   });
 
   test('a wall of the house runs along every house edge', async () => {
-    await assertForModels(anyFinishedDesignArbitrary, ({ design, house }) => {
+    await assertModelProperty(anyFinishedDesignArbitrary, ({ design, house }) => {
       const edges = getEdges(design.vertices);
-      const bareEdgeIndexes = design.houseEdgeIndexes.filter((edgeIndex) => {
+      const uncoveredEdgeIndexes = design.houseEdgeIndexes.filter((edgeIndex) => {
         const middle = getEdgePoint(edges[edgeIndex], edges[edgeIndex].lengthMm / 2, 0);
         return !house?.walls.some((wall) => getDistanceToSegment(middle, wall) <= 1);
       });
-      expect(bareEdgeIndexes).toEqual([]);
+      expect(uncoveredEdgeIndexes).toEqual([]);
     });
   });
 
   test('stairs from findBestStair have no conflict', async () => {
-    await assertForModels(anyFinishedDesignArbitrary, ({ design, stairFlights }) => {
+    await assertModelProperty(anyFinishedDesignArbitrary, ({ design, stairFlights }) => {
       expect(findStairConflicts(design, stairFlights)).toEqual([]);
     });
   });
@@ -111,7 +111,7 @@ describe('for any valid outline', () => {
 
 describe('for any outline without slivers', () => {
   test('deck boards cover the outline except for their gaps', async () => {
-    await assertForModels(finishedDesignArbitrary, ({ design, members }) => {
+    await assertModelProperty(finishedDesignArbitrary, ({ design, members }) => {
       const boardAreaMm2 = sumItems(
         filterMembers(members, 'decking').map(getMemberFootprint),
         getArea,
@@ -123,7 +123,7 @@ describe('for any outline without slivers', () => {
   test.each(['railpost', 'rail_cap', 'baluster'] as const)(
     'deck guard members of type %s do not overlap',
     async (type) => {
-      await assertForModels(finishedDesignArbitrary, ({ members }) => {
+      await assertModelProperty(finishedDesignArbitrary, ({ members }) => {
         const footprints = filterMembers(members, type)
           .filter((member) => !member.profile)
           .map(getMemberFootprint);

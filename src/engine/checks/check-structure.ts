@@ -30,7 +30,7 @@ function getStatus(rule: Rule, { actual, allowed }: Measurement): CheckStatus {
   return rule.nearLimit && actual > allowed * WARNING_UTILIZATION + TOLERANCE_MM ? 'warn' : 'pass';
 }
 
-function findWorst(rule: Rule, measurements: Measurement[]): Measurement {
+function findWorstMeasurement(rule: Rule, measurements: Measurement[]): Measurement {
   let worst = measurements[0];
   let worstUtilization = 0;
   for (const measurement of measurements) {
@@ -59,7 +59,7 @@ function addIssueGroup(
   });
 
   // A member has one issue per group. The worst measurement comes last and so takes precedence.
-  const worst = findWorst(rule, measurements);
+  const worst = findWorstMeasurement(rule, measurements);
   const issuesByMemberId = new Map<string, Issue>();
   for (const measurement of [...measurements, worst]) {
     for (const { id } of measurement.members)
@@ -85,7 +85,7 @@ function applyRule(report: CheckReport, ruleId: RuleId, context: CheckContext): 
   if (byStatus.fail.length > 0) addIssueGroup(report, ruleId, 'fail', byStatus.fail);
   if (byStatus.warn.length > 0) addIssueGroup(report, ruleId, 'warn', byStatus.warn);
   if (measurements.length > 0 && byStatus.pass.length === measurements.length) {
-    const worst = findWorst(rule, measurements);
+    const worst = findWorstMeasurement(rule, measurements);
     const { actual, allowed } = worst;
     report.passedRules.push({
       rule: ruleId,

@@ -6,7 +6,7 @@ import type { StairConflict } from '../stairs/stair-conflicts';
 import { formatCount } from '../units/format';
 import type { Units } from '../units/units';
 
-/** What the rules read. loadPath is measured for the check, not taken from the layout. */
+/** The input of every rule. loadPath is measured from framing.members, not read from the layout. */
 export type CheckContext = {
   design: DeckDesign;
   properties: DeckProperties;

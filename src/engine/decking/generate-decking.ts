@@ -36,7 +36,7 @@ export function getDeckingDirection(zone: Zone, { deckingAngleDeg }: DeckPropert
 }
 
 /** Returns the distance across the joists that a board of `lengthMm` covers between two joints. */
-function getBoardReachMm(lengthMm: number, cosine: number): number {
+function getBoardSpanMm(lengthMm: number, cosine: number): number {
   const sine = Math.sqrt(Math.max(0, 1 - cosine ** 2));
   return (lengthMm + TOLERANCE_MM / 2) * cosine - DECKING_WIDTH_MM * sine;
 }
@@ -45,28 +45,28 @@ function getBoardReachMm(lengthMm: number, cosine: number): number {
 function selectJoints(
   row: Interval,
   crossingsMm: number[],
-  reach: { firstMm: number; maxMm: number },
+  boardSpans: { firstMm: number; maxMm: number },
   neighborJointsMm: number[],
 ): number[] {
   const jointsMm: number[] = [];
   let startMm = row.min;
-  let reachMm = reach.firstMm;
-  while (row.max - startMm > reach.maxMm) {
+  let boardSpanMm = boardSpans.firstMm;
+  while (row.max - startMm > boardSpans.maxMm) {
     const minMm = startMm + TOLERANCE_MM;
-    const maxMm = Math.min(startMm + reachMm, row.max - MIN_END_BOARD_MM);
+    const maxMm = Math.min(startMm + boardSpanMm, row.max - MIN_END_BOARD_MM);
     const candidatesMm = crossingsMm.filter((offsetMm) => offsetMm > minMm && offsetMm <= maxMm);
     const staggeredMm = candidatesMm.findLast((offsetMm) => !neighborJointsMm.includes(offsetMm));
     // A row that crosses no joist lies along a rim or a ledger, which supports a joint anywhere.
     const jointMm = staggeredMm ?? candidatesMm.at(-1) ?? maxMm;
     jointsMm.push(jointMm);
     startMm = jointMm;
-    reachMm = reach.maxMm;
+    boardSpanMm = boardSpans.maxMm;
   }
   return jointsMm;
 }
 
 /** Cuts `piece` along the joists at `jointsMm`, with a gap at each joint. */
-function cutAtJoints(piece: Point[], normal: Point, jointsMm: number[]): Point[][] {
+function splitPieceAtJoints(piece: Point[], normal: Point, jointsMm: number[]): Point[][] {
   const backward = reverseVector(normal);
   const boards: Point[][] = [];
   let remainders = [piece];
@@ -97,9 +97,9 @@ function layoutZoneBoards(
 
   layoutDeckingRows(zone.vertices, awayFromLedger).forEach((pieces, rowIndex) => {
     const firstBoardMm = FIRST_BOARD_LENGTHS_MM[rowIndex % FIRST_BOARD_LENGTHS_MM.length];
-    const reach = {
-      firstMm: getBoardReachMm(firstBoardMm, cosine),
-      maxMm: getBoardReachMm(MAX_STOCK_LENGTH_MM, cosine),
+    const boardSpans = {
+      firstMm: getBoardSpanMm(firstBoardMm, cosine),
+      maxMm: getBoardSpanMm(MAX_STOCK_LENGTH_MM, cosine),
     };
     const rowJointsMm: number[] = [];
     for (const piece of pieces) {
@@ -107,9 +107,9 @@ function layoutZoneBoards(
       const { min, max } = getExtent(piece, direction);
       const jointsMm =
         max - min > MAX_STOCK_LENGTH_MM + TOLERANCE_MM
-          ? selectJoints(getExtent(piece, joistNormal), crossingsMm, reach, previousJointsMm)
+          ? selectJoints(getExtent(piece, joistNormal), crossingsMm, boardSpans, previousJointsMm)
           : [];
-      footprints.push(...cutAtJoints(piece, joistNormal, jointsMm));
+      footprints.push(...splitPieceAtJoints(piece, joistNormal, jointsMm));
       crossingCount += crossingsMm.length + jointsMm.length;
       rowJointsMm.push(...jointsMm);
     }

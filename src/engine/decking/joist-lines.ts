@@ -14,7 +14,7 @@ type JoistLine = { offsetMm: number; along: Interval };
 export type JoistGrid = { direction: Point; lines: JoistLine[] };
 
 /** A line continues through the rim, ledger or flush beam at the end of each joist. */
-const END_REACH_MM = DECKING_WIDTH_MM;
+const END_EXTENSION_MM = DECKING_WIDTH_MM;
 
 export function createJoistGrid(
   { vertices, joistDirection }: Zone,
@@ -25,7 +25,7 @@ export function createJoistGrid(
     .filter(({ start, end }) => isPointInPolygon(interpolatePoints(start, end, 0.5), vertices))
     .map(({ start, end }) => {
       const { min, max } = getExtent([start, end], joistDirection);
-      const along = { min: min - END_REACH_MM, max: max + END_REACH_MM };
+      const along = { min: min - END_EXTENSION_MM, max: max + END_EXTENSION_MM };
       return { offsetMm: getDotProduct(start, normal), along };
     })
     .sort((a, b) => Math.round(a.offsetMm - b.offsetMm) || a.along.min - b.along.min);

@@ -40,7 +40,7 @@ export type BeamPlyCount = (typeof BEAM_PLY_COUNTS)[number];
 export type JoistSpacingMm = (typeof JOIST_SPACINGS_MM)[number];
 export type LiveLoadPsf = (typeof LIVE_LOADS_PSF)[number];
 export type DeckingAngleDeg = (typeof DECKING_ANGLES_DEG)[number];
-export type SoilBearingPsf = (typeof SOIL_BEARINGS_PSF)[number];
+type SoilBearingPsf = (typeof SOIL_BEARINGS_PSF)[number];
 
 /** A straight flight that descends outward from an edge. Its riser count derives from heightMm. */
 export type Stair = {

@@ -20,6 +20,7 @@ type Template = {
 /** A metric project uses 300 mm for each foot of a default size. */
 const METRIC_MODULE_MM = 300;
 const MODULES_MM = [MM_PER_FOOT, MM_PER_FOOT / 2, METRIC_MODULE_MM, 100, MM_PER_INCH];
+const FALLBACK_MODULE_MM = 10;
 const MIN_MODULE_COUNT = 6;
 
 /** Returns about `fraction` of `lengthMm`, rounded to the largest module that divides `lengthMm`. */
@@ -28,7 +29,7 @@ function getRoundedFraction(lengthMm: number, fraction: number): number {
     MODULES_MM.find((candidateMm) => {
       const count = Math.round(lengthMm / candidateMm);
       return count >= MIN_MODULE_COUNT && Math.abs(count * candidateMm - lengthMm) <= TOLERANCE_MM;
-    }) ?? 10;
+    }) ?? FALLBACK_MODULE_MM;
   return Math.round((lengthMm * fraction) / moduleMm) * moduleMm;
 }
 

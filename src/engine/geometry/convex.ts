@@ -4,6 +4,8 @@ import { getCrossProduct, getDistance, getDotProduct, subtractPoints, type Point
 import { getArea, getEdges } from './polygon';
 import { TOLERANCE_MM } from '../units/units';
 
+const SORT_PRECISION_MM = 1e-6;
+
 /** Returns the range of `dot(point, axis)` over `points`. */
 export function getExtent(points: readonly Point[], axis: Point): Interval {
   let min = Infinity;
@@ -65,6 +67,8 @@ function buildHullChain(sortedPoints: Point[]): Point[] {
 /** Returns the convex hull of `points`, without collinear vertices (monotone chain). */
 export function getConvexHull(points: readonly Point[]): Point[] {
   // Rounding keeps points of one vertical line in order of y despite floating-point error in x.
-  const sorted = [...points].sort((a, b) => Math.round((a.x - b.x) * 1e6) || a.y - b.y);
+  const sorted = [...points].sort(
+    (a, b) => Math.round((a.x - b.x) / SORT_PRECISION_MM) || a.y - b.y,
+  );
   return [...buildHullChain(sorted), ...buildHullChain([...sorted].reverse())];
 }

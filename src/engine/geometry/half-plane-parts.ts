@@ -3,7 +3,7 @@ import { getCrossProduct, getDotProduct, interpolatePoints, type Point } from '.
 /** Moves the clip line off any vertex on it, so that no two crossings coincide. */
 const CLIP_BIAS_MM = 1e-6;
 
-/** Returns each stretch of the boundary from where it enters the half-plane to where it leaves. */
+/** Returns each chain of the boundary from where it enters the half-plane to where it leaves. */
 function findInsideChains(vertices: readonly Point[], distances: number[]): Point[][] {
   const firstOutsideIndex = distances.findIndex((distance) => distance >= 0);
   const chains: Point[][] = [];

@@ -1,20 +1,20 @@
 import { subtractIntervals } from './subtract-intervals';
 
-test('subtractIntervals merges unordered, overlapping holes', () => {
-  const holes = [
+test('subtractIntervals merges unordered, overlapping exclusions', () => {
+  const exclusions = [
     { min: 4, max: 6 },
     { min: 2, max: 5 },
   ];
-  expect(subtractIntervals({ min: 0, max: 10 }, holes)).toEqual([
+  expect(subtractIntervals({ min: 0, max: 10 }, exclusions)).toEqual([
     { min: 0, max: 2 },
     { min: 6, max: 10 },
   ]);
 });
 
-test('subtractIntervals ignores holes outside the interval', () => {
-  const holes = [
+test('subtractIntervals ignores exclusions outside the interval', () => {
+  const exclusions = [
     { min: -4, max: -1 },
     { min: 12, max: 15 },
   ];
-  expect(subtractIntervals({ min: 0, max: 10 }, holes)).toEqual([{ min: 0, max: 10 }]);
+  expect(subtractIntervals({ min: 0, max: 10 }, exclusions)).toEqual([{ min: 0, max: 10 }]);
 });

@@ -1,5 +1,5 @@
 import { CAP_SECTION, GUARD_INSET_MM, HALF_GUARD_POST_MM, RAIL_SECTION } from './guard-dimensions';
-import { spliceOverPosts } from './guard-parts';
+import { splitSpanAtPosts } from './guard-parts';
 import type { GuardRunLayout } from './guard-posts';
 import { clipPolygonToHalfPlane, type Interval } from '../geometry/clipping';
 import { clipEdgeLine, getEdgePoint, projectOntoEdge } from '../geometry/edge-coordinates';
@@ -120,7 +120,7 @@ export function createCapFootprints(run: GuardRunLayout, posts: FramingMember[])
     min: Math.max(extent.min, along.min - MAX_CAP_OVERHANG_MM),
     max: Math.min(extent.max, along.max + MAX_CAP_OVERHANG_MM),
   };
-  return spliceOverPosts(span, innerPostsMm, MAX_STOCK_LENGTH_MM).map(({ min, max }) => {
+  return splitSpanAtPosts(span, innerPostsMm, MAX_STOCK_LENGTH_MM).map(({ min, max }) => {
     const remainder = cutBoard(cap, getEdgePoint(edge, min, 0), edge.direction, 1);
     return cutBoard(remainder, getEdgePoint(edge, max, 0), edge.direction, -1);
   });

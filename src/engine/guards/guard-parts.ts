@@ -5,7 +5,7 @@ import { divideEvenly } from '../geometry/divide-evenly';
 import type { MemberKind } from '../members/member-builder';
 
 export type GuardKinds = Record<
-  'post' | 'rail' | 'cap' | 'baluster' | 'handrail' | 'standoff' | 'block',
+  'post' | 'rail' | 'cap' | 'baluster' | 'handrail' | 'handrailBlock' | 'block',
   MemberKind
 >;
 
@@ -18,7 +18,7 @@ export function createGuardKinds({ species: material, joistSize }: DeckPropertie
     baluster: { type: 'baluster', category, material, size: '2x2' },
     handrail: { type: 'handrail', category, material, size: '2x2' },
     block: { type: 'blocking', category, material, size: joistSize },
-    standoff: { type: 'handrail_block', category, material, size: '2x6' },
+    handrailBlock: { type: 'handrail_block', category, material, size: '2x6' },
   };
 }
 
@@ -33,7 +33,7 @@ export function layoutBalusters(opening: Interval): number[] {
 }
 
 /** Splits `span` at the post nearest its middle until no piece is longer than `maxLengthMm`. */
-export function spliceOverPosts(
+export function splitSpanAtPosts(
   span: Interval,
   postsMm: number[],
   maxLengthMm: number,
@@ -46,7 +46,7 @@ export function spliceOverPosts(
     .sort((a, b) => Math.abs(a - middleMm) - Math.abs(b - middleMm));
   if (spliceMm === undefined) return [span];
   return [
-    ...spliceOverPosts({ min, max: spliceMm }, postsMm, maxLengthMm),
-    ...spliceOverPosts({ min: spliceMm, max }, postsMm, maxLengthMm),
+    ...splitSpanAtPosts({ min, max: spliceMm }, postsMm, maxLengthMm),
+    ...splitSpanAtPosts({ min: spliceMm, max }, postsMm, maxLengthMm),
   ];
 }

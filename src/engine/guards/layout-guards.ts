@@ -14,7 +14,7 @@ import { TOLERANCE_MM } from '../units/units';
 /** The part `along` an edge of the line that is GUARD_INSET_MM inside it. */
 type InsetLine = { edge: Edge; along: Interval };
 
-/** A straight guard from the center of its first post to the center of its last post. */
+/** A straight guard between the nominal centers of its end posts, before they avoid the framing. */
 export type GuardRun = Segment & InsetLine;
 
 /** Around a sharp notch, two guards that would meet further than this beyond it end separately. */

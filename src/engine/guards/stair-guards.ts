@@ -12,7 +12,12 @@ import {
   RAIL_SECTION,
   STAIR_CAP_PROJECTION_MM,
 } from './guard-dimensions';
-import { createGuardKinds, layoutBalusters, spliceOverPosts, type GuardKinds } from './guard-parts';
+import {
+  createGuardKinds,
+  layoutBalusters,
+  splitSpanAtPosts,
+  type GuardKinds,
+} from './guard-parts';
 import { selectHandrailSide, type FlightSide, type GuardedFlight } from './stair-sides';
 import type { DeckProperties } from '../design/deck-design';
 import { createCenteredInterval } from '../geometry/centered-interval';
@@ -94,7 +99,7 @@ function addSlopedBoard(side: StairSide, kind: MemberKind, board: SlopedBoard): 
   const slopeFactor = getSlopeFactor(flight);
   const heights = { min: board.topMm - board.depthMm * slopeFactor, max: board.topMm };
   const maxRunMm = (MAX_STOCK_LENGTH_MM - board.depthMm * getPitch(flight)) / slopeFactor;
-  for (const run of spliceOverPosts(board.run, postsMm.slice(1, -1), maxRunMm)) {
+  for (const run of splitSpanAtPosts(board.run, postsMm.slice(1, -1), maxRunMm)) {
     const profile = createParallelogram(side, run, heights);
     builder.addProfile(
       kind,
@@ -157,7 +162,7 @@ function addInfill(side: StairSide): void {
   }
 }
 
-/** Adds a 2x2 grip on a standoff block at each post. */
+/** Adds a 2x2 handrail on a standoff block at each post. */
 function addHandrail(side: StairSide): void {
   const { kinds, flight, postsMm } = side;
 
@@ -169,7 +174,7 @@ function addHandrail(side: StairSide): void {
     widthMm: HANDRAIL_WIDTH_MM,
   });
   for (const postMm of postsMm) {
-    addSlopedBoard(side, kinds.standoff, {
+    addSlopedBoard(side, kinds.handrailBlock, {
       run: createCenteredInterval(postMm, GUARD_POST_WIDTH_MM),
       offsetMm: (HALF_GUARD_POST_MM + HANDRAIL_PROJECTION_MM) / 2,
       topMm: HANDRAIL_HEIGHT_MM - HANDRAIL_WIDTH_MM * getSlopeFactor(flight),

@@ -1,6 +1,7 @@
 import { getBounds, type Bounds } from '../geometry/bounds';
 import type { Interval } from '../geometry/clipping';
 import { getExtent } from '../geometry/convex';
+import { getLinePoint } from '../geometry/line';
 import { getCrossProduct, getDirection, type Point } from '../geometry/point';
 import type { FramingMember } from '../members/member';
 import { TOLERANCE_MM } from '../units/units';
@@ -51,10 +52,7 @@ export function getCenterlinePoint(
   { direction, offsetMm }: Pick<Carrier, 'direction' | 'offsetMm'>,
   stationMm: number,
 ): Point {
-  return {
-    x: direction.x * stationMm - direction.y * offsetMm,
-    y: direction.y * stationMm + direction.x * offsetMm,
-  };
+  return getLinePoint({ origin: { x: 0, y: 0 }, direction }, stationMm, offsetMm);
 }
 
 function createPly(member: FramingMember, direction: Point): Ply {
@@ -71,7 +69,7 @@ function doPliesTouch(a: Ply, b: Ply): boolean {
   return Math.abs(distanceMm - a.member.widthMm) <= TOLERANCE_MM && overlapMm > TOLERANCE_MM;
 }
 
-function addToPlyGroups(groups: PlyGroup[], member: FramingMember): void {
+function groupPly(groups: PlyGroup[], member: FramingMember): void {
   const direction = getDirection(member.start, member.end);
   // The plies of a beam are usually consecutive, so the search starts at the newest group.
   for (let index = groups.length - 1; index >= 0; index--) {
@@ -119,6 +117,6 @@ function createCarrier({ plies, direction }: PlyGroup): Carrier {
 /** Groups horizontal `members` of one type into carriers. */
 export function groupCarriers(members: readonly FramingMember[]): Carrier[] {
   const groups: PlyGroup[] = [];
-  for (const member of members) addToPlyGroups(groups, member);
+  for (const member of members) groupPly(groups, member);
   return groups.map(createCarrier);
 }

@@ -1,4 +1,5 @@
 import { PARALLEL_SINE, type Carrier } from './carriers';
+import { clampValue } from '../geometry/clamp-value';
 import type { Interval } from '../geometry/clipping';
 import { getCrossProduct, getDotProduct, type Point } from '../geometry/point';
 import type { FramingMember } from '../members/member';
@@ -53,21 +54,21 @@ function findContact({ member, direction, lengthMm }: JoistAxis, carrier: Carrie
     halfWidthMm + (Math.abs(cosine) * widthMm) / 2 + (isHung ? TOLERANCE_MM : -TOLERANCE_MM);
   const maxStationMm = (stations.max - stations.min + Math.abs(sine) * widthMm) / 2 - TOLERANCE_MM;
   const joistRange = { min: 0, max: lengthMm };
-  const alongside = clipPositions(joistRange, startStationMm, cosine, maxStationMm);
-  const overlap = clipPositions(alongside, startOffsetMm, sine, maxOffsetMm);
+  const stationOverlap = clipPositions(joistRange, startStationMm, cosine, maxStationMm);
+  const overlap = clipPositions(stationOverlap, startOffsetMm, sine, maxOffsetMm);
   if (!(overlap.min <= overlap.max)) return null;
 
   const centerlineMm = -startOffsetMm / sine;
   if (carrier.isLedger) {
     const faceMm =
       centerlineMm + (Math.sign(lengthMm / 2 - centerlineMm) * halfWidthMm) / Math.abs(sine);
-    const positionMm = Math.min(Math.max(faceMm, overlap.min), overlap.max);
+    const positionMm = clampValue(faceMm, overlap.min, overlap.max);
     return { carrier, isHung, overlap, positionMm, sine, cosine, seat: null };
   }
   // At a shallow angle the centerlines cross far from where the members meet.
-  const reachMm = isHung ? 2 * halfWidthMm : 0;
-  const positionMm = Math.min(Math.max(centerlineMm, overlap.min - reachMm), overlap.max + reachMm);
-  const seat = isHung ? null : clipPositions(alongside, startOffsetMm, sine, halfWidthMm);
+  const marginMm = isHung ? 2 * halfWidthMm : 0;
+  const positionMm = clampValue(centerlineMm, overlap.min - marginMm, overlap.max + marginMm);
+  const seat = isHung ? null : clipPositions(stationOverlap, startOffsetMm, sine, halfWidthMm);
   return { carrier, isHung, overlap, positionMm, sine, cosine, seat };
 }
 

@@ -76,7 +76,7 @@ export type BearingLoad = {
   tributaryAreaMm2: number;
 };
 
-/** What carries what, measured from the geometry of the members alone. */
+/** The supports and loads of each member, measured from the geometry of the members alone. */
 export type LoadPath = {
   joists: JoistLoad[];
   stringers: StringerLoad[];

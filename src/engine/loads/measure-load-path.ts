@@ -12,7 +12,7 @@ import { getDistanceToSegment } from '../geometry/segment';
 import { LAYOUT_SPACINGS_MM, LUMBER_SECTIONS } from '../members/lumber';
 import type { FramingMember, MemberType } from '../members/member';
 
-function isAgainstHouse(
+function isLedgerOnHouseEdge(
   { vertices, houseEdgeIndexes }: DeckDesign,
   ledger: FramingMember,
 ): boolean {
@@ -52,7 +52,7 @@ function traceLoads(
   const getMembers = (type: MemberType): FramingMember[] => membersByType[type] ?? [];
 
   const ledgers = groupCarriers(
-    getMembers('ledger').filter((ledger) => isAgainstHouse(design, ledger)),
+    getMembers('ledger').filter((ledger) => isLedgerOnHouseEdge(design, ledger)),
   );
   const beams = groupCarriers(getMembers('beam'));
   const headers = groupCarriers(getMembers('stair_header'));

@@ -32,7 +32,7 @@ describe('an attached 16 x 12 ft deck', () => {
     expect(filterMembers(analyzeDeck(straightDesign).members, 'decking')).toHaveLength(26);
   });
 
-  test('takes 676 decking screws', () => {
+  test('requires 676 decking screws', () => {
     expect(getQuantity(straightDesign, 'Decking screws')).toBe(676);
   });
 
@@ -81,7 +81,7 @@ describe('hardware', () => {
     ['Ledger lag screws', 12],
     ['Lateral tension devices', 2],
     ['Railing post bolts', 16],
-  ])('an attached 16 x 12 ft deck takes %s: %d', (item, expectedQuantity) => {
+  ])('an attached 16 x 12 ft deck requires %s: %d', (item, expectedQuantity) => {
     expect(getQuantity(straightDesign, item)).toBe(expectedQuantity);
   });
 
@@ -97,7 +97,7 @@ describe('hardware', () => {
     ['4x4', 1],
     ['8x8', 0],
   ] as const)(
-    'two beams that meet over a %s post take %d beam hangers',
+    'two beams that meet over a %s post require %d beam hangers',
     (postSize, expectedQuantity) => {
       const design = createShapeDesign('wraparound', { postSize });
 
@@ -109,14 +109,14 @@ describe('hardware', () => {
     expect(getQuantity(createShapeDesign('straight', { heightMm: 381 }), 'Joist hangers')).toBe(26);
   });
 
-  test('railing posts over flush beams take anchors in place of bolts', () => {
+  test('railing posts over flush beams require anchors instead of bolts', () => {
     const design = createShapeDesign('straight', { heightMm: 381 });
     expect(findLines(design, /^Railing post \w/)).toMatchObject([
       { item: 'Railing post anchors', qty: 8 },
     ]);
   });
 
-  test('composite decking takes one clip per crossing in place of screws', () => {
+  test('composite decking requires one clip per crossing instead of screws', () => {
     const design = createShapeDesign('straight', { deckingType: 'composite' });
     expect(findLines(design, /decking/i)).toMatchObject([
       { item: 'Hidden decking clips', qty: 338 },
@@ -142,7 +142,7 @@ describe('concrete', () => {
     expect(materials.filter((line) => line.unit === 'bag')).toMatchObject([expectedLine]);
   });
 
-  test('a 19 in footing takes a 20 in tube and the concrete that fills it', () => {
+  test('a 19 in footing requires a 20 in tube and the concrete that fills it', () => {
     const wideFootings = [{ ...footings[0], diameterMm: 482.6 }];
 
     const { materials } = buildDeckLists({ ...model, footings: wideFootings }, 'imperial');
@@ -153,13 +153,13 @@ describe('concrete', () => {
     ]);
   });
 
-  test('a pad of 48 x 57 x 4 in takes 11 bags', () => {
+  test('a pad of 48 x 57 x 4 in requires 11 bags', () => {
     const design = createShapeDesign('straight', { heightMm: 508, stairs: [FRONT_STAIR] });
     expect(getQuantity(design, 'Concrete mix for stairs')).toBe(11);
   });
 });
 
-test('a 12 ft gazebo has 190 sq ft of roof, which takes 7 sheets', () => {
+test('a 12 ft gazebo has 190 sq ft of roof, which requires 7 sheets', () => {
   expect(findLines(createShapeDesign('gazebo'), 'Roof sheathing')).toMatchObject([
     { qty: 7, note: '190 sq ft of roof plus 10%' },
   ]);

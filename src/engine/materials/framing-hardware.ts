@@ -92,7 +92,7 @@ export function listFramingFasteners({
   units,
   getMembers,
 }: HardwareContext): HardwareLine[] {
-  const unhungEndCount = sumItems(
+  const topBearingCount = sumItems(
     loadPath.joists,
     ({ supports }) => supports.filter((support) => support.connection === 'top').length,
   );
@@ -113,7 +113,7 @@ export function listFramingFasteners({
       item: 'Framing screws',
       size: HARDWARE_SIZES.longScrew[units],
       qty:
-        unhungEndCount * RIM_SCREWS_PER_JOIST_END +
+        topBearingCount * RIM_SCREWS_PER_JOIST_END +
         getMembers('blocking').length * SCREWS_PER_BLOCK,
       note: 'For rims and blocking',
     },

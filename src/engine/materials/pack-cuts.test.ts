@@ -20,7 +20,7 @@ describe('kerf is lost between cuts only', () => {
     [[3658], 1],
     [[1828.8, 1828.8], 2],
     [[1825.625, 1825.625], 1],
-  ])('pieces of %j mm take %d boards of 12 ft', (lengthsMm, expectedCount) => {
+  ])('pieces of %j mm require %d boards of 12 ft', (lengthsMm, expectedCount) => {
     const boards = packFirstFit(createPieces(lengthsMm), 3657.6);
     expect(boards.map((board) => board.stockLengthMm)).toEqual(Array(expectedCount).fill(3657.6));
   });

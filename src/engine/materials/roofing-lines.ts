@@ -24,29 +24,29 @@ export function listRoofing(roofPlanes: Point3[][], units: Units): MaterialLine[
   if (roofPlanes.length === 0) return [];
   const isMetric = units === 'metric';
   const roofAreaMm2 = sumItems(roofPlanes, getArea) * Math.hypot(1, ROOF_PITCH);
-  const countCovers = (coverMm2: number): number =>
-    roundUpQuantity((roofAreaMm2 * OVERAGE_FACTOR) / coverMm2);
+  const countUnits = (unitAreaMm2: number): number =>
+    roundUpQuantity((roofAreaMm2 * OVERAGE_FACTOR) / unitAreaMm2);
   const note = `${formatArea(roofAreaMm2, units)} of roof plus 10%`;
 
   const lines: Omit<MaterialLine, 'category'>[] = [
     {
       item: 'Roof sheathing',
       size: isMetric ? '12.7 mm, 1.22 × 2.44 m' : '1/2 in, 4 × 8 ft',
-      qty: countCovers(SHEET_AREA_MM2),
+      qty: countUnits(SHEET_AREA_MM2),
       unit: 'sheet',
       note,
     },
     {
       item: 'Roof underlayment',
       size: 'Synthetic',
-      qty: countCovers(isMetric ? MM2_PER_SQUARE_METER : MM2_PER_SQUARE_FOOT),
+      qty: countUnits(isMetric ? MM2_PER_SQUARE_METER : MM2_PER_SQUARE_FOOT),
       unit: isMetric ? 'm²' : 'sq ft',
       note,
     },
     {
       item: 'Shingles',
       size: formatArea(BUNDLE_AREA_MM2, units),
-      qty: countCovers(BUNDLE_AREA_MM2),
+      qty: countUnits(BUNDLE_AREA_MM2),
       unit: 'bundle',
       note,
     },
@@ -59,14 +59,14 @@ export function listRoofing(roofPlanes: Point3[][], units: Units): MaterialLine[
     {
       item: 'Sheathing nails',
       size: isMetric ? '3.3 × 65 mm' : '8d × 2 1/2 in',
-      qty: countCovers(SHEET_AREA_MM2) * NAILS_PER_SHEET,
+      qty: countUnits(SHEET_AREA_MM2) * NAILS_PER_SHEET,
       unit: 'piece',
       note: 'Galvanized',
     },
     {
       item: 'Roofing nails',
       size: isMetric ? '32 mm' : '1 1/4 in',
-      qty: countCovers(BUNDLE_AREA_MM2) * NAILS_PER_BUNDLE,
+      qty: countUnits(BUNDLE_AREA_MM2) * NAILS_PER_BUNDLE,
       unit: 'piece',
       note: 'Four for each shingle',
     },

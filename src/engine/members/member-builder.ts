@@ -22,8 +22,11 @@ export type VerticalPlane = { origin: Point; direction: Point };
 
 type MemberGeometry = Pick<FramingMember, 'start' | 'end' | 'lengthMm' | 'widthMm' | 'depthMm'>;
 
-/** Returns the centerline and the breadth of the smallest rectangle along `axis` around `polygon`. */
-function measureBlank(polygon: readonly Point[], axis: Point): Segment & { breadthMm: number } {
+/** Returns the centerline and the width of the smallest rectangle along `axis` around `polygon`. */
+function getBoundingRectangle(
+  polygon: readonly Point[],
+  axis: Point,
+): Segment & { widthMm: number } {
   const normal = getPerpendicular(axis);
   const along = getExtent(polygon, axis);
   const across = getExtent(polygon, normal);
@@ -32,7 +35,7 @@ function measureBlank(polygon: readonly Point[], axis: Point): Segment & { bread
   return {
     start: movePoint(origin, axis, along.min),
     end: movePoint(origin, axis, along.max),
-    breadthMm: across.max - across.min,
+    widthMm: across.max - across.min,
   };
 }
 
@@ -91,8 +94,8 @@ export class MemberBuilder {
 
   /** Adds a horizontal member that covers `footprint`, with its grain along the unit vector `axis`. */
   addFootprint(kind: MemberKind, footprint: Point[], axis: Point, heights: Interval): void {
-    const blank = measureBlank(footprint, axis);
-    const member = this.addBox(kind, blank, blank.breadthMm, heights);
+    const rectangle = getBoundingRectangle(footprint, axis);
+    const member = this.addBox(kind, rectangle, rectangle.widthMm, heights);
     const offcutAreaMm2 = member.lengthMm * member.widthMm - getArea(footprint);
     if (offcutAreaMm2 > TOLERANCE_MM ** 2) member.footprint = footprint;
   }
@@ -109,13 +112,13 @@ export class MemberBuilder {
     widthMm = LUMBER_SECTIONS[kind.size].thicknessMm,
   ): void {
     const secant = Math.hypot(1, slope);
-    const blank = measureBlank(profile, { x: 1 / secant, y: slope / secant });
+    const rectangle = getBoundingRectangle(profile, { x: 1 / secant, y: slope / secant });
     const member = this.addMember(kind, {
-      start: convertPlanePoint(plane, blank.start),
-      end: convertPlanePoint(plane, blank.end),
-      lengthMm: getDistance(blank.start, blank.end),
+      start: convertPlanePoint(plane, rectangle.start),
+      end: convertPlanePoint(plane, rectangle.end),
+      lengthMm: getDistance(rectangle.start, rectangle.end),
       widthMm,
-      depthMm: blank.breadthMm,
+      depthMm: rectangle.widthMm,
     });
     member.profile = profile.map((point) => convertPlanePoint(plane, point));
   }

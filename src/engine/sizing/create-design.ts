@@ -10,7 +10,7 @@ import type { Units } from '../units/units';
 const METRIC_HEIGHT_MM = 1200;
 const METRIC_STAIR_WIDTH_MM = 1200;
 
-function narrowToMetricWidth(stair: Stair): Stair {
+function applyMetricWidth(stair: Stair): Stair {
   const widthMm = Math.min(stair.widthMm, METRIC_STAIR_WIDTH_MM);
   return { ...stair, widthMm, offsetMm: stair.offsetMm + (stair.widthMm - widthMm) / 2 };
 }
@@ -34,6 +34,6 @@ export function createDesign(options: TemplateOptions & { units?: Units }): Deck
   const isMetric = units === 'metric';
   const design = isMetric ? updateProperties(template, { heightMm: METRIC_HEIGHT_MM }) : template;
   const stair = findBestStair(design);
-  const stairs = stair ? [isMetric ? narrowToMetricWidth(stair) : stair] : [];
+  const stairs = stair ? [isMetric ? applyMetricWidth(stair) : stair] : [];
   return sizeStructure(updateProperties(design, { stairs }));
 }

@@ -3,9 +3,9 @@ import {
   getPenalty,
   hasStructuralIssue,
   reinforceStructure,
-  selectBetter,
+  selectBetterEvaluation,
 } from './reinforce-structure';
-import { repairDetails, sizeStructure } from './size-structure';
+import { repairNonSizingFailures, sizeStructure } from './size-structure';
 import type { DeckDesign } from '../design/deck-design';
 
 export const UNRESOLVED_FAILURE_MESSAGE =
@@ -16,7 +16,7 @@ export const UNRESOLVED_FAILURE_MESSAGE =
  * The status of the returned report is 'fail' when nothing passes.
  */
 export function fixAllIssues(design: DeckDesign): Evaluation {
-  let best = evaluateDesign(repairDetails(design));
+  let best = evaluateDesign(repairNonSizingFailures(design));
   if (best.report.issueGroups.some((group) => group.rule === 'guard_required')) {
     best = evaluateDesign(best.design, { railing: true });
   }
@@ -25,10 +25,10 @@ export function fixAllIssues(design: DeckDesign): Evaluation {
   }
   if (hasStructuralIssue(best)) {
     const repairedDesign = best.design;
-    best = selectBetter(best, reinforceStructure(repairedDesign));
+    best = selectBetterEvaluation(best, reinforceStructure(repairedDesign));
     // A low deck can need shallower members than it has.
     if (getPenalty(best) > 0)
-      best = selectBetter(best, evaluateDesign(sizeStructure(repairedDesign)));
+      best = selectBetterEvaluation(best, evaluateDesign(sizeStructure(repairedDesign)));
   }
   return best;
 }

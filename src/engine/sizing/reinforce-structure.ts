@@ -33,6 +33,9 @@ const SIZE_INDEPENDENT_RULE_IDS: RuleId[] = [
 /** Bounds the search on an outline for which nothing passes. */
 const MAX_BEAM_COUNT_ATTEMPTS = 8;
 
+const FAILURE_PENALTY = 2;
+const NEAR_LIMIT_PENALTY = 1;
+
 function isResolvable({ rule, worstIssue }: IssueGroup): boolean {
   if (rule === 'post_height') return worstIssue.actual <= MAX_POST_HEIGHT_MM + TOLERANCE_MM;
   return !SIZE_INDEPENDENT_RULE_IDS.includes(rule);
@@ -45,7 +48,7 @@ export function hasStructuralIssue({ report }: Evaluation): boolean {
   );
 }
 
-/** Returns 0 for a sized structure. A span above WARNING_UTILIZATION weighs less than a failure. */
+/** Returns 0 when no resolvable rule fails and no span is above WARNING_UTILIZATION. */
 export function getPenalty(evaluation: Evaluation): number {
   const spanUtilization = Math.max(
     getRuleUtilization(evaluation, 'joist_span'),
@@ -54,16 +57,19 @@ export function getPenalty(evaluation: Evaluation): number {
   const failureCount = getFailures(evaluation)
     .filter(isResolvable)
     .reduce((count, group) => count + group.partCount, 0);
-  return 2 * failureCount + (spanUtilization > WARNING_UTILIZATION ? 1 : 0);
+  return (
+    FAILURE_PENALTY * failureCount +
+    (spanUtilization > WARNING_UTILIZATION ? NEAR_LIMIT_PENALTY : 0)
+  );
 }
 
 /** Returns the evaluation with the lower penalty, or `preferred` on a tie. */
-export function selectBetter(preferred: Evaluation, other: Evaluation): Evaluation {
+export function selectBetterEvaluation(preferred: Evaluation, other: Evaluation): Evaluation {
   return getPenalty(other) < getPenalty(preferred) ? other : preferred;
 }
 
 /** Predicts from the tables alone whether the sections in `properties` suit the spans of loadPath. */
-function doSectionsSuffice(properties: DeckProperties, { joists, beams }: LoadPath): boolean {
+function areSectionsSufficient(properties: DeckProperties, { joists, beams }: LoadPath): boolean {
   const maxJoistSpanMm = getMaxJoistSpanMm(properties) * WARNING_UTILIZATION;
   if (joists.some((joist) => joist.spanMm > maxJoistSpanMm)) return false;
   return beams.every(({ plies, spans, tributaryWidthMm }) => {
@@ -73,7 +79,7 @@ function doSectionsSuffice(properties: DeckProperties, { joists, beams }: LoadPa
 }
 
 /** Evaluates `properties`, with thicker posts if the posts fail. */
-function evaluateWithPosts(design: DeckDesign, properties: DeckProperties): Evaluation {
+function sizePosts(design: DeckDesign, properties: DeckProperties): Evaluation {
   let evaluation = evaluateDesign(design, properties);
   for (const postSize of listThickerPostSizes(properties)) {
     const failure = findFailure(evaluation, 'post_height');
@@ -89,13 +95,13 @@ function evaluateWithPosts(design: DeckDesign, properties: DeckProperties): Eval
  */
 function sizeSections(design: DeckDesign): Evaluation {
   const options = listSectionOptions(design.properties);
-  const heaviest = evaluateWithPosts(design, options[options.length - 1]);
+  const heaviest = sizePosts(design, options[options.length - 1]);
   let best = heaviest;
   for (const properties of options.slice(0, -1)) {
-    if (!doSectionsSuffice(properties, heaviest.framing.loadPath)) continue;
-    const evaluation = evaluateWithPosts(design, properties);
+    if (!areSectionsSufficient(properties, heaviest.framing.loadPath)) continue;
+    const evaluation = sizePosts(design, properties);
     if (getPenalty(evaluation) === 0) return evaluation;
-    best = selectBetter(best, evaluation);
+    best = selectBetterEvaluation(best, evaluation);
     // The spans suffice and two options fail, so the cause is the layout and not the sections.
     if (getPenalty(heaviest) > 0) break;
   }
@@ -114,7 +120,10 @@ function sizePostSpacing(design: DeckDesign): Evaluation {
   let best = sizeSections(design);
   for (const maxPostSpacingMm of listCloserPostSpacings(design.properties)) {
     if (getPenalty(best) === 0 || isBeamRowRequired(best)) break;
-    best = selectBetter(best, sizeSections(updateProperties(design, { maxPostSpacingMm })));
+    best = selectBetterEvaluation(
+      best,
+      sizeSections(updateProperties(design, { maxPostSpacingMm })),
+    );
   }
   return best;
 }
@@ -137,7 +146,7 @@ export function reinforceStructure(design: DeckDesign): Evaluation {
   for (let attempt = 1; attempt < MAX_BEAM_COUNT_ATTEMPTS && getPenalty(best) > 0; attempt++) {
     const interiorBeamCount = estimateInteriorBeamCount(latest);
     latest = sizePostSpacing(updateProperties(design, { interiorBeamCount }));
-    best = selectBetter(best, latest);
+    best = selectBetterEvaluation(best, latest);
   }
   return best;
 }

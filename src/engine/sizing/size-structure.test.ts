@@ -44,7 +44,7 @@ describe('sizeStructure', () => {
   });
 
   test('keeps the outline, height, species, decking and loads', () => {
-    const kept = {
+    const fixedProperties = {
       heightMm: 2000,
       species: 'cedar',
       deckingType: 'composite',
@@ -52,8 +52,11 @@ describe('sizeStructure', () => {
       liveLoadPsf: 60,
       deadLoadPsf: 20,
     } as const;
-    const design = createRectangle(240, 240, kept);
-    expect(sizeStructure(design)).toMatchObject({ vertices: design.vertices, properties: kept });
+    const design = createRectangle(240, 240, fixedProperties);
+    expect(sizeStructure(design)).toMatchObject({
+      vertices: design.vertices,
+      properties: fixedProperties,
+    });
   });
 
   test.each<[string, number, Partial<DeckProperties>, Partial<DeckProperties>]>([

@@ -17,7 +17,7 @@ const LIGHTEST_STRUCTURE: Partial<DeckProperties> = {
 };
 
 /** Resolves the failures that do not depend on member sizes: decking, footing depth and stairs. */
-export function repairDetails(design: DeckDesign): DeckDesign {
+export function repairNonSizingFailures(design: DeckDesign): DeckDesign {
   return updateProperties(design, {
     joistSpacingMm: selectJoistSpacing(design.properties),
     footingDepthMm: Math.max(design.properties.footingDepthMm, MIN_FOOTING_DEPTH_MM),
@@ -28,8 +28,9 @@ export function repairDetails(design: DeckDesign): DeckDesign {
 /**
  * Returns `design` with an economical structure that has no failure and spans at or below 90%.
  * The outline, height, species, decking and loads are kept; joistSpacingMm and postSize change only
- * if they fail. Where nothing passes, it returns the attempt with the fewest failing rules.
+ * if they fail. Where nothing passes, it returns the attempt with the fewest failing parts.
  */
 export function sizeStructure(design: DeckDesign): DeckDesign {
-  return reinforceStructure(updateProperties(repairDetails(design), LIGHTEST_STRUCTURE)).design;
+  return reinforceStructure(updateProperties(repairNonSizingFailures(design), LIGHTEST_STRUCTURE))
+    .design;
 }

@@ -14,7 +14,7 @@ test.each([
   [31.125, 5],
   [48, 7],
   [240, 31],
-])('a height of %d in takes %d risers of at most 7 3/4 in', (heightIn, expectedCount) => {
+])('a height of %d in requires %d risers of at most 7 3/4 in', (heightIn, expectedCount) => {
   expect(getRiserCount(heightIn * 25.4)).toBe(expectedCount);
 });
 

@@ -12,7 +12,7 @@ import { measureLoadPath } from '../loads/measure-load-path';
 /** Every height from 10 in to 20 ft, in steps of 1/2 in. */
 const HEIGHTS_IN = Array.from({ length: 461 }, (_, index) => 10 + index / 2);
 
-function frameStair(heightIn: number, changes: Partial<DeckProperties> = {}) {
+function generateStair(heightIn: number, changes: Partial<DeckProperties> = {}) {
   const design = createShapeDesign('straight', {
     heightMm: heightIn * 25.4,
     stairs: [FRONT_STAIR],
@@ -31,7 +31,7 @@ test.each([
 });
 
 test('the top header stands on two posts that start at the top of their footings', () => {
-  const { members } = frameStair(48);
+  const { members } = generateStair(48);
   const [headerBottomIn] = getHeightsIn(filterMembers(members, 'stair_header')[0]);
   expect(filterMembers(members, 'stair_post').map(getHeightsIn)).toEqual([
     [2, headerBottomIn],
@@ -43,16 +43,16 @@ test.each([
   [7, 62, 2],
   [8, 63, 4],
 ])('a flight of %d treads (%d in) has %d posts', (_, heightIn, expectedCount) => {
-  expect(filterMembers(frameStair(heightIn).members, 'stair_post')).toHaveLength(expectedCount);
+  expect(filterMembers(generateStair(heightIn).members, 'stair_post')).toHaveLength(expectedCount);
 });
 
 test('the header of a 24 in flight stands on the pad', () => {
-  const [header] = filterMembers(frameStair(24).members, 'stair_header');
+  const [header] = filterMembers(generateStair(24).members, 'stair_header');
   expect(getHeightsIn(header)[0]).toBe(0);
 });
 
 test('a 10 in flight consists of stringers only', () => {
-  expect(new Set(frameStair(10).members.map((member) => member.type))).toEqual(
+  expect(new Set(generateStair(10).members.map((member) => member.type))).toEqual(
     new Set(['stringer']),
   );
 });
@@ -61,8 +61,10 @@ describe.each([
   [40, 10, 72],
   [60, 30, 53],
 ] as const)('at every height under %d + %d psf', (liveLoadPsf, deadLoadPsf, maxSpanIn) => {
-  const findFailingHeights = (isValid: (stair: ReturnType<typeof frameStair>) => boolean) =>
-    HEIGHTS_IN.filter((heightIn) => !isValid(frameStair(heightIn, { liveLoadPsf, deadLoadPsf })));
+  const findFailingHeights = (isValid: (stair: ReturnType<typeof generateStair>) => boolean) =>
+    HEIGHTS_IN.filter(
+      (heightIn) => !isValid(generateStair(heightIn, { liveLoadPsf, deadLoadPsf })),
+    );
 
   test('both ends of each stringer are supported', () => {
     expect(

@@ -32,7 +32,7 @@ function findFreeStair(design: DeckDesign, edges: Edge[]): Stair | null {
   if (properties.stairs.length >= MAX_STAIR_COUNT) return null;
   const house = layoutHouse(design);
   const flights = layoutStairs(design);
-  const isFree = (edge: Edge, stair: Stair): boolean => {
+  const isStairClear = (edge: Edge, stair: Stair): boolean => {
     const widenedStair = {
       ...stair,
       widthMm: stair.widthMm + 2 * SIDE_CLEARANCE_MM,
@@ -47,7 +47,7 @@ function findFreeStair(design: DeckDesign, edges: Edge[]): Stair | null {
       if (widthMm > edge.lengthMm + TOLERANCE_MM) continue;
       const freeStair = listCandidateOffsets(Math.max(0, edge.lengthMm - widthMm))
         .map((offsetMm) => ({ edgeIndex: edge.index, widthMm, offsetMm }))
-        .find((stair) => isFree(edge, stair));
+        .find((stair) => isStairClear(edge, stair));
       if (freeStair) return freeStair;
     }
   }
@@ -60,19 +60,19 @@ export function findStairOnEdge(design: DeckDesign, edgeIndex: number): Stair | 
 }
 
 /** Returns the direction away from the longest house edge, or +y for a freestanding deck. */
-function getYardDirection({ houseEdgeIndexes }: DeckDesign, edges: Edge[]): Point {
+function getFrontDirection({ houseEdgeIndexes }: DeckDesign, edges: Edge[]): Point {
   const [longest] = houseEdgeIndexes
     .map((edgeIndex) => edges[edgeIndex])
     .sort((a, b) => b.lengthMm - a.lengthMm);
   return longest ? reverseVector(longest.outwardNormal) : { x: 0, y: 1 };
 }
 
-/** Returns a new stair on the free edge with the most length toward the yard, or null. */
+/** Returns a new stair on the free edge with the greatest projected length toward the front, or null. */
 export function findBestStair(design: DeckDesign): Stair | null {
   const edges = getEdges(design.vertices);
-  const yardDirection = getYardDirection(design, edges);
+  const frontDirection = getFrontDirection(design, edges);
   const getFrontageMm = (edge: Edge): number =>
-    Math.round(edge.lengthMm * getDotProduct(edge.outwardNormal, yardDirection));
+    Math.round(edge.lengthMm * getDotProduct(edge.outwardNormal, frontDirection));
   edges.sort((a, b) => getFrontageMm(b) - getFrontageMm(a) || b.lengthMm - a.lengthMm);
   return findFreeStair(design, edges);
 }

@@ -1,8 +1,8 @@
 import { getLoadRatio, getSpanTableLoadPsf } from './design-load';
-import table from './joist-spans.json';
 import { createRowLookup, interpolateRow, roundDownInches } from './table-lookup';
 import type { DeckProperties } from '../design/deck-design';
 import { MM_PER_INCH } from '../units/units';
+import table from './joist-spans.json';
 
 /** A joist or beam cantilever is at most this fraction of the adjacent span (IRC R507.5, R507.6). */
 export const MAX_CANTILEVER_RATIO = 1 / 4;
@@ -17,7 +17,7 @@ function getRow(properties: DeckProperties): (typeof table.rows)[number] {
   return lookUpRow(species, `${getSpanTableLoadPsf(properties)}/${joistSize}`);
 }
 
-function adjustToLoadMm(properties: DeckProperties, tableValueIn: number): number {
+function scaleTableValueMm(properties: DeckProperties, tableValueIn: number): number {
   const loadRatio = getLoadRatio(properties);
   if (loadRatio === 1) return tableValueIn * MM_PER_INCH;
   return roundDownInches(tableValueIn / Math.sqrt(loadRatio)) * MM_PER_INCH;
@@ -26,7 +26,7 @@ function adjustToLoadMm(properties: DeckProperties, tableValueIn: number): numbe
 /** Returns the maximum span between supports (IRC Table R507.6). */
 export function getMaxJoistSpanMm(properties: DeckProperties): number {
   const columnIndex = table.spacingsIn.indexOf(Math.round(properties.joistSpacingMm / MM_PER_INCH));
-  return adjustToLoadMm(properties, getRow(properties).maxSpansIn[columnIndex]);
+  return scaleTableValueMm(properties, getRow(properties).maxSpansIn[columnIndex]);
 }
 
 /**
@@ -41,5 +41,5 @@ export function getMaxJoistCantileverMm(properties: DeckProperties, backSpanMm: 
     backSpanMm / MM_PER_INCH,
   );
   if (cantileverIn === null) return 0;
-  return Math.min(adjustToLoadMm(properties, cantileverIn), backSpanMm * MAX_CANTILEVER_RATIO);
+  return Math.min(scaleTableValueMm(properties, cantileverIn), backSpanMm * MAX_CANTILEVER_RATIO);
 }

@@ -12,7 +12,7 @@ const SIXTEENTHS_PER_FOOT = 12 * SIXTEENTHS_PER_INCH;
 /** A number and its unit, for layouts that style them differently. */
 export type FormattedQuantity = { value: string; unit: string };
 
-function roundToSixteenths(lengthMm: number): number {
+function countSixteenths(lengthMm: number): number {
   return Math.round((Math.abs(lengthMm) / MM_PER_INCH) * SIXTEENTHS_PER_INCH);
 }
 
@@ -33,7 +33,7 @@ function formatSixteenths(sixteenthCount: number): string {
 export function formatLength(lengthMm: number, units: Units): string {
   if (units === 'metric')
     return `${((Math.round(lengthMm / 10) * 10) / MM_PER_METER).toFixed(2)} m`;
-  const sixteenthCount = roundToSixteenths(lengthMm);
+  const sixteenthCount = countSixteenths(lengthMm);
   const sign = lengthMm < 0 && sixteenthCount > 0 ? '-' : '';
   const feet = Math.floor(sixteenthCount / SIXTEENTHS_PER_FOOT);
   return `${sign}${feet}'-${formatSixteenths(sixteenthCount % SIXTEENTHS_PER_FOOT)}"`;
@@ -49,7 +49,7 @@ export function formatExactLength(lengthMm: number, units: Units): string {
 /** Formats a nonnegative spacing, diameter or riser height as `7 3/4 in` or `19.7 cm`. */
 export function formatShortLength(lengthMm: number, units: Units): string {
   if (units === 'metric') return `${Math.round(lengthMm) / 10} cm`;
-  return `${formatSixteenths(roundToSixteenths(lengthMm)).replace(/^0 /, '')} in`;
+  return `${formatSixteenths(countSixteenths(lengthMm)).replace(/^0 /, '')} in`;
 }
 
 /** Rounds `value` to an integer and groups its digits: `1,250`. */

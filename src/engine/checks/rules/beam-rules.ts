@@ -7,14 +7,14 @@ import { MAX_CANTILEVER_RATIO } from '../../tables/joist-limits';
 import { MM_PER_FOOT } from '../../units/units';
 import { createCountTitle, type CheckContext, type Measurement, type Rule } from '../rule';
 
-/** A beam too short for two posts has no back span. This limit is ours, not the code's. */
+/** A beam too short for two posts has no back span. The IRC has no limit for that case. */
 const MAX_SINGLE_POST_CANTILEVER_MM = MM_PER_FOOT;
 
 const BEYOND_TABLE_SUGGESTION =
   'This beam carries more deck than the table covers. Add another beam, or have an engineer size it.';
 
 /** Returns the measurement with the highest utilization, so that a beam is reported once. */
-function selectGoverning(measurements: Measurement[]): Measurement[] {
+function selectGoverningMeasurement(measurements: Measurement[]): Measurement[] {
   return measurements
     .sort((a, b) => b.actual * a.allowed - a.actual * b.allowed || b.actual - a.actual)
     .slice(0, 1);
@@ -40,7 +40,7 @@ function measureSpans({ properties, loadPath }: CheckContext, type: MemberType):
   return loadPath.beams
     .filter((beam) => beam.plies[0].type === type)
     .flatMap((beam) =>
-      selectGoverning(beam.spans.map((span) => measureSpan(properties, beam, span))),
+      selectGoverningMeasurement(beam.spans.map((span) => measureSpan(properties, beam, span))),
     );
 }
 
@@ -72,7 +72,7 @@ export const BEAM_CANTILEVER_RULE: Rule = {
   quantity: { label: 'Overhang', dimension: 'length', limit: 'capacity' },
   measure: ({ loadPath }) =>
     loadPath.beams.flatMap(({ plies, cantilevers }) =>
-      selectGoverning(
+      selectGoverningMeasurement(
         cantilevers.map(({ lengthMm, backSpanMm }) => ({
           members: plies,
           actual: lengthMm,
