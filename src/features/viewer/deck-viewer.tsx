@@ -8,13 +8,12 @@ import { ControlOverlay } from './control-overlay';
 import { SnapshotButton } from './snapshot-button';
 import { StatusCard } from './status-card';
 import { useCameraGesture } from './use-camera-gesture';
-import { useSceneContent } from './use-scene-content';
 import { useSceneViewer } from './use-scene-viewer';
 import { useProject, useProjectState } from '../../project/project-context';
 import { useSaveToPhotos } from '../../project/use-save-to-photos';
 import type { CameraCommand } from '../../scene/camera/camera-controller';
 import { encodePng } from '../../scene/encoding/encode-png';
-import type { ViewMode } from '../../scene/scene-content';
+import type { SceneContent, ViewMode } from '../../scene/scene-content';
 import { Card } from '../../ui/card';
 import { useIsTabletLayout } from '../../ui/layout';
 import { LoadingState } from '../../ui/loading-state';
@@ -27,13 +26,14 @@ const MODE_OPTIONS: SegmentOption<ViewMode>[] = [
 ];
 const MAX_COMPACT_WIDTH = 520;
 
-export function DeckViewer(): ReactElement {
+type DeckViewerProps = { content: SceneContent; onModeChange: (mode: ViewMode) => void };
+
+export function DeckViewer({ content, onModeChange }: DeckViewerProps): ReactElement {
   const project = useProject();
   const isPropertiesOpen = useProjectState((state) => state.isPropertiesOpen);
   const isTabletLayout = useIsTabletLayout();
   const [context, setContext] = useState<ExpoWebGLRenderingContext | null>(null);
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const { content, setMode } = useSceneContent(project);
   const { viewer, isReady, preset } = useSceneViewer(context, content, size);
   const { saveToPhotos, isSaving } = useSaveToPhotos();
   const moveCamera = (command: CameraCommand): void => viewer.moveCamera(command);
@@ -82,7 +82,7 @@ export function DeckViewer(): ReactElement {
                   label="View mode"
                   options={MODE_OPTIONS}
                   value={content.mode}
-                  onChange={setMode}
+                  onChange={onModeChange}
                 />
               </Card>
               <StatusCard project={project} isCompact={isCompact} />

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { DeckViewer } from './deck-viewer';
+import { useSceneContent } from './use-scene-content';
+import { useProject } from '../../project/project-context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { IconTile } from '../../ui/icon-tile';
@@ -20,9 +22,11 @@ function GraphicsErrorState({ resetErrorBoundary }: FallbackProps): ReactElement
 }
 
 export function ViewerScreen(): ReactElement {
+  // The engine runs outside the boundary, so that its errors are not reported as graphics failures.
+  const { content, setMode } = useSceneContent(useProject());
   return (
     <ErrorBoundary FallbackComponent={GraphicsErrorState}>
-      <DeckViewer />
+      <DeckViewer content={content} onModeChange={setMode} />
     </ErrorBoundary>
   );
 }

@@ -1,12 +1,8 @@
 import type { RGB } from 'three';
 
 import { HOUSE_COLORS, type HouseLevels } from './house-style';
-import {
-  createCenteredInterval,
-  expandInterval,
-  splitInterval,
-  type WallArea,
-} from './wall-openings';
+import { expandInterval, splitInterval, type WallArea } from './wall-openings';
+import { createCenteredInterval } from '../../engine/geometry/centered-interval';
 import { createEdgeRectangle, getEdgePoint } from '../../engine/geometry/edge-coordinates';
 import { createPoint3 } from '../../engine/geometry/point';
 import type { Edge } from '../../engine/geometry/polygon';

@@ -1,4 +1,5 @@
 import { STORY_HEIGHT_MM, type HouseLevels } from './house-style';
+import { createCenteredInterval } from '../../engine/geometry/centered-interval';
 import type { Interval } from '../../engine/geometry/clipping';
 import { projectOntoEdge } from '../../engine/geometry/edge-coordinates';
 import { interpolatePoints } from '../../engine/geometry/point';
@@ -23,10 +24,6 @@ const DOOR_MARGIN_MM = 450;
 const END_MARGIN_MM = 250;
 /** The length of wall that a window with shutters needs, and the length that it gets by default. */
 const WINDOW_BAY_MM = { min: 1700, preferred: 2700 };
-
-export function createCenteredInterval(centerMm: number, lengthMm: number): Interval {
-  return { min: centerMm - lengthMm / 2, max: centerMm + lengthMm / 2 };
-}
 
 export function expandInterval({ min, max }: Interval, marginMm: number): Interval {
   return { min: min - marginMm, max: max + marginMm };
