@@ -6,6 +6,7 @@ import { Button } from '../../ui/button';
 import { useIsTabletLayout } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { BACKDROP_COLOR, createThemedStyles, RADII, SPACING } from '../../ui/theme';
+import { useFocusedInputScroll } from '../../ui/use-focused-input-scroll';
 import { WindowModal } from '../../ui/window-modal';
 
 type FormModalProps = {
@@ -20,6 +21,7 @@ const CARD_WIDTH = 520;
 /** A scrolling form whose actions stay above the keyboard. It fills a phone, and floats on a tablet. */
 export function FormModal({ title, onCancel, onSave, children }: FormModalProps): ReactElement {
   const styles = useStyles();
+  const scrollProps = useFocusedInputScroll();
   const isTablet = useIsTabletLayout();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const formStyle = isTablet
@@ -39,7 +41,7 @@ export function FormModal({ title, onCancel, onSave, children }: FormModalProps)
             <Button variant="plain" label="Cancel" onPress={onCancel} />
             <Button label="Save" onPress={onSave} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+          <ScrollView {...scrollProps} contentContainerStyle={styles.fields}>
             {children}
           </ScrollView>
         </View>

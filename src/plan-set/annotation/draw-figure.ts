@@ -33,8 +33,8 @@ const SIDE_NORMALS: Record<DimensionSide, Point> = {
   below: { x: 0, y: 1 },
 };
 const DIMENSION_GAP = 4;
-const CALLOUT_GAP = 12;
-const CALLOUT_WIDTH = 138;
+const CALLOUT_GAP = 10;
+const CALLOUT_WIDTH = 132;
 
 export function orientFigure(figure: Figure): SheetFigure {
   const flipped = transformFigure(figure, ({ x, y }) => ({ x, y: -y }));

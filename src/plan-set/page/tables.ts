@@ -4,14 +4,11 @@ import {
   createFrame,
   drawRule,
   drawText,
-  getHeight,
   getWidth,
-  type SheetElement,
   type TextAnchor,
   type TextStyle,
 } from './sheet-element';
 import { PAINTS, TEXT_STYLES } from './sheet-theme';
-import type { Bounds } from '../../engine/geometry/bounds';
 
 /** A function lays out custom content for the width of its column. */
 export type Cell = string | ((width: number) => Block);
@@ -24,10 +21,12 @@ export const TABLE_GAP = 12;
 const CELL_GAP = 5;
 const ROW_PADDING = 1.6;
 const HEADING_HEIGHT = 15;
-/** A table starts in a column only if this many of its rows fit there. */
-const MIN_LEADING_ROW_COUNT = 3;
 
-function createRow(cells: readonly Cell[], columns: readonly Column[], width: number): Block {
+export function createRow(
+  cells: readonly Cell[],
+  columns: readonly Column[],
+  width: number,
+): Block {
   const weights = columns.map(({ weight }) => weight);
   const frames = divideIntoColumns(createFrame({ x: 0, y: 0 }, width, 0), weights, CELL_GAP);
   const blocks = cells.map((cell, index) => {
@@ -51,7 +50,7 @@ function createRow(cells: readonly Cell[], columns: readonly Column[], width: nu
   };
 }
 
-function createHeader({ title, subtitle, columns }: Table, width: number): Block {
+export function createHeader({ title, subtitle, columns }: Table, width: number): Block {
   const heading: Block = {
     height: HEADING_HEIGHT,
     draw({ x, y }) {
@@ -107,48 +106,4 @@ export function createValueTable(title: string, rows: [label: string, value: str
 export function createStackedCell(...parts: [text: string | null, style: TextStyle][]): Cell {
   return (width) =>
     stackBlocks(parts.map(([text, style]) => createParagraph(text ?? '', style, width)));
-}
-
-/**
- * Fills the equal `columnFrames` of one page after another, and returns the elements of each page.
- * A table that continues in another column repeats its header there.
- */
-export function paginateTables(
-  tables: readonly Table[],
-  columnFrames: readonly Bounds[],
-): SheetElement[][] {
-  const width = getWidth(columnFrames[0]);
-  const columnHeight = getHeight(columnFrames[0]);
-  const pages: SheetElement[][] = [];
-  let columnIndex = 0;
-  let usedHeight = 0;
-
-  function startColumn(): void {
-    columnIndex++;
-    usedHeight = 0;
-  }
-
-  function addBlock(block: Block): void {
-    const { minX, minY } = columnFrames[columnIndex % columnFrames.length];
-    const page = (pages[Math.floor(columnIndex / columnFrames.length)] ??= []);
-    page.push(...block.draw({ x: minX, y: minY + usedHeight }));
-    usedHeight += block.height;
-  }
-
-  for (const table of tables) {
-    const header = createHeader(table, width);
-    const rows = table.rows.map((row) => createRow(row, table.columns, width));
-    const leadingHeight = stackBlocks([header, ...rows.slice(0, MIN_LEADING_ROW_COUNT)]).height;
-    if (usedHeight > 0 && usedHeight + leadingHeight > columnHeight) startColumn();
-    addBlock(header);
-    for (const row of rows) {
-      if (usedHeight + row.height > columnHeight) {
-        startColumn();
-        addBlock(createHeader({ ...table, title: `${table.title} (continued)` }, width));
-      }
-      addBlock(row);
-    }
-    usedHeight += TABLE_GAP;
-  }
-  return pages;
 }

@@ -6,7 +6,7 @@ import {
 } from '../../engine/checks/describe-report';
 import type { CheckReport } from '../../engine/checks/issue';
 import { createStatusBanner } from '../check-status';
-import { stackBlocks, type Block } from '../page/blocks';
+import { createParagraph, stackBlocks, type Block } from '../page/blocks';
 import { createFrame, drawBoxes } from '../page/sheet-element';
 import { COLORS, PAINTS, TEXT_STYLES } from '../page/sheet-theme';
 import {
@@ -33,6 +33,7 @@ const COLUMNS: Column[] = [
   { title: 'Basis', weight: 225, style: TEXT_STYLES.caption },
 ];
 
+const EXCLUSIONS_TITLE = 'Not covered by the check';
 const EXCLUSIONS = [
   'Wind, earthquake and uplift. The code tables cover gravity loads only.',
   'Hot tubs, roofs and other heavy or concentrated loads.',
@@ -100,13 +101,18 @@ function createResultTables(report: CheckReport, { model, units }: PlanSetInput)
 
 export function createCheckSheets(input: PlanSetInput): SheetDraft[] {
   const { report, units } = input;
-  const tables = [
-    ...(report ? createResultTables(report, input) : []),
-    createNotesTable('Not covered by the check', [EXCLUSIONS.join(' ')]),
-  ];
+  const tables = report
+    ? createResultTables(report, input)
+    : [createNotesTable(EXCLUSIONS_TITLE, EXCLUSIONS)];
+  // Beside results, the exclusions are one paragraph, so that the summary fits one sheet.
+  const exclusions = report ? `${EXCLUSIONS_TITLE}: ${EXCLUSIONS.join(' ')}` : '';
   const createHeading = (width: number): Block =>
     stackBlocks(
-      [createListHeading(TITLE, [], width), createStatusBanner(report, width)],
+      [
+        createListHeading(TITLE, [], width),
+        createStatusBanner(report, width),
+        createParagraph(exclusions, TEXT_STYLES.note, width),
+      ],
       BANNER_GAP,
     );
   return createTableSheets(

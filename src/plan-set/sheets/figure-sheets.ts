@@ -13,7 +13,7 @@ import {
 } from '../annotation/draw-figure';
 import type { DrawingScale } from '../annotation/drawing-scale';
 import { divideIntoColumns, divideIntoRows, getContentFrame } from '../page/page-layout';
-import { drawBoxes, type SheetElement } from '../page/sheet-element';
+import { drawBoxes, getWidth, type SheetElement } from '../page/sheet-element';
 import { PAINTS } from '../page/sheet-theme';
 import type { ListSheetInput, SheetDraft } from '../sheet-draft';
 
@@ -21,6 +21,7 @@ import type { ListSheetInput, SheetDraft } from '../sheet-draft';
 type DetailColumn = { figures: Figure[]; widthWeight: number; heightWeights: number[] };
 
 const COLUMNS_PER_SHEET = 2;
+const MIN_DETAIL_WIDTH = 300;
 /** The elevations share a sheet and a scale, unless that shrinks one by more than this factor. */
 const MAX_SHARING_REDUCTION = 1.6;
 
@@ -72,12 +73,22 @@ function drawDetailColumn(
   frame: Bounds,
   units: Units,
 ): SheetElement[] {
-  const cells = divideIntoRows(frame, heightWeights);
-  const elements = figures
-    .map(orientFigure)
-    .flatMap((figure, index) =>
-      drawFigure(figure, cells[index], selectFigureScale(figure, cells[index], units), units),
+  const sheetFigures = figures.map(orientFigure);
+  const sumScales = (cells: Bounds[]): number =>
+    sheetFigures.reduce(
+      (sum, figure, index) => sum + selectFigureScale(figure, cells[index], units).pointsPerMm,
+      0,
     );
+  const rows = divideIntoRows(frame, heightWeights);
+  const columns = divideIntoColumns(frame, heightWeights);
+  // A column that has a whole sheet can show its details larger side by side.
+  const isSideBySide =
+    columns.every((cell) => getWidth(cell) >= MIN_DETAIL_WIDTH) &&
+    sumScales(columns) > sumScales(rows);
+  const cells = isSideBySide ? columns : rows;
+  const elements = sheetFigures.flatMap((figure, index) =>
+    drawFigure(figure, cells[index], selectFigureScale(figure, cells[index], units), units),
+  );
   return [...elements, drawBoxes(cells, PAINTS.border)];
 }
 

@@ -3,9 +3,10 @@ import type { ListTotal } from '../../engine/materials/list-section';
 import type { Units } from '../../engine/units/units';
 import { drawBlock, type Block } from '../page/blocks';
 import { divideIntoColumns, getContentFrame, PADDING } from '../page/page-layout';
+import { paginateTables } from '../page/paginate-tables';
 import { drawText, getWidth } from '../page/sheet-element';
 import { TEXT_STYLES } from '../page/sheet-theme';
-import { paginateTables, type Table } from '../page/tables';
+import type { Table } from '../page/tables';
 import type { SheetDraft } from '../sheet-draft';
 
 type TableSheetOptions = Pick<SheetDraft, 'kind' | 'title'> & {
