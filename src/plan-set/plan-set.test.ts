@@ -200,7 +200,7 @@ describe('footing schedule', () => {
 describe('site plan', () => {
   test('gives the distance to each lot line', () => {
     expect(readSheetText(straight, 'Site plan')).toContain(
-      `Front 63'-0" Right 26'-0" Rear 35'-0" Rear, from stairs 30'-0" Left 18'-0"`,
+      `Front 63'-0" Right 26'-0" Rear 35'-0" Rear, from stairs 29'-11" Left 18'-0"`,
     );
   });
 

@@ -1,6 +1,6 @@
 export type PdfFile = { uri: string; fileName: string };
 
-export type PdfRequest = {
+type PdfRequest = {
   html: string;
   /** Includes the extension. */
   fileName: string;

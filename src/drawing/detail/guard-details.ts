@@ -113,24 +113,32 @@ function createGuardElevation({ model, lists: { units } }: DetailContext): Figur
 function createBoltedBase({ model, lists }: DetailContext, post: Bounds): PostBase {
   const { properties } = model.design;
   const bolts = getBoltHeights(properties);
+  const block = createBox(
+    createInterval(post.maxX, FRAMING_THICKNESS_MM),
+    getJoistHeights(properties),
+  );
   const holdDown = createBox(
-    createInterval(post.maxX, HOLD_DOWN_LENGTH_MM),
+    createInterval(block.maxX, HOLD_DOWN_LENGTH_MM),
     createCenteredInterval(bolts.max, HOLD_DOWN_HEIGHT_MM),
   );
-  const boltTipMm = post.maxX + FRAMING_THICKNESS_MM;
+  const boltTipMm = block.maxX + FRAMING_THICKNESS_MM;
   return {
     shapes: [
       ...createCutLumber(
         'lumber',
         createBox({ min: 0, max: FRAMING_THICKNESS_MM }, getJoistHeights(properties)),
       ),
+      ...createCutLumber('lumber', block),
       createBoxShape('steel', holdDown),
       ...[bolts.min, bolts.max].flatMap((y) => createFastener({ x: 0, y }, boltTipMm)),
     ],
-    callouts: createHardwareCallouts(lists, {
-      'Railing post hold-downs': getBoxAnchor(holdDown),
-      'Railing post bolts': { x: boltTipMm, y: bolts.min },
-    }),
+    callouts: [
+      { anchor: getBoxAnchor(block, 0.05), text: 'Block between the joists, tight to the post' },
+      ...createHardwareCallouts(lists, {
+        'Railing post hold-downs': getBoxAnchor(holdDown),
+        'Railing post bolts': { x: boltTipMm, y: bolts.min },
+      }),
+    ],
   };
 }
 

@@ -143,6 +143,7 @@ function createStairSection(context: DetailContext, flight: StairFlight, faces: 
       ...createFaceCallouts(faces, {
         rail_cap: `Guard on both sides, ${formatShortLength(GUARD_HEIGHT_MM, units)} above the nosings, with gaps of at most ${formatShortLength(MAX_BALUSTER_GAP_MM, units)}`,
         handrail_block: `Continuous handrail with rounded edges, ${formatShortLength(HANDRAIL_HEIGHT_MM, units)} above the nosings`,
+        nosing: 'Top nosing: a ripped deck board, screwed to the rim',
         tread: describeSteps(flight, units),
         landing: describeLanding(units),
         footing: `Footings carry ${formatMemberSizes(model, 'stair_post')} posts and a doubled ${formatMemberSizes(model, 'stair_header')} header`,

@@ -19,7 +19,7 @@ test('a deck that touches a lot line is accepted', () => {
 test.each([
   ['widthMm', '30', `The deck would cross the right lot line by 4'-0"`],
   ['depthMm', '40', `The deck would cross the front lot line by 7'-0"`],
-  ['rearSetbackMm', '6', `The stairs and their landing would cross the rear lot line by 2'-0"`],
+  ['rearSetbackMm', '6', `The stairs and their landing would cross the rear lot line by 2'-1"`],
   ['widthMm', '', 'Enter a length, like 12 ft 6 in'],
   ['depthMm', '2001', `Enter 0'-0" to 2000'-0"`],
 ])('%s of "%s" is refused', (field, text, message) => {

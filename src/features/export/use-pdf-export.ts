@@ -14,9 +14,9 @@ import { waitForPaint } from '../../ui/wait-for-paint';
 export type PdfDestination = 'share' | 'print' | 'mail';
 
 /** The system's share sheet, print dialog or mail composer is open during 'delivering'. */
-export type ExportStage = 'drawing' | 'converting' | 'delivering';
+type ExportStage = 'drawing' | 'converting' | 'delivering';
 
-export type ExportStatus = { destination: PdfDestination; stage: ExportStage; hasFailed: boolean };
+type ExportStatus = { destination: PdfDestination; stage: ExportStage; hasFailed: boolean };
 
 export type PdfExport = {
   isUnlocked: boolean;
