@@ -41,7 +41,10 @@ function getBoardSpanMm(lengthMm: number, cosine: number): number {
   return (lengthMm + TOLERANCE_MM / 2) * cosine - DECKING_WIDTH_MM * sine;
 }
 
-/** Selects the joints of a row that spans `row` from `crossingsMm`. All are measured across the joists. */
+/**
+ * Selects the joints of a row that spans `row` from `crossingsMm`. All are measured across the
+ * joists.
+ */
 function selectJoints(
   row: Interval,
   crossingsMm: number[],

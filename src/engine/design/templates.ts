@@ -23,7 +23,9 @@ const MODULES_MM = [MM_PER_FOOT, MM_PER_FOOT / 2, METRIC_MODULE_MM, 100, MM_PER_
 const FALLBACK_MODULE_MM = 10;
 const MIN_MODULE_COUNT = 6;
 
-/** Returns about `fraction` of `lengthMm`, rounded to the largest module that divides `lengthMm`. */
+/**
+ * Returns about `fraction` of `lengthMm`, rounded to the largest module that divides `lengthMm`.
+ */
 function getRoundedFraction(lengthMm: number, fraction: number): number {
   const moduleMm =
     MODULES_MM.find((candidateMm) => {

@@ -1,5 +1,6 @@
 import { MAX_DECK_SIZE_MM, MAX_VERTEX_COUNT, MIN_EDGE_LENGTH_MM, MIN_VERTEX_COUNT } from './limits';
 import { doBoundsOverlap, getBounds } from '../geometry/bounds';
+import { getCyclicItem } from '../geometry/cyclic-item';
 import type { Point } from '../geometry/point';
 import { getEdges, type Edge } from '../geometry/polygon';
 import { getDistanceToSegment, getSegmentGap } from '../geometry/segment';
@@ -21,7 +22,7 @@ function hasSelfIntersection(allEdges: Edge[]): boolean {
   const edges = allEdges.filter((edge) => edge.lengthMm >= TOLERANCE_MM);
   const bounds = edges.map((edge) => getBounds([edge.start, edge.end]));
   return edges.some((edge, index) => {
-    if (doAdjacentEdgesOverlap(edge, edges[(index + 1) % edges.length])) return true;
+    if (doAdjacentEdgesOverlap(edge, getCyclicItem(edges, index + 1))) return true;
     const endIndex = index === 0 ? edges.length - 1 : edges.length;
     for (let otherIndex = index + 2; otherIndex < endIndex; otherIndex++) {
       const isNear = doBoundsOverlap(bounds[index], bounds[otherIndex], TOLERANCE_MM);

@@ -33,7 +33,7 @@ const MIN_JUNCTION_SINE = Math.sin(Math.PI / 12);
 
 function findHostCrossing(
   ray: Line,
-  reachMm: number,
+  maxExtensionMm: number,
   host: Beam,
   { beamWidthMm }: FrameSettings,
 ): HostCrossing | null {
@@ -42,7 +42,8 @@ function findHostCrossing(
   const centerline = getCenterline(host);
   const centerlineStationMm = getCrossingStation(ray, centerline);
   const maxGapMm = beamWidthMm / Math.abs(sine);
-  if (centerlineStationMm < -beamWidthMm || centerlineStationMm > reachMm + maxGapMm) return null;
+  if (centerlineStationMm < -beamWidthMm || centerlineStationMm > maxExtensionMm + maxGapMm)
+    return null;
 
   const hostStationMm = getStation(centerline, getLinePoint(ray, centerlineStationMm));
   const missDistanceMm = Math.max(0, -hostStationMm, hostStationMm - getBoardLengthMm(host));
@@ -51,17 +52,19 @@ function findHostCrossing(
   const face = offsetLine(centerline, (Math.sign(sine) * beamWidthMm) / 2);
   const cut = createCut(face, ray.direction, beamWidthMm);
   const faceStationMm = getCrossingStation(ray, face);
-  // The beam may give up its last joist only to a host that lies under that joist.
+  // The beam may end before its last joist only if `host` lies under that joist.
   if (missDistanceMm > 0 && faceStationMm < -FRAMING_THICKNESS_MM) return null;
   const crossing = { host, centerlineStationMm, faceStationMm, cut, missDistanceMm };
-  return getShortPointStation(crossing) <= reachMm ? crossing : null;
+  return getShortPointStation(crossing) <= maxExtensionMm ? crossing : null;
 }
 
 function getShortPointStation({ faceStationMm, cut }: HostCrossing): number {
   return faceStationMm - (cut?.overrunMm ?? 0);
 }
 
-/** Moves `end` of `beam` to the face of the beam that it meets within end.reachMm, if any. */
+/**
+ * Moves `end` of `beam` to the face of the beam that it meets within end.maxExtensionMm, if any.
+ */
 function joinEnd(
   beam: Beam,
   end: BeamEnd,
@@ -75,7 +78,7 @@ function joinEnd(
   };
   const crossings: HostCrossing[] = [];
   for (const host of beams) {
-    const crossing = findHostCrossing(ray, end.reachMm, host, settings);
+    const crossing = findHostCrossing(ray, end.maxExtensionMm, host, settings);
     if (crossing) crossings.push(crossing);
   }
   if (crossings.length === 0) return null;
@@ -109,7 +112,7 @@ export function joinBeams(
 ): Junction[] {
   return beams.flatMap((beam) =>
     [beam.start, beam.end]
-      .filter((end) => end.reachMm > 0)
+      .filter((end) => end.maxExtensionMm > 0)
       .flatMap((end) => joinEnd(beam, end, beams, walls, settings) ?? []),
   );
 }

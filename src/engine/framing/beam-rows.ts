@@ -18,9 +18,13 @@ export type RowPlan = { setbacks: Setbacks; spans: JoistSpan[]; rowYs: number[] 
 export const MIN_SUPPORT_GAP_MM = 600;
 /** A row moves this far to continue the line of an edge beam. */
 const MAX_ROW_SHIFT_MM = 150;
-/** A joist omits a row if it then uses at most this fraction of its span limit: below the warning. */
-const MAX_UNASSISTED_UTILIZATION = 0.88;
-/** A span without a row is at most this multiple of the pitch, so the longest joists keep every row. */
+/**
+ * A joist omits a row if it then uses at most this fraction of its span limit: below the warning.
+ */
+const MAX_UNSPLIT_UTILIZATION = 0.88;
+/**
+ * A span without a row is at most this multiple of the pitch, so the longest joists keep every row.
+ */
 const MAX_PITCH_RATIO = 1.75;
 
 /** Returns the y of the centerline of `beam` at setbackMm from its edge. */
@@ -44,15 +48,17 @@ function applySetback(
   return { y: getSetbackY(beam, setbackMm, settings), beam };
 }
 
-export function getMaxUnassistedSpanMm({ properties }: FrameSettings): number {
-  return getMaxJoistSpanMm(properties) * MAX_UNASSISTED_UTILIZATION;
+export function getMaxUnsplitSpanMm({ properties }: FrameSettings): number {
+  return getMaxJoistSpanMm(properties) * MAX_UNSPLIT_UTILIZATION;
 }
 
 export function getSpanMm({ first, last }: JoistSpan): number {
   return last.y - first.y;
 }
 
-/** Returns the rows between firstY and lastY, less each outer row that maxSpanMm makes useless. */
+/**
+ * Returns the rows between firstY and lastY, less each outer row that maxSpanMm makes redundant.
+ */
 function selectRequiredRows(
   rowYs: readonly number[],
   firstY: number,
@@ -95,7 +101,7 @@ export function planRows(input: RowInput, setbacks: Setbacks, settings: FrameSet
     rowYs.push(alignRow(y, input.fixedBeamYs));
   }
 
-  const tableSpanMm = getMaxUnassistedSpanMm(settings);
+  const tableSpanMm = getMaxUnsplitSpanMm(settings);
   const maxSpanMm =
     Math.max(pitchMm, Math.min(tableSpanMm, pitchMm * MAX_PITCH_RATIO)) + TOLERANCE_MM;
   for (const span of spans) {

@@ -1,5 +1,5 @@
 import { convertEndToDesign, type BoardEnd } from './board';
-import { convertToDesign, convertVectorToDesign } from './zone-edges';
+import { convertPointToDesign, convertVectorToDesign } from './zone-edges';
 import type { Line } from '../geometry/line';
 import type { Point } from '../geometry/point';
 import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
@@ -11,7 +11,7 @@ export type BeamEnd = BoardEnd & {
   /** null for a free end, which cantilevers beyond its last post. */
   cornerPost: Post | null;
   /** How far the end may be extended to run into the side of another beam. */
-  reachMm: number;
+  maxExtensionMm: number;
 };
 
 /** A built-up beam in plan. */
@@ -27,7 +27,7 @@ export type Beam = {
 export type SupportedBeam = { beam: Beam; posts: Post[] };
 
 /** Exceeds the distance from a shared edge to the centerline of the next zone's beam. */
-export const SHARED_EDGE_REACH_MM = 300;
+export const SHARED_EDGE_EXTENSION_MM = 300;
 
 /** Distance from the house at which a post's footing clears the wall. */
 export const HOUSE_CLEARANCE_MM = 200;
@@ -36,8 +36,8 @@ export const HOUSE_CLEARANCE_MM = 200;
 export const BEAM_CANTILEVER_MM = 12 * MM_PER_INCH;
 
 /** Returns the end of a beam that is cut square and has no corner post. */
-export function createFreeEnd(point: Point, reachMm = 0): BeamEnd {
-  return { point, cut: null, cornerPost: null, reachMm };
+export function createFreeEnd(point: Point, maxExtensionMm = 0): BeamEnd {
+  return { point, cut: null, cornerPost: null, maxExtensionMm };
 }
 
 /** Returns true when `beam`, in local coordinates, is perpendicular to the joists. */
@@ -48,10 +48,10 @@ export function isBeamSquare({ start, end }: Beam): boolean {
 function convertBeamEndToDesign(axis: Line, end: BeamEnd): BeamEnd {
   const { point, cut } = convertEndToDesign(axis, end);
   const cornerPost = end.cornerPost && {
-    center: convertToDesign(axis, end.cornerPost.center),
+    center: convertPointToDesign(axis, end.cornerPost.center),
     widthDirection: convertVectorToDesign(axis, end.cornerPost.widthDirection),
   };
-  return { point, cut, cornerPost, reachMm: end.reachMm };
+  return { point, cut, cornerPost, maxExtensionMm: end.maxExtensionMm };
 }
 
 export function convertBeamToDesign(axis: Line, beam: Beam): Beam {

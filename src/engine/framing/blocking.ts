@@ -1,4 +1,6 @@
-/** Solid blocking between joists, in local coordinates. Each block is returned as its centerline. */
+/**
+ * Solid blocking between joists, in local coordinates. Each block is returned as its centerline.
+ */
 import type { Beam } from './beam';
 import { HALF_THICKNESS_MM } from './frame-settings';
 import type { JoistSpan } from './joist-spans';

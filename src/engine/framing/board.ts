@@ -1,5 +1,5 @@
 import { HALF_THICKNESS_MM } from './frame-settings';
-import { convertToDesign, convertVectorToDesign } from './zone-edges';
+import { convertPointToDesign, convertVectorToDesign } from './zone-edges';
 import { clipPolygonToHalfPlane, type Interval } from '../geometry/clipping';
 import { getLinePoint, getStation, type Line } from '../geometry/line';
 import { getCrossProduct, getDotProduct, type Point } from '../geometry/point';
@@ -60,10 +60,10 @@ export function getLongPointStations(board: Board): Interval {
 
 export function convertEndToDesign(axis: Line, { point, cut }: BoardEnd): BoardEnd {
   return {
-    point: convertToDesign(axis, point),
+    point: convertPointToDesign(axis, point),
     cut: cut && {
       line: {
-        origin: convertToDesign(axis, cut.line.origin),
+        origin: convertPointToDesign(axis, cut.line.origin),
         direction: convertVectorToDesign(axis, cut.line.direction),
       },
       overrunMm: cut.overrunMm,
@@ -87,7 +87,8 @@ function findNearestStation(stationsMm: readonly number[], targetMm: number): nu
 
 /**
  * Returns the stations that divide `board` into stock lengths of about equal size. They are taken
- * from candidatesMm where one is in reach, and from avoidedMm only where no other candidate is.
+ * from candidatesMm where one is within a stock length, and from avoidedMm only where no other
+ * candidate is.
  */
 export function selectSpliceStations(
   board: Board,
@@ -97,12 +98,12 @@ export function selectSpliceStations(
   const { min, max } = getLongPointStations(board);
   const selectNextStation = (startMm: number): number => {
     const targetMm = startMm + (max - startMm) / Math.ceil((max - startMm) / MAX_PIECE_LENGTH_MM);
-    const reachableMm = candidatesMm.filter(
+    const feasibleMm = candidatesMm.filter(
       (stationMm) => stationMm > startMm && stationMm - startMm <= MAX_PIECE_LENGTH_MM,
     );
-    if (reachableMm.length === 0) return targetMm;
-    const staggeredMm = reachableMm.filter((stationMm) => !avoidedMm.includes(stationMm));
-    return findNearestStation(staggeredMm.length > 0 ? staggeredMm : reachableMm, targetMm);
+    if (feasibleMm.length === 0) return targetMm;
+    const staggeredMm = feasibleMm.filter((stationMm) => !avoidedMm.includes(stationMm));
+    return findNearestStation(staggeredMm.length > 0 ? staggeredMm : feasibleMm, targetMm);
   };
 
   const stationsMm: number[] = [];

@@ -1,4 +1,5 @@
 import type { DeckDesign } from '../design/deck-design';
+import { getCyclicItem } from '../geometry/cyclic-item';
 import { getCrossProduct, type Point } from '../geometry/point';
 import { getEdges, getSignedArea, type Edge } from '../geometry/polygon';
 import { getDistanceToSegment } from '../geometry/segment';
@@ -12,11 +13,6 @@ export type Corner = { start: Point; kind: EdgeKind };
 
 /** An edge of a polygon with positive area: the interior is at positive offsets from the edge. */
 export type BoundaryEdge = Edge & { kind: EdgeKind };
-
-/** Returns `items[index]`, wrapping `index` around both ends of the array. */
-export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
-  return items[(index + items.length) % items.length];
-}
 
 /** Returns the sine of the turn from `edge` to `next`; positive at a convex corner. */
 export function getTurnSine(edge: { direction: Point }, next: { direction: Point }): number {

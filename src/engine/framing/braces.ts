@@ -1,7 +1,7 @@
 /** Knee braces on the corner posts, in two directions (DCA 6 Figure 10). */
 import type { Beam, Post, SupportedBeam } from './beam';
 import { getCenterline } from './board';
-import { getCyclicItem, getTurnSine, type BoundaryEdge } from './boundary';
+import { getTurnSine, type BoundaryEdge } from './boundary';
 import {
   addBrace,
   BRACE_CUT_LENGTH_MM,
@@ -11,6 +11,7 @@ import {
 } from './brace-geometry';
 import type { FrameSettings } from './frame-settings';
 import { addJoistBrace } from './joist-brace';
+import { getCyclicItem } from '../geometry/cyclic-item';
 import { projectPoint } from '../geometry/line';
 import { getCrossProduct, getDirection, getDistance, type Point } from '../geometry/point';
 import type { MemberBuilder } from '../members/member-builder';
@@ -93,7 +94,7 @@ export function addBraces(
   settings: FrameSettings,
 ): void {
   if (settings.beamHeights.min <= MAX_UNBRACED_HEIGHT_MM) return;
-  const surroundings = {
+  const context = {
     joists: builder.members.filter((member) => member.type === 'joist'),
     blocks: builder.members.filter((member) => member.type === 'blocking'),
     obstacles: [
@@ -114,7 +115,7 @@ export function addBraces(
     const [{ beam }] = spans;
     if (!beam.spanDirection || spans.some((span) => span.beam !== beam)) return;
     if (Math.abs(getCrossProduct(beam.direction, beam.spanDirection)) >= MIN_BRACE_SINE) {
-      addJoistBrace(builder, post, beam.spanDirection, surroundings, settings);
+      addJoistBrace(builder, post, beam.spanDirection, context, settings);
     }
   });
 }

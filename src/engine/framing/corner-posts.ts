@@ -2,7 +2,7 @@ import type { Post } from './beam';
 import { isAcuteCorner, type BeamCorner } from './beam-corner';
 import { getTurnSine } from './boundary';
 import type { FrameSettings } from './frame-settings';
-import { createBisector, isSharpNotch, isSideOutOfReach } from './perimeter';
+import { createBisector, isSharpNotch, isSideIntersectionTooFar } from './perimeter';
 import { getLinePoint, intersectLines, offsetLine, projectPoint } from '../geometry/line';
 import { getDistance, getPerpendicular, type Point } from '../geometry/point';
 
@@ -23,7 +23,8 @@ function findCornerPostCenter(
   if (neighbor.isHouse || neighbor.isShared || !isConvex || edge.isSquare) return null;
 
   const centerline = { origin: endPoint, direction: edge.direction };
-  if (isSideOutOfReach(edge, neighbor, isConvex)) return projectPoint(centerline, first.end);
+  if (isSideIntersectionTooFar(edge, neighbor, isConvex))
+    return projectPoint(centerline, first.end);
   const center = intersectLines(centerline, offsetLine(neighbor, settings.beamInsetMm));
   return getDistance(center, endPoint) <= MAX_CORNER_OVERHANG_MM ? center : null;
 }

@@ -4,7 +4,12 @@ import { getInwardDirection, isAcuteCorner, type BeamCorner } from './beam-corne
 import { createCut, type Board, type BoardEnd } from './board';
 import { getTurnSine } from './boundary';
 import { HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
-import { createBisector, isNearlyStraight, isSharpNotch, isSideOutOfReach } from './perimeter';
+import {
+  createBisector,
+  isNearlyStraight,
+  isSharpNotch,
+  isSideIntersectionTooFar,
+} from './perimeter';
 import type { ZoneEdge } from './zone-edges';
 import {
   getCrossingStation,
@@ -24,7 +29,9 @@ import {
 } from '../geometry/point';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
 
-/** The end of a centerline. The beam is cut along cutLine, or square with a corner off at trimLine. */
+/**
+ * The end of a centerline. The beam is cut along cutLine, or square with a corner off at trimLine.
+ */
 type EndPosition = { point: Point; cutLine?: Line; trimLine?: Line };
 
 /** How far a steep beam runs on under the end joist that it carries. */
@@ -71,7 +78,9 @@ function findEndAtLedger(corner: BeamCorner, centerline: Line): EndPosition {
     : { point, cutLine };
 }
 
-/** Returns an end that passes the corner, to carry a joist that ends on the square end of the rim. */
+/**
+ * Returns an end that passes the corner, to carry a joist that ends on the square end of the rim.
+ */
 function createSeatEnd(corner: BeamCorner, centerline: Line, trimLine: Line): EndPosition {
   const cornerPoint = projectPoint(centerline, corner.first.end);
   return {
@@ -83,7 +92,8 @@ function createSeatEnd(corner: BeamCorner, centerline: Line, trimLine: Line): En
 /** At an inside corner the beam stops at the face of the end joist, which runs on past it. */
 function findEndAtInsideCorner(corner: BeamCorner, centerline: Line): EndPosition {
   const { edge, neighbor, first } = corner;
-  if (isSideOutOfReach(edge, neighbor, false)) return createSeatEnd(corner, centerline, neighbor);
+  if (isSideIntersectionTooFar(edge, neighbor, false))
+    return createSeatEnd(corner, centerline, neighbor);
   const facePoint = intersectLines(centerline, neighbor);
   if (!edge.isSteep) return { point: facePoint, cutLine: neighbor };
   const cornerPoint = projectPoint(centerline, first.end);
@@ -94,7 +104,8 @@ function findEndAtInsideCorner(corner: BeamCorner, centerline: Line): EndPositio
 /** At an outside corner the beam runs under the end joist and is trimmed to the outline. */
 function findEndAtOutsideCorner(corner: BeamCorner, centerline: Line): EndPosition {
   const { edge, neighbor } = corner;
-  if (isSideOutOfReach(edge, neighbor, true)) return createSeatEnd(corner, centerline, neighbor);
+  if (isSideIntersectionTooFar(edge, neighbor, true))
+    return createSeatEnd(corner, centerline, neighbor);
   if (Math.abs(edge.direction.y) < MAX_FULL_CUT_SINE) {
     return { point: intersectLines(centerline, neighbor), cutLine: neighbor };
   }

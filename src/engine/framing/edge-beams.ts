@@ -1,13 +1,13 @@
 /** The beams along the edges of a zone, in local coordinates and before any setback. */
-import { SHARED_EDGE_REACH_MM, type Beam, type BeamEnd } from './beam';
+import { SHARED_EDGE_EXTENSION_MM, type Beam, type BeamEnd } from './beam';
 import type { BeamCorner } from './beam-corner';
 import type { BoardEnd } from './board';
-import { getCyclicItem } from './boundary';
 import { createCornerPost } from './corner-posts';
 import { createDroppedBoard } from './dropped-beams';
 import type { FrameSettings } from './frame-settings';
 import type { EdgeBoard } from './perimeter';
 import type { ZoneEdge } from './zone-edges';
+import { getCyclicItem } from '../geometry/cyclic-item';
 
 export type EdgeBeam = Beam & {
   /** True for a dropped beam that is square to the joists and lies between two sides. */
@@ -19,8 +19,8 @@ function createBeamEnd(
   { point, cut }: BoardEnd,
   settings: FrameSettings,
 ): BeamEnd {
-  const reachMm = corner.neighbor.isShared ? SHARED_EDGE_REACH_MM : 0;
-  return { point, cut, cornerPost: createCornerPost(corner, point, settings), reachMm };
+  const maxExtensionMm = corner.neighbor.isShared ? SHARED_EDGE_EXTENSION_MM : 0;
+  return { point, cut, cornerPost: createCornerPost(corner, point, settings), maxExtensionMm };
 }
 
 function isOutlineSide({ role, isShared }: ZoneEdge): boolean {

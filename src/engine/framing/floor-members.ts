@@ -6,14 +6,14 @@ import {
   isSpliceRequired,
   selectSpliceStations,
 } from './board';
-import { getCyclicItem } from './boundary';
 import { createMemberKind, HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
 import type { JoistEnd, JoistLine } from './joist-lines';
 import { getFlushHeights } from './levels';
 import type { EdgeBoard, Face } from './perimeter';
-import { convertToDesign, convertVectorToDesign } from './zone-edges';
+import { convertPointToDesign, convertVectorToDesign } from './zone-edges';
 import type { ZoneLayout } from './zone-layout';
 import type { FramingSize } from '../design/deck-design';
+import { getCyclicItem } from '../geometry/cyclic-item';
 import { getOffset, type Line } from '../geometry/line';
 import { getDirection, getPerpendicular, type Point } from '../geometry/point';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
@@ -79,13 +79,13 @@ function createOuterEnd(
   faces: readonly Face[],
 ): PieceEnd {
   const cutLines: Line[] = [];
-  const reachMm = HALF_THICKNESS_MM - TOLERANCE_MM;
+  const maxOffsetMm = HALF_THICKNESS_MM - TOLERANCE_MM;
   for (let index = faceIndex - 1; index <= faceIndex + 1; index++) {
     const { start, end } = getCyclicItem(faces, index);
     const isCut =
       index === faceIndex
         ? taperMm >= MIN_TAPER_MM
-        : Math.abs((index < faceIndex ? end.x : start.x) - x) < reachMm;
+        : Math.abs((index < faceIndex ? end.x : start.x) - x) < maxOffsetMm;
     if (!isCut) continue;
     const line = { origin: start, direction: getDirection(start, end) };
     if (index === faceIndex || getOffset(line, { x, y }) > -MIN_TAPER_MM) cutLines.push(line);
@@ -113,7 +113,7 @@ function splitJoist(
 }
 
 function createJoistFootprint({ x, start, end }: JoistPiece): Point[] {
-  const blank = [
+  const rectangle = [
     { x: x - HALF_THICKNESS_MM, y: start.y },
     { x: x + HALF_THICKNESS_MM, y: start.y },
     { x: x + HALF_THICKNESS_MM, y: end.y },
@@ -123,7 +123,7 @@ function createJoistFootprint({ x, start, end }: JoistPiece): Point[] {
     .concat(end.cutLines)
     .reduce(
       (polygon, line) => clipPolygonToLine(polygon, line, getPerpendicular(line.direction)),
-      blank,
+      rectangle,
     );
 }
 
@@ -136,13 +136,13 @@ function addJoistPiece(
 ): void {
   const { x, start, end } = piece;
   if (start.cutLines.length + end.cutLines.length > 0) {
-    const footprint = createJoistFootprint(piece).map((point) => convertToDesign(axis, point));
+    const footprint = createJoistFootprint(piece).map((point) => convertPointToDesign(axis, point));
     builder.addFootprint(kind, footprint, getPerpendicular(axis.direction), joistHeights);
     return;
   }
   const centerline = {
-    start: convertToDesign(axis, { x, y: start.y }),
-    end: convertToDesign(axis, { x, y: end.y }),
+    start: convertPointToDesign(axis, { x, y: start.y }),
+    end: convertPointToDesign(axis, { x, y: end.y }),
   };
   builder.addBox(kind, centerline, FRAMING_THICKNESS_MM, joistHeights);
 }
@@ -170,7 +170,10 @@ export function addFloorMembers(
   }
 
   for (const { start, end } of blocks) {
-    const centerline = { start: convertToDesign(axis, start), end: convertToDesign(axis, end) };
+    const centerline = {
+      start: convertPointToDesign(axis, start),
+      end: convertPointToDesign(axis, end),
+    };
     builder.addBox(blockKind, centerline, FRAMING_THICKNESS_MM, settings.joistHeights);
   }
 }

@@ -1,6 +1,7 @@
 import { FOOTING_TOP_MM, getBeamStyle, getDroppedBeamHeights, getFlushHeights } from './levels';
 import type { DeckProperties } from '../design/deck-design';
 import type { Interval } from '../geometry/clipping';
+import { getMinPostDistanceMm } from '../loads/post-cap';
 import {
   FRAMING_THICKNESS_MM,
   LAYOUT_SPACINGS_MM,
@@ -23,7 +24,6 @@ export type FrameSettings = {
   /** False when the beams are so low that they bear directly on the piers. */
   hasPosts: boolean;
   postSection: LumberSection;
-  /** Center distance at which two posts, one of them rotated, do not touch. */
   minPostDistanceMm: number;
   /** Distance from an edge to the centerline of a dropped beam under it: half a post. */
   beamInsetMm: number;
@@ -48,7 +48,7 @@ export function createFrameSettings(properties: DeckProperties): FrameSettings {
     beamHeights: isFlush ? getFlushHeights(properties, properties.beamSize) : droppedHeights,
     hasPosts: droppedHeights.min - FOOTING_TOP_MM >= MIN_POST_LENGTH_MM,
     postSection,
-    minPostDistanceMm: (postSection.widthMm * (1 + Math.SQRT2)) / 2,
+    minPostDistanceMm: getMinPostDistanceMm(postSection.widthMm),
     beamInsetMm: Math.max(postSection.widthMm, beamWidthMm) / 2,
   };
 }

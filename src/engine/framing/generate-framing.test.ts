@@ -12,8 +12,7 @@ import {
 } from '../../../test/fixtures/framing-violations';
 import { createFortyVertexDesign } from '../../../test/fixtures/large-designs';
 import { checkStructure } from '../checks/check-structure';
-import { ATTACHMENTS, SHAPES } from '../design/deck-design';
-import type { DeckDesign } from '../design/deck-design';
+import { ATTACHMENTS, SHAPES, type DeckDesign } from '../design/deck-design';
 import { createTemplateDesign } from '../design/templates';
 import { updateProperties } from '../design/update-properties';
 import { getDistance, rotatePoint } from '../geometry/point';
@@ -24,24 +23,27 @@ type Assertion = (design: DeckDesign, framing: Framing) => void;
 
 const anyDesignArbitrary = fc.oneof(designArbitrary, sliverDesignArbitrary);
 
-function assertForDesigns(designs: fc.Arbitrary<DeckDesign>, assertion: Assertion): Promise<void> {
+function assertFramingProperty(
+  designs: fc.Arbitrary<DeckDesign>,
+  assertion: Assertion,
+): Promise<void> {
   const property = fc.property(designs, (design) => assertion(design, generateFraming(design)));
   return fc.assert(property, { seed: 1, numRuns: 100 });
 }
 
 describe('load path', () => {
   test('every joist has two supports', () =>
-    assertForDesigns(designArbitrary, (_, { loadPath }) => {
+    assertFramingProperty(designArbitrary, (_, { loadPath }) => {
       expect(loadPath.joists.filter((joist) => joist.supports.length < 2)).toEqual([]);
     }));
 
   test('every beam bears on a post or pier', () =>
-    assertForDesigns(anyDesignArbitrary, (_, { loadPath }) => {
+    assertFramingProperty(anyDesignArbitrary, (_, { loadPath }) => {
       expect(loadPath.beams.filter((beam) => beam.bearingIds.length === 0)).toEqual([]);
     }));
 
   test('every post and pier stands on a footing', () =>
-    assertForDesigns(anyDesignArbitrary, (_, { loadPath, footings }) => {
+    assertFramingProperty(anyDesignArbitrary, (_, { loadPath, footings }) => {
       const unsupported = loadPath.bearings.filter(
         ({ center, baseMm }) =>
           !footings.some(
@@ -54,18 +56,18 @@ describe('load path', () => {
     }));
 
   test('no beam span exceeds maxPostSpacingMm', () =>
-    assertForDesigns(designArbitrary, ({ properties }, { loadPath }) => {
+    assertFramingProperty(designArbitrary, ({ properties }, { loadPath }) => {
       const spansMm = loadPath.beams.flatMap((beam) => beam.spans.map((span) => span.lengthMm));
       expect(Math.max(...spansMm)).toBeLessThanOrEqual(properties.maxPostSpacingMm + 1);
     }));
 
   test('no point of the deck is further than half a spacing from a joist, rim or ledger', () =>
-    assertForDesigns(designArbitrary, (design, framing) => {
+    assertFramingProperty(designArbitrary, (design, framing) => {
       expect(findUnsupportedDeckPoints(design, framing)).toEqual([]);
     }));
 
   test('the tributary areas of footings and ledgers add up to at least the deck area', () =>
-    assertForDesigns(designArbitrary, ({ vertices }, { footings, loadPath }) => {
+    assertFramingProperty(designArbitrary, ({ vertices }, { footings, loadPath }) => {
       const totalMm2 = [...footings, ...loadPath.ledgers].reduce(
         (sum, support) => sum + support.tributaryAreaMm2,
         0,
@@ -76,17 +78,17 @@ describe('load path', () => {
 
 describe('geometry', () => {
   test('no member leaves the outline', () =>
-    assertForDesigns(designArbitrary, (design, framing) => {
+    assertFramingProperty(designArbitrary, (design, framing) => {
       expect(findProjectionsBeyondOutline(design, framing)).toEqual([]);
     }));
 
   test('no two members interpenetrate', () =>
-    assertForDesigns(designArbitrary, (_, framing) => {
+    assertFramingProperty(designArbitrary, (_, framing) => {
       expect(findInterpenetrations(framing)).toEqual([]);
     }));
 
   test('no footing reaches under a house edge', () =>
-    assertForDesigns(designArbitrary, ({ vertices, houseEdgeIndexes }, { footings }) => {
+    assertFramingProperty(designArbitrary, ({ vertices, houseEdgeIndexes }, { footings }) => {
       const walls = getEdges(vertices).filter((edge) => houseEdgeIndexes.includes(edge.index));
       const intruding = footings.filter(({ center, diameterMm }) =>
         walls.some((wall) => getDistanceToSegment(center, wall) < diameterMm / 2 - 1),
@@ -118,14 +120,14 @@ describe('geometry', () => {
 
 describe('members', () => {
   test('every length is positive and finite', () =>
-    assertForDesigns(anyDesignArbitrary, (_, { members }) => {
+    assertFramingProperty(anyDesignArbitrary, (_, { members }) => {
       expect(
         members.filter(({ lengthMm }) => !(lengthMm > 0 && Number.isFinite(lengthMm))),
       ).toEqual([]);
     }));
 
   test('every member over 20 ft fails the structural check', () =>
-    assertForDesigns(anyDesignArbitrary, (design, framing) => {
+    assertFramingProperty(anyDesignArbitrary, (design, framing) => {
       const failures = checkStructure(design, framing).issues.filter(
         (issue) => issue.severity === 'fail',
       );
@@ -143,13 +145,13 @@ describe('members', () => {
   });
 
   test('ids are unique', () =>
-    assertForDesigns(anyDesignArbitrary, (_, { members, piers, footings }) => {
+    assertFramingProperty(anyDesignArbitrary, (_, { members, piers, footings }) => {
       const ids = [...members, ...piers, ...footings].map((part) => part.id);
       expect(new Set(ids).size).toBe(ids.length);
     }));
 
   test('an equal design gives equal members', () =>
-    assertForDesigns(designArbitrary, (design, { members }) => {
+    assertFramingProperty(designArbitrary, (design, { members }) => {
       expect(generateFraming(structuredClone(design)).members).toEqual(members);
     }));
 });

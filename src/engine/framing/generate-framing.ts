@@ -10,7 +10,7 @@ import type { Framing } from './framing';
 import { FOOTING_TOP_MM } from './levels';
 import { layoutPosts } from './posts';
 import { layoutZone } from './zone-layout';
-import { splitIntoZones } from './zones';
+import { layoutZoneBoundaries } from './zones';
 import type { DeckDesign } from '../design/deck-design';
 import { isBracingRequired } from '../loads/bracing';
 import { measureLoadPath } from '../loads/measure-load-path';
@@ -23,7 +23,7 @@ export function generateFraming(design: DeckDesign): Framing {
   const { properties } = design;
   const settings = createFrameSettings(properties);
   const outline = createDeckBoundary(design);
-  const zones = splitIntoZones(outline);
+  const zones = layoutZoneBoundaries(outline);
   const layouts = zones.map((zone) => layoutZone(zone, settings));
 
   const beams = layouts.flatMap((layout) =>
@@ -40,7 +40,8 @@ export function generateFraming(design: DeckDesign): Framing {
   if (settings.hasPosts) {
     const kind = createMemberKind(settings, 'post', properties.postSize);
     const heights = { min: FOOTING_TOP_MM, max: settings.beamHeights.min };
-    for (const post of posts) builder.addVertical(kind, post.center, heights, post.widthDirection);
+    for (const post of posts)
+      builder.addVerticalBox(kind, post.center, heights, post.widthDirection);
     if (isBracingRequired(design, builder.members))
       addBraces(builder, supportedBeams, outline, settings);
   }

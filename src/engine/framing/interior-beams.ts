@@ -1,5 +1,5 @@
 /** Lays out the beams of each interior row, in local coordinates. */
-import { createFreeEnd, SHARED_EDGE_REACH_MM, type Beam, type BeamEnd } from './beam';
+import { createFreeEnd, SHARED_EDGE_EXTENSION_MM, type Beam, type BeamEnd } from './beam';
 import type { RowPlan } from './beam-rows';
 import { HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
 import type { JoistSpan } from './joist-spans';
@@ -16,15 +16,15 @@ type Obstacle = Segment & { isShared?: boolean; isSteepBeam?: boolean };
 /** A beam under a single joist projects this far on each side, to fill the cap of its post. */
 const STUB_PROJECTION_MM = 6 * MM_PER_INCH;
 /** Beside a miter, a row meets the centerline of a beam this far beyond the nearest obstacle. */
-const MITER_REACH_MM = 200;
+const MITER_EXTENSION_MM = 200;
 /** Distance behind the centerline of a flush beam from which the tip of a joist reaches a row. */
-const TAPER_REACH_MM = 2 * (HALF_THICKNESS_MM - TOLERANCE_MM);
+const TAPER_MARGIN_MM = 2 * (HALF_THICKNESS_MM - TOLERANCE_MM);
 
 /** `crossing` is the obstacle beyond the end, or null when a joist lies before that obstacle. */
 function createRowEnd(x: number, y: number, crossing: RowCrossing<Obstacle> | null): BeamEnd {
   if (!crossing) return createFreeEnd({ x, y }, TOLERANCE_MM);
-  const overreachMm = crossing.obstacle.isShared ? SHARED_EDGE_REACH_MM : MITER_REACH_MM;
-  return createFreeEnd({ x, y }, Math.abs(crossing.x - x) + overreachMm);
+  const extensionMm = crossing.obstacle.isShared ? SHARED_EDGE_EXTENSION_MM : MITER_EXTENSION_MM;
+  return createFreeEnd({ x, y }, Math.abs(crossing.x - x) + extensionMm);
 }
 
 /** Returns the x range of the beam under `run`: to the outer faces of its first and last joist. */
@@ -42,15 +42,15 @@ function getRunExtent(spans: readonly JoistSpan[], { firstIndex, lastIndex }: Ru
 }
 
 /** Returns true when an interior beam between two obstacles would meet the joist. */
-function isSpanReachable(
+function isSpanBetweenObstacles(
   { line }: JoistSpan,
   left: RowCrossing<Obstacle>,
   right: RowCrossing<Obstacle>,
   { isFlush, beamWidthMm }: FrameSettings,
 ): boolean {
   if (isFlush) {
-    const minX = left.x - (left.obstacle.isSteepBeam ? TAPER_REACH_MM : 0);
-    const maxX = right.x + (right.obstacle.isSteepBeam ? TAPER_REACH_MM : 0);
+    const minX = left.x - (left.obstacle.isSteepBeam ? TAPER_MARGIN_MM : 0);
+    const maxX = right.x + (right.obstacle.isSteepBeam ? TAPER_MARGIN_MM : 0);
     return line.x > minX && line.x <= maxX;
   }
   if (line.x <= left.x || line.x > right.x || right.x - left.x < beamWidthMm) return false;
@@ -79,7 +79,7 @@ function layoutRow(
   return crossings.slice(1).flatMap((right, index) => {
     const left = crossings[index];
     const intervalSpans = rowSpans.filter(({ line }) => line.x > left.x && line.x <= right.x);
-    const spans = rowSpans.filter((span) => isSpanReachable(span, left, right, settings));
+    const spans = rowSpans.filter((span) => isSpanBetweenObstacles(span, left, right, settings));
     const runs = selectRuns(spans, y, plan, settings);
     const splitSpans = new Set(runs.flatMap((run) => sliceRun(spans, run)));
     for (const span of intervalSpans) updateSplitYs(span, y, splitSpans.has(span));

@@ -8,7 +8,8 @@ import {
   MIN_BRACE_DROP_MM,
 } from './brace-geometry';
 import { createMemberKind, HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
-import { getBounds, type Bounds } from '../geometry/bounds';
+import { getBounds, selectSegmentsInBounds, type Bounds } from '../geometry/bounds';
+import { clampValue } from '../geometry/clamp-value';
 import type { Interval } from '../geometry/clipping';
 import { getLinePoint, getOffset, getStation, offsetLine, type Line } from '../geometry/line';
 import { interpolatePoints, type Point } from '../geometry/point';
@@ -18,7 +19,7 @@ import type { MemberBuilder } from '../members/member-builder';
 import { TOLERANCE_MM } from '../units/units';
 
 /** Centerlines in design coordinates. The obstacles are the beams and the edges of the outline. */
-type BraceSurroundings = { joists: Segment[]; blocks: Segment[]; obstacles: Segment[] };
+type BraceContext = { joists: Segment[]; blocks: Segment[]; obstacles: Segment[] };
 
 /** Both joists continue this far beyond a block, which keeps the block clear of an angled rim. */
 const BLOCK_CLEARANCE_MM = 175;
@@ -35,28 +36,16 @@ function getSearchBounds(line: Line, marginMm: number): Bounds {
   };
 }
 
-/** Returns the `segments` whose bounding boxes overlap `bounds`. */
-function selectSegmentsInBounds(segments: readonly Segment[], bounds: Bounds): Segment[] {
-  const { minX, minY, maxX, maxY } = bounds;
-  const selected: Segment[] = [];
-  // This test runs for every brace and member, so it is inlined: Hermes has no JIT.
-  for (let index = 0; index < segments.length; index++) {
-    const { start, end } = segments[index];
-    if ((start.x < minX && end.x < minX) || (start.x > maxX && end.x > maxX)) continue;
-    if ((start.y < minY && end.y < minY) || (start.y > maxY && end.y > maxY)) continue;
-    selected.push(segments[index]);
-  }
-  return selected;
-}
-
-/** Returns the least station above minStationMm at which one of `segments` meets a brace on `line`. */
+/**
+ * Returns the least station above minStationMm at which one of `segments` meets a brace on `line`.
+ */
 function findNextCrossing(line: Line, segments: readonly Segment[], minStationMm: number): number {
   let nearestMm = Infinity;
   const bounds = getSearchBounds(line, HALF_THICKNESS_MM);
   for (const { start, end } of selectSegmentsInBounds(segments, bounds)) {
     const startOffsetMm = getOffset(line, start);
     const fraction = startOffsetMm / (startOffsetMm - getOffset(line, end));
-    const point = interpolatePoints(start, end, Math.min(1, Math.max(0, fraction)));
+    const point = interpolatePoints(start, end, clampValue(fraction, 0, 1));
     if (Math.abs(getOffset(line, point)) > HALF_THICKNESS_MM - TOLERANCE_MM) continue;
     const stationMm = getStation(line, point);
     if (stationMm > minStationMm && stationMm < nearestMm) nearestMm = stationMm;
@@ -82,19 +71,19 @@ function findBay(
   return widthMm > 2 * FRAMING_THICKNESS_MM + TOLERANCE_MM && widthMm < spacingMm ? bay : null;
 }
 
-/** Adds the brace if it has room, and its block, which is also appended to surroundings.blocks. */
+/** Adds the brace if it has room, and its block, which is also appended to context.blocks. */
 export function addJoistBrace(
   builder: MemberBuilder,
   post: Post,
   direction: Point,
-  surroundings: BraceSurroundings,
+  context: BraceContext,
   settings: FrameSettings,
 ): void {
   const { beamHeights, joistHeights, joistSpacingMm, postSection } = settings;
   const beamDepthMm = beamHeights.max - beamHeights.min;
   const axis = { origin: post.center, direction };
   const joists = selectSegmentsInBounds(
-    surroundings.joists,
+    context.joists,
     getSearchBounds(axis, joistSpacingMm + TOLERANCE_MM),
   );
   const bay = findBay(axis, joists, postSection.widthMm + beamDepthMm, joistSpacingMm);
@@ -102,15 +91,15 @@ export function addJoistBrace(
 
   const plane = offsetLine(
     axis,
-    Math.min(Math.max(0, bay.min + HALF_THICKNESS_MM), bay.max - HALF_THICKNESS_MM),
+    clampValue(0, bay.min + HALF_THICKNESS_MM, bay.max - HALF_THICKNESS_MM),
   );
   const faceMm = getPostFaceStation(post, plane, settings);
   // The other half of the distance to the next beam is left for a brace on that beam.
   const maxBlockMm = Math.min(
     faceMm + beamDepthMm + getMaxBraceDropMm(settings) + HALF_THICKNESS_MM,
-    findNextCrossing(plane, surroundings.obstacles, postSection.widthMm) / 2,
+    findNextCrossing(plane, context.obstacles, postSection.widthMm) / 2,
   );
-  const existingBlockMm = findNextCrossing(plane, surroundings.blocks, postSection.widthMm);
+  const existingBlockMm = findNextCrossing(plane, context.blocks, postSection.widthMm);
   const hasBlock = existingBlockMm < maxBlockMm + 2 * FRAMING_THICKNESS_MM;
   const blockMm = hasBlock ? existingBlockMm : maxBlockMm;
   const runMm = blockMm - HALF_THICKNESS_MM - faceMm;
@@ -128,7 +117,7 @@ export function addJoistBrace(
       end: getLinePoint(axis, blockMm, bay.max),
     };
     const kind = createMemberKind(settings, 'blocking', settings.properties.joistSize);
-    surroundings.blocks.push(builder.addBox(kind, block, FRAMING_THICKNESS_MM, joistHeights));
+    context.blocks.push(builder.addBox(kind, block, FRAMING_THICKNESS_MM, joistHeights));
   }
   const profile = [
     { x: faceMm, y: joistHeights.min - runMm },

@@ -1,10 +1,10 @@
 /** Positions the joists of a zone, in local coordinates, before they are split over beams. */
-import { getCyclicItem } from './boundary';
 import { HALF_THICKNESS_MM } from './frame-settings';
 import type { Face } from './perimeter';
 import type { ZoneEdge } from './zone-edges';
 import { getBounds } from '../geometry/bounds';
 import type { Interval } from '../geometry/clipping';
+import { getCyclicItem } from '../geometry/cyclic-item';
 import { getCrossProduct, subtractPoints, type Point } from '../geometry/point';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
 import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';

@@ -3,12 +3,15 @@ import type { EdgeBeam } from './edge-beams';
 import { HALF_THICKNESS_MM } from './frame-settings';
 import type { JoistLine } from './joist-lines';
 import type { Face } from './perimeter';
+import { clampValue } from '../geometry/clamp-value';
 import { TOLERANCE_MM } from '../units/units';
 
 /** y is on the centerline of `beam`, or on the face of the ledger when `beam` is null. */
 export type JoistSupport = { y: number; beam: EdgeBeam | null };
 
-/** `first` has the lesser y. splitYs holds the interior beams between the two, in ascending order. */
+/**
+ * `first` has the lesser y. splitYs holds the interior beams between the two, in ascending order.
+ */
 export type JoistSpan = {
   line: JoistLine;
   first: JoistSupport;
@@ -37,16 +40,17 @@ function findBeamSupport(
 ): JoistSupport | null {
   const { start, end, direction } = beam;
   const fraction = (line.x - start.point.x) / (end.point.x - start.point.x);
-  const riseMm = end.point.y - start.point.y;
-  const nearestY = start.point.y + riseMm * Math.min(1, Math.max(0, fraction));
-  const reachMm = (beamWidthMm / 2 + TOLERANCE_MM) / Math.abs(direction.x);
-  if (nearestY < line.start.y - reachMm || nearestY > line.end.y + reachMm) return null;
-  const y = Math.min(
-    Math.max(start.point.y + riseMm * fraction, nearestY - beamWidthMm),
+  const deltaY = end.point.y - start.point.y;
+  const nearestY = start.point.y + deltaY * clampValue(fraction, 0, 1);
+  const marginMm = (beamWidthMm / 2 + TOLERANCE_MM) / Math.abs(direction.x);
+  if (nearestY < line.start.y - marginMm || nearestY > line.end.y + marginMm) return null;
+  const y = clampValue(
+    start.point.y + deltaY * fraction,
+    nearestY - beamWidthMm,
     nearestY + beamWidthMm,
   );
   // The centerline of a steep beam crosses the joist's far beyond the point where they meet.
-  return { y: Math.min(Math.max(y, line.start.y - beamWidthMm), line.end.y + beamWidthMm), beam };
+  return { y: clampValue(y, line.start.y - beamWidthMm, line.end.y + beamWidthMm), beam };
 }
 
 /** A line that is nailed in as blocking gets no span. */

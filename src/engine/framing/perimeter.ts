@@ -1,8 +1,9 @@
 /** The boards around a zone at joist level: ledgers, and rims or flush beams. */
 import { createCut, getBoardLengthMm, type Board, type BoardEnd } from './board';
-import { getCyclicItem, getTurnSine } from './boundary';
+import { getTurnSine } from './boundary';
 import type { FrameSettings } from './frame-settings';
 import type { ZoneEdge } from './zone-edges';
+import { getCyclicItem } from '../geometry/cyclic-item';
 import { intersectLines, offsetLine, projectPoint, type Line } from '../geometry/line';
 import {
   getDirection,
@@ -12,7 +13,7 @@ import {
   type Point,
 } from '../geometry/point';
 import type { Segment } from '../geometry/segment';
-import { reverseVector } from '../geometry/vector';
+import { getMiterNormal } from '../geometry/vector';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
 import { TOLERANCE_MM } from '../units/units';
 
@@ -45,12 +46,16 @@ export function isNearlyStraight(edge: ZoneEdge, next: ZoneEdge): boolean {
 export function createBisector(origin: Point, direction: Point, nextDirection: Point): Line {
   return {
     origin,
-    direction: getPerpendicular(getDirection(reverseVector(direction), nextDirection)),
+    direction: getPerpendicular(getMiterNormal(direction, nextDirection)),
   };
 }
 
-/** Returns true when a board on `edge` would have to pass the corner by far to reach `side`. */
-export function isSideOutOfReach(edge: ZoneEdge, side: ZoneEdge, isConvex: boolean): boolean {
+/** Returns true when a board on `edge` would intersect `side` far beyond their corner. */
+export function isSideIntersectionTooFar(
+  edge: ZoneEdge,
+  side: ZoneEdge,
+  isConvex: boolean,
+): boolean {
   return edge.isSteep && isConvex === getDotProduct(edge.direction, side.direction) > 0;
 }
 
@@ -60,8 +65,8 @@ function findJointLine(strip: Strip, nextStrip: Strip): Line | null {
   const { edge: next } = nextStrip;
   const isConvex = getTurnSine(edge, next) > 0;
   if (edge.role === 'side' && next.role === 'side') return null;
-  if (edge.role === 'side') return isSideOutOfReach(next, edge, isConvex) ? null : edge;
-  if (next.role === 'side') return isSideOutOfReach(edge, next, isConvex) ? null : next;
+  if (edge.role === 'side') return isSideIntersectionTooFar(next, edge, isConvex) ? null : edge;
+  if (next.role === 'side') return isSideIntersectionTooFar(edge, next, isConvex) ? null : next;
   if (isSharpNotch(edge, next)) return null;
 
   if (strip.widthMm === nextStrip.widthMm || isNearlyStraight(edge, next)) {

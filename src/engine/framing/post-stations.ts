@@ -2,7 +2,8 @@
 import { BEAM_CANTILEVER_MM } from './beam';
 import type { FrameSettings } from './frame-settings';
 import type { Interval } from '../geometry/clipping';
-import { divideEvenly } from '../geometry/divide-evenly';
+import { divideRange } from '../geometry/divide-range';
+import { getMaxCapOverhangMm } from '../loads/post-cap';
 import { MAX_CANTILEVER_RATIO } from '../tables/joist-limits';
 import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
 
@@ -10,8 +11,6 @@ import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
 const MAX_FREE_END_CANTILEVER_MM = 15 * MM_PER_INCH;
 /** Beyond a shared post, a beam may overhang this far rather than get a second post beside it. */
 const MAX_SHARED_POST_OVERHANG_MM = 24 * MM_PER_INCH;
-/** An overhang up to this length lies within the post cap or the miter. */
-const MAX_CAP_OVERHANG_MM = 6 * MM_PER_INCH;
 
 /** Returns the cantilever at each of the freeEndCount free ends of a beam part of lengthMm. */
 function getCantileverMm(lengthMm: number, freeEndCount: number, maxSpacingMm: number): number {
@@ -23,23 +22,29 @@ function getCantileverMm(lengthMm: number, freeEndCount: number, maxSpacingMm: n
   return Math.min(Math.max(BEAM_CANTILEVER_MM, requiredMm), quarterSpanMm);
 }
 
-function spaceFreeBeam({ min, max }: Interval, maxSpacingMm: number): number[] {
+function selectFreeBeamStations({ min, max }: Interval, maxSpacingMm: number): number[] {
   if (max - min <= 2 * BEAM_CANTILEVER_MM + TOLERANCE_MM) return [(min + max) / 2];
   const cantileverMm = getCantileverMm(max - min, 2, maxSpacingMm);
-  return divideEvenly(min + cantileverMm, max - cantileverMm, maxSpacingMm);
+  return divideRange(min + cantileverMm, max - cantileverMm, maxSpacingMm);
 }
 
-/** Returns the distances from a fixed post to the posts under the overhang of lengthMm beyond it. */
-function spaceOverhang(lengthMm: number, backSpanMm: number, settings: FrameSettings): number[] {
+/**
+ * Returns the distances from a fixed post to the posts under the overhang of lengthMm beyond it.
+ */
+function selectOverhangStations(
+  lengthMm: number,
+  backSpanMm: number,
+  settings: FrameSettings,
+): number[] {
   const maxSpacingMm = settings.properties.maxPostSpacingMm;
   const maxCantileverMm = Math.min(MAX_SHARED_POST_OVERHANG_MM, backSpanMm * MAX_CANTILEVER_RATIO);
-  if (lengthMm <= Math.max(MAX_CAP_OVERHANG_MM, settings.minPostDistanceMm, maxCantileverMm))
+  if (lengthMm <= Math.max(getMaxCapOverhangMm(settings.postSection.widthMm), maxCantileverMm))
     return [];
   const lastPostMm = Math.max(
     settings.minPostDistanceMm,
     lengthMm - getCantileverMm(lengthMm, 1, maxSpacingMm),
   );
-  return divideEvenly(0, lastPostMm, maxSpacingMm).slice(1);
+  return divideRange(0, lastPostMm, maxSpacingMm).slice(1);
 }
 
 /** Returns the stations of the posts that a beam over `extent` needs besides those at fixedMm. */
@@ -49,28 +54,32 @@ export function selectPostStations(
   settings: FrameSettings,
 ): number[] {
   const maxSpacingMm = settings.properties.maxPostSpacingMm;
-  if (fixedMm.length === 0) return spaceFreeBeam(extent, maxSpacingMm);
+  if (fixedMm.length === 0) return selectFreeBeamStations(extent, maxSpacingMm);
 
   const firstMm = fixedMm[0];
   const lastMm = fixedMm[fixedMm.length - 1];
   const bays = fixedMm
     .slice(1)
-    .map((endMm, index) => divideEvenly(fixedMm[index], endMm, maxSpacingMm));
+    .map((endMm, index) => divideRange(fixedMm[index], endMm, maxSpacingMm));
   const spansMm = bays.map((stationsMm) => stationsMm[1] - stationsMm[0]);
   const startOverhangMm = firstMm - extent.min;
   const endOverhangMm = extent.max - lastMm;
   // With one fixed post, the first span under the longer overhang is the back span of the shorter.
   const getOppositeSpanMm = (overhangMm: number, oppositeMm: number): number =>
-    oppositeMm > overhangMm + TOLERANCE_MM ? (spaceOverhang(oppositeMm, 0, settings)[0] ?? 0) : 0;
+    oppositeMm > overhangMm + TOLERANCE_MM
+      ? (selectOverhangStations(oppositeMm, 0, settings)[0] ?? 0)
+      : 0;
   const startSpanMm = spansMm[0] ?? getOppositeSpanMm(startOverhangMm, endOverhangMm);
   const endSpanMm =
     spansMm[spansMm.length - 1] ?? getOppositeSpanMm(endOverhangMm, startOverhangMm);
 
   return [
-    ...spaceOverhang(startOverhangMm, startSpanMm, settings).map(
+    ...selectOverhangStations(startOverhangMm, startSpanMm, settings).map(
       (distanceMm) => firstMm - distanceMm,
     ),
     ...bays.flatMap((stationsMm) => stationsMm.slice(1, -1)),
-    ...spaceOverhang(endOverhangMm, endSpanMm, settings).map((distanceMm) => lastMm + distanceMm),
+    ...selectOverhangStations(endOverhangMm, endSpanMm, settings).map(
+      (distanceMm) => lastMm + distanceMm,
+    ),
   ];
 }

@@ -8,11 +8,11 @@ import { movePostInside } from './post-clearance';
 import { selectPostStations } from './post-stations';
 import { getLinePoint, getOffset, getStation } from '../geometry/line';
 import { getCrossProduct, getDistance, getPerpendicular } from '../geometry/point';
+import { MAX_CAP_GAP_MM } from '../loads/post-cap';
+import { TOLERANCE_MM } from '../units/units';
 
 /** A junction closer than this to a post gets no post, and its beam keeps a free end. */
 const MIN_JUNCTION_DISTANCE_MM = 450;
-/** The cap of a shared post carries a beam that ends this far before the post's center. */
-const MAX_CAP_REACH_MM = 99;
 
 /** Returns the posts at corners and junctions, which the evenly spaced posts must respect. */
 function layoutFixedPosts(
@@ -61,7 +61,7 @@ function findPostsUnderBeam(
     const offsetMm = x * center.y - y * center.x - beamOffsetMm;
     if (offsetMm > maxOffsetMm || offsetMm < -maxOffsetMm) return false;
     const stationMm = getStation(centerline, center);
-    return Math.max(min - stationMm, stationMm - max) <= MAX_CAP_REACH_MM;
+    return Math.max(min - stationMm, stationMm - max) <= MAX_CAP_GAP_MM - TOLERANCE_MM;
   });
 }
 

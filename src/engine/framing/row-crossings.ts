@@ -1,9 +1,12 @@
 import type { JoistLine } from './joist-lines';
+import { clampValue } from '../geometry/clamp-value';
 import type { Segment } from '../geometry/segment';
 
 export type RowCrossing<Obstacle> = { x: number; obstacle: Obstacle };
 
-/** Returns where `obstacles` enter the strip of halfWidthMm around the line at `y`, ordered by x. */
+/**
+ * Returns where `obstacles` enter the strip of halfWidthMm around the line at `y`, ordered by x.
+ */
 export function findRowCrossings<Obstacle extends Segment>(
   obstacles: readonly Obstacle[],
   y: number,
@@ -21,7 +24,7 @@ export function findRowCrossings<Obstacle extends Segment>(
       continue;
     }
     const fraction = (y - start.y) / (end.y - start.y);
-    const x = start.x + (end.x - start.x) * Math.min(1, Math.max(0, fraction));
+    const x = start.x + (end.x - start.x) * clampValue(fraction, 0, 1);
     crossings.push({ x, obstacle });
   }
   return crossings.sort((a, b) => a.x - b.x);

@@ -1,7 +1,7 @@
 /** Selects how far each edge beam is set back, which is the cantilever of its joists. */
 import { isBeamSquare } from './beam';
 import {
-  getMaxUnassistedSpanMm,
+  getMaxUnsplitSpanMm,
   getSetbackY,
   getSpanMm,
   MIN_SUPPORT_GAP_MM,
@@ -20,7 +20,10 @@ import { TOLERANCE_MM } from '../units/units';
 
 const SETBACK_STEP_MM = 25;
 
-/** A cantilever that the user entered only has to fit; the structural check judges it. */
+/**
+ * An explicit joistCantileverMm requires only MIN_SUPPORT_GAP_MM; checkStructure applies the
+ * tables.
+ */
 function isSetbackPermitted(
   setbackMm: number,
   backSpanMm: number,
@@ -57,7 +60,9 @@ export function canSplitSpan(
   );
 }
 
-/** Returns true when the tables permit `span` without the row at `y`, which is one of its splitYs. */
+/**
+ * Returns true when the tables permit `span` without the row at `y`, which is one of its splitYs.
+ */
 export function canOmitRow(
   span: JoistSpan,
   y: number,
@@ -69,7 +74,7 @@ export function canOmitRow(
   const previousY = splitYs[index - 1] ?? first.y;
   const nextY = splitYs[index + 1] ?? last.y;
   return (
-    nextY - previousY <= getMaxUnassistedSpanMm(settings) &&
+    nextY - previousY <= getMaxUnsplitSpanMm(settings) &&
     (previousY > first.y || isBackSpanPermitted(first, nextY, setbacks, settings)) &&
     (nextY < last.y || isBackSpanPermitted(last, previousY, setbacks, settings))
   );
@@ -131,7 +136,10 @@ function alignSetbacks({ setbacks, spans }: RowPlan, settings: FrameSettings): v
   });
 }
 
-/** Returns the spans that can affect a setback: the distinct ones on its beam, and the longest other. */
+/**
+ * Returns the spans that can affect a setback: the distinct ones on its beam, and the longest
+ * other.
+ */
 function selectGoverningSpans(spans: readonly JoistSpan[]): JoistSpan[] {
   const isFixed = ({ first, last }: JoistSpan): boolean =>
     !first.beam?.canSetBack && !last.beam?.canSetBack;

@@ -28,7 +28,9 @@ const MAX_SQUARE_SKEW_MM = 2.5 * TOLERANCE_MM;
 const MIN_AXIS_COMPONENT = 0.7;
 const STEPS_PER_MM = 1e7;
 
-/** Returns the local x axis. It points toward +x or +y, so layout starts at the minimum coordinate. */
+/**
+ * Returns the local x axis. It points toward +x or +y, so layout starts at the minimum coordinate.
+ */
 export function createLayoutAxis({ edges, joistDirection }: ZoneBoundary): Line {
   const { x, y } = getPerpendicular(joistDirection);
   const sign = Math.sign(Math.abs(x) > MIN_AXIS_COMPONENT ? x : y);
@@ -36,14 +38,14 @@ export function createLayoutAxis({ edges, joistDirection }: ZoneBoundary): Line 
 }
 
 /** Rounding makes the local coordinates, and so every comparison, independent of translation. */
-function convertToLocal(axis: Line, point: Point): Point {
+function convertPointToLocal(axis: Line, point: Point): Point {
   return {
     x: Math.round(getStation(axis, point) * STEPS_PER_MM) / STEPS_PER_MM,
     y: Math.round(getOffset(axis, point) * STEPS_PER_MM) / STEPS_PER_MM,
   };
 }
 
-export function convertToDesign(axis: Line, { x, y }: Point): Point {
+export function convertPointToDesign(axis: Line, { x, y }: Point): Point {
   return getLinePoint(axis, x, y);
 }
 
@@ -56,8 +58,8 @@ export function isDirectionSteep(direction: Point): boolean {
 }
 
 export function createZoneEdge(edge: BoundaryEdge, axis: Line): ZoneEdge {
-  const start = convertToLocal(axis, edge.start);
-  const end = convertToLocal(axis, edge.end);
+  const start = convertPointToLocal(axis, edge.start);
+  const end = convertPointToLocal(axis, edge.end);
   const isShared = edge.kind === 'shared';
   const isHouse = edge.kind === 'house';
   if (Math.abs(end.x - start.x) <= MAX_SIDE_SKEW_MM) {

@@ -1,12 +1,12 @@
 import {
   createBoundary,
-  getCyclicItem,
   getHouseEdges,
   getTurnSine,
   type BoundaryEdge,
   type Corner,
 } from './boundary';
 import { getBounds } from '../geometry/bounds';
+import { getCyclicItem } from '../geometry/cyclic-item';
 import { getCrossingStation, getLinePoint, type Line } from '../geometry/line';
 import { getDistance, getDotProduct, type Point } from '../geometry/point';
 import { getDistanceToSegment } from '../geometry/segment';
@@ -129,10 +129,10 @@ function splitBoundary(
 }
 
 /** Splits a boundary at each outside corner of the house, along the line of the longer wall. */
-export function splitIntoZones(edges: BoundaryEdge[]): ZoneBoundary[] {
+export function layoutZoneBoundaries(edges: BoundaryEdge[]): ZoneBoundary[] {
   for (const edge of edges) {
     const parts = splitBoundary(edges, edge);
-    if (parts) return parts.flatMap(splitIntoZones);
+    if (parts) return parts.flatMap(layoutZoneBoundaries);
   }
   return [{ edges, joistDirection: selectJoistDirection(edges) }];
 }

@@ -1,4 +1,5 @@
 import type { Point } from './point';
+import type { Segment } from './segment';
 
 /** An axis-aligned bounding box. */
 export type Bounds = { minX: number; minY: number; maxX: number; maxY: number };
@@ -29,4 +30,18 @@ export function doBoundsOverlap(a: Bounds, b: Bounds, margin = 0): boolean {
     a.minY < b.maxY + margin &&
     b.minY < a.maxY + margin
   );
+}
+
+/** Returns the `segments` whose bounding boxes overlap `bounds`. */
+export function selectSegmentsInBounds(segments: readonly Segment[], bounds: Bounds): Segment[] {
+  const { minX, minY, maxX, maxY } = bounds;
+  const selected: Segment[] = [];
+  // Callers pass every member of a frame, so the test is inlined: Hermes has no JIT.
+  for (let index = 0; index < segments.length; index++) {
+    const { start, end } = segments[index];
+    if ((start.x < minX && end.x < minX) || (start.x > maxX && end.x > maxX)) continue;
+    if ((start.y < minY && end.y < minY) || (start.y > maxY && end.y > maxY)) continue;
+    selected.push(segments[index]);
+  }
+  return selected;
 }

@@ -1,5 +1,6 @@
 import { doBoundsOverlap, getBounds } from './bounds';
 import { clipPolygonToHalfPlane, type Interval } from './clipping';
+import { getCyclicItem } from './cyclic-item';
 import { getCrossProduct, getDistance, getDotProduct, subtractPoints, type Point } from './point';
 import { getArea, getEdges } from './polygon';
 import { TOLERANCE_MM } from '../units/units';
@@ -45,7 +46,7 @@ export function doesPolygonOverlapConvex(
 /** Removes each vertex that is within `minLengthMm` of the next vertex. */
 export function removeShortEdges(convex: Point[], minLengthMm = TOLERANCE_MM): Point[] {
   return convex.filter(
-    (vertex, index) => getDistance(vertex, convex[(index + 1) % convex.length]) > minLengthMm,
+    (vertex, index) => getDistance(vertex, getCyclicItem(convex, index + 1)) > minLengthMm,
   );
 }
 

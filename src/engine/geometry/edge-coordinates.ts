@@ -1,6 +1,7 @@
 /** Coordinates of an edge: `along` is measured from its start, and `outward` along its normal. */
 import { clipLineToPolygon, type Interval } from './clipping';
 import { getExtent } from './convex';
+import { getCyclicItem } from './cyclic-item';
 import { getCrossProduct, getDotProduct, type Point } from './point';
 import { getEdges, type Edge } from './polygon';
 
@@ -38,10 +39,12 @@ export function clipEdgeLine(edge: Edge, outwardMm: number, polygon: readonly Po
   }));
 }
 
-/** Returns the mitered corners after each edge moves by `outwardMm`. The result can cross itself. */
+/**
+ * Returns the mitered corners after each edge moves by `outwardMm`. The result can cross itself.
+ */
 export function offsetVertices(vertices: readonly Point[], outwardMm: number): Point[] {
   return getEdges(vertices).map((edge, index, edges) => {
-    const previous = edges[(index + edges.length - 1) % edges.length];
+    const previous = getCyclicItem(edges, index - 1);
     const halfTurnTangent =
       getDotProduct(edge.direction, previous.outwardNormal) /
       (1 + getDotProduct(edge.direction, previous.direction));

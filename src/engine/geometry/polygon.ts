@@ -1,3 +1,4 @@
+import { getCyclicItem } from './cyclic-item';
 import { getDistance, type Point } from './point';
 import type { Segment } from './segment';
 
@@ -28,7 +29,7 @@ export function getArea(vertices: readonly Point[]): number {
 export function getEdges(vertices: readonly Point[]): Edge[] {
   const windingSign = getSignedArea(vertices) < 0 ? -1 : 1;
   return vertices.map((start, index) => {
-    const end = vertices[(index + 1) % vertices.length];
+    const end = getCyclicItem(vertices, index + 1);
     const lengthMm = getDistance(start, end);
     const direction = { x: (end.x - start.x) / lengthMm, y: (end.y - start.y) / lengthMm };
     const outwardNormal = { x: direction.y * windingSign, y: -direction.x * windingSign };

@@ -1,6 +1,8 @@
 import type { Interval } from './clipping';
 
-/** Returns the ascending parts of `interval` outside every one of `exclusions`, which can overlap. */
+/**
+ * Returns the ascending parts of `interval` outside every one of `exclusions`, which can overlap.
+ */
 export function subtractIntervals(interval: Interval, exclusions: readonly Interval[]): Interval[] {
   const remainders: Interval[] = [];
   let min = interval.min;

@@ -53,7 +53,9 @@ type GuardContext = {
   posts: FramingMember[];
 };
 
-/** A flush beam fills the space inside the edge, so the posts are anchored on top of the decking. */
+/**
+ * A flush beam fills the space inside the edge, so the posts are anchored on top of the decking.
+ */
 function arePostsBolted(properties: DeckProperties): boolean {
   return getBeamStyle(properties) === 'dropped';
 }
@@ -82,7 +84,7 @@ function findOrAddPost(
   const existingPost = findCoincidentPost(posts, center);
   if (existingPost) return existingPost;
 
-  const post = builder.addVertical(kinds.post, center, heights.post, widthDirection);
+  const post = builder.addVerticalBox(kinds.post, center, heights.post, widthDirection);
   posts.push(post);
   return post;
 }
@@ -119,7 +121,7 @@ function addBay(
   builder.addFootprint(kinds.rail, rail, edge.direction, heights.topRail);
   for (const balusterMm of layoutBayBalusters(run, bay)) {
     const center = getEdgePoint(edge, balusterMm, BALUSTER_WIDTH_MM / 2 - GUARD_INSET_MM);
-    builder.addVertical(kinds.baluster, center, heights.baluster, edge.direction);
+    builder.addVerticalBox(kinds.baluster, center, heights.baluster, edge.direction);
   }
 }
 

@@ -1,5 +1,6 @@
 import { GUARD_POST_WIDTH_MM } from './guard-dimensions';
 import { TOUCH_EPSILON_MM } from './post-positions';
+import { HALF_THICKNESS_MM } from '../framing/frame-settings';
 import type { Zone } from '../framing/framing';
 import { getExtent } from '../geometry/convex';
 import { getLinePoint, type Line } from '../geometry/line';
@@ -7,12 +8,10 @@ import { getPerpendicular, movePoint } from '../geometry/point';
 import { isPointInPolygon } from '../geometry/polygon';
 import type { Segment } from '../geometry/segment';
 import { getStationsInStrip, selectSegmentsInStrip } from '../geometry/strip';
-import { FRAMING_THICKNESS_MM, LAYOUT_SPACINGS_MM } from '../members/lumber';
+import { LAYOUT_SPACINGS_MM } from '../members/lumber';
 import type { FramingMember } from '../members/member';
 import { getMemberFootprint } from '../members/member-prism';
 import { TOLERANCE_MM } from '../units/units';
-
-const HALF_BLOCK_MM = FRAMING_THICKNESS_MM / 2;
 
 /**
  * Returns the centerline of a block through line.origin between the two adjacent `members`,
@@ -24,7 +23,7 @@ function fitBlock(line: Line, members: readonly FramingMember[]): Segment | null
       const stations = getStationsInStrip(
         getMemberFootprint(member),
         line,
-        HALF_BLOCK_MM - TOUCH_EPSILON_MM,
+        HALF_THICKNESS_MM - TOUCH_EPSILON_MM,
       );
       return stations ? { ...stations, type: member.type } : [];
     })
@@ -54,7 +53,7 @@ export function layoutPostBlock(
   const bayLine = { origin: post.start, direction: joistDirection };
   const members = selectSegmentsInStrip(obstacles, bayLine, LAYOUT_SPACINGS_MM[610]);
   const { min, max } = getExtent(getMemberFootprint(post), joistDirection);
-  const distanceMm = (max - min) / 2 + HALF_BLOCK_MM;
+  const distanceMm = (max - min) / 2 + HALF_THICKNESS_MM;
   return (
     fitBlock({ origin: movePoint(post.start, joistDirection, -distanceMm), direction }, members) ??
     fitBlock({ origin: movePoint(post.start, joistDirection, distanceMm), direction }, members)

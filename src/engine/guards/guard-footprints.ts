@@ -5,12 +5,14 @@ import { clipPolygonToHalfPlane, type Interval } from '../geometry/clipping';
 import { clipEdgeLine, getEdgePoint, projectOntoEdge } from '../geometry/edge-coordinates';
 import { getDotProduct, interpolatePoints, type Point } from '../geometry/point';
 import type { Edge } from '../geometry/polygon';
-import { getMiterNormal } from '../members/corner-post';
+import { getMiterNormal } from '../geometry/vector';
 import { MAX_STOCK_LENGTH_MM } from '../members/lumber';
 import type { FramingMember } from '../members/member';
 import { getMemberFootprint } from '../members/member-prism';
 
-/** Returns the position along the edge of one end of a board, at `offsetMm` outside the centerline. */
+/**
+ * Returns the position along the edge of one end of a board, at `offsetMm` outside the centerline.
+ */
 type EndLocator = (offsetMm: number) => number;
 
 /** The part of a run between two posts. A null post is the end of the run, beyond its last post. */
@@ -19,7 +21,9 @@ export type GuardBay = { start: FramingMember | null; end: FramingMember | null 
 /** The point of a sharp miter is cut off 12 in beyond its post. */
 const MAX_CAP_OVERHANG_MM = 304.8;
 
-/** Returns the range along `edge` that `post` occupies at `offsetMm` outside the guard centerline. */
+/**
+ * Returns the range along `edge` that `post` occupies at `offsetMm` outside the guard centerline.
+ */
 export function getPostRange(edge: Edge, post: FramingMember, offsetMm: number): Interval {
   const footprint = getMemberFootprint(post);
   return (
@@ -61,7 +65,9 @@ function cutBoard(polygon: Point[], point: Point, axis: Point, side: 1 | -1): Po
   return clipPolygonToHalfPlane(polygon, normal, getDotProduct(point, normal));
 }
 
-/** Locates the first (`side` -1) or last (`side` 1) end of `run`: its miter, or else a square end. */
+/**
+ * Locates the first (`side` -1) or last (`side` 1) end of `run`: its miter, or else a square end.
+ */
 export function createRunEndLocator(
   { edge, along, first, last }: GuardRunLayout,
   side: 1 | -1,

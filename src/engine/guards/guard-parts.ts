@@ -1,7 +1,7 @@
 import { BALUSTER_WIDTH_MM, MAX_BALUSTER_GAP_MM } from './guard-dimensions';
 import type { DeckProperties } from '../design/deck-design';
 import type { Interval } from '../geometry/clipping';
-import { divideEvenly } from '../geometry/divide-evenly';
+import { divideRange } from '../geometry/divide-range';
 import type { MemberKind } from '../members/member-builder';
 
 export type GuardKinds = Record<
@@ -26,7 +26,7 @@ export function createGuardKinds({ species: material, joistSize }: DeckPropertie
 export function layoutBalusters(opening: Interval): number[] {
   const halfWidthMm = BALUSTER_WIDTH_MM / 2;
   const maxSpacingMm = MAX_BALUSTER_GAP_MM + BALUSTER_WIDTH_MM;
-  return divideEvenly(opening.min - halfWidthMm, opening.max + halfWidthMm, maxSpacingMm).slice(
+  return divideRange(opening.min - halfWidthMm, opening.max + halfWidthMm, maxSpacingMm).slice(
     1,
     -1,
   );

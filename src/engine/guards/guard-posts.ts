@@ -6,8 +6,8 @@ import {
 } from './guard-dimensions';
 import type { GuardRun } from './layout-guards';
 import { findClearPosition, type FramedRun, type PostPosition } from './post-positions';
-import { getCyclicItem } from '../framing/boundary';
-import { divideEvenly } from '../geometry/divide-evenly';
+import { getCyclicItem } from '../geometry/cyclic-item';
+import { divideRange } from '../geometry/divide-range';
 import { getEdgePoint, projectOntoEdge } from '../geometry/edge-coordinates';
 import { getDistance, type Point } from '../geometry/point';
 import type { FramingMember } from '../members/member';
@@ -34,7 +34,9 @@ export type GuardRunLayout = FramedRun & {
 /** Posts closer than their diagonal could intersect, so one post serves both positions. */
 const MIN_POST_DISTANCE_MM = GUARD_POST_WIDTH_MM * Math.SQRT2;
 
-/** The furthest that a post moves: 10 in, which clears a joist that meets the edge at 45 degrees. */
+/**
+ * The furthest that a post moves: 10 in, which clears a joist that meets the edge at 45 degrees.
+ */
 const MAX_POST_SHIFT_MM = 254;
 
 /** Distance from a corner at which the separate posts of its two runs clear each other: 4 in. */
@@ -63,7 +65,9 @@ function layoutPost(run: FramedRun, targetMm: number): GuardPost {
   );
 }
 
-/** Returns the post that two runs share, or null where a joist at the corner requires one for each. */
+/**
+ * Returns the post that two runs share, or null where a joist at the corner requires one for each.
+ */
 function layoutCornerPost(
   run: FramedRun,
   next: FramedRun,
@@ -90,7 +94,7 @@ function layoutCornerPost(
 function layoutInnerPosts(run: FramedRun, first: GuardPost, last: GuardPost): GuardPost[] {
   const { min, max } = projectOntoEdge(run.edge, [first.center, last.center]);
   const layoutSpacedPosts = (spacingMm: number): GuardPost[] =>
-    divideEvenly(min, max, spacingMm)
+    divideRange(min, max, spacingMm)
       .slice(1, -1)
       .map((centerMm) => layoutPost(run, centerMm));
 

@@ -1,6 +1,7 @@
 import { GUARD_INSET_MM, HALF_GUARD_POST_MM } from './guard-dimensions';
 import type { DeckDesign } from '../design/deck-design';
 import type { Interval } from '../geometry/clipping';
+import { getCyclicItem } from '../geometry/cyclic-item';
 import { getEdgePoint, projectOntoEdge } from '../geometry/edge-coordinates';
 import { getCrossingStation, type Line } from '../geometry/line';
 import { getCrossProduct, type Point } from '../geometry/point';
@@ -38,7 +39,9 @@ function joinLines(line: InsetLine, next: InsetLine): void {
   next.along.min = startMm;
 }
 
-/** Returns the edges in positive winding, so that the winding of a design cannot change its guards. */
+/**
+ * Returns the edges in positive winding, so that the winding of a design cannot change its guards.
+ */
 function getOrientedEdges(vertices: Point[]): Edge[] {
   const edges = getEdges(vertices);
   if (getSignedArea(vertices) > 0) return edges;
@@ -56,14 +59,14 @@ function insetOutline(vertices: Point[]): InsetLine[] {
     edge,
     along: { min: 0, max: edge.lengthMm },
   }));
-  lines.forEach((line, index) => joinLines(line, lines[(index + 1) % lines.length]));
+  lines.forEach((line, index) => joinLines(line, getCyclicItem(lines, index + 1)));
   while (lines.length > 2) {
     const lengthsMm = lines.map(({ along }) => along.max - along.min);
     const shortestMm = Math.min(...lengthsMm);
     if (shortestMm > 0) return lines;
     const index = lengthsMm.indexOf(shortestMm);
     lines.splice(index, 1);
-    joinLines(lines[(index + lines.length - 1) % lines.length], lines[index % lines.length]);
+    joinLines(getCyclicItem(lines, index - 1), getCyclicItem(lines, index));
   }
   return [];
 }

@@ -22,7 +22,7 @@ import { selectHandrailSide, type FlightSide, type GuardedFlight } from './stair
 import type { DeckProperties } from '../design/deck-design';
 import { createCenteredInterval } from '../geometry/centered-interval';
 import type { Interval } from '../geometry/clipping';
-import { divideEvenly } from '../geometry/divide-evenly';
+import { divideRange } from '../geometry/divide-range';
 import type { Point } from '../geometry/point';
 import { MAX_STOCK_LENGTH_MM } from '../members/lumber';
 import type { FramingMember } from '../members/member';
@@ -49,7 +49,9 @@ type StairSide = FlightSide & {
   postsMm: number[];
 };
 
-/** A board parallel to the nosings. `topMm` is the vertical distance from them to its upper face. */
+/**
+ * A board parallel to the nosings. `topMm` is the vertical distance from them to its upper face.
+ */
 type SlopedBoard = {
   run: Interval;
   offsetMm: number;
@@ -193,7 +195,7 @@ export function generateStairGuards(
   const kinds = createGuardKinds(properties);
   for (const { flight, sides: flightSides } of guardedFlights) {
     if (flight.risers < MIN_HANDRAIL_RISER_COUNT) continue;
-    const postsMm = divideEvenly(
+    const postsMm = divideRange(
       HALF_GUARD_POST_MM,
       flight.totalRunMm - PLUMB_CUT_SETBACK_MM - HALF_GUARD_POST_MM,
       MAX_GUARD_POST_SPACING_MM / getSlopeFactor(flight),

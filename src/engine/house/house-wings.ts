@@ -7,6 +7,7 @@ import {
   getExtent,
   removeShortEdges,
 } from '../geometry/convex';
+import { getCyclicItem } from '../geometry/cyclic-item';
 import { createEdgeRectangle } from '../geometry/edge-coordinates';
 import { getDistance, getDotProduct, type Point } from '../geometry/point';
 import { getArea, getEdges, type Edge } from '../geometry/polygon';
@@ -63,7 +64,9 @@ function findWallRuns({ vertices, houseEdgeIndexes }: DeckDesign, edges: Edge[])
   return runs;
 }
 
-/** Classifies the deck corner from `incoming` to `outgoing`; `neighbor` is the one outside the run. */
+/**
+ * Classifies the deck corner from `incoming` to `outgoing`; `neighbor` is the one outside the run.
+ */
 function classifyRunEnd(
   design: DeckDesign,
   incoming: Edge,
@@ -86,14 +89,16 @@ function classifyRunEnd(
   };
 }
 
-/** Returns the extent of the wall from the start of `run`, and the house edges around its corners. */
+/**
+ * Returns the extent of the wall from the start of `run`, and the house edges around its corners.
+ */
 function extendRun(
   design: DeckDesign,
   edges: Edge[],
   run: WallRun,
 ): WallRun & { along: Interval; cornerEdges: (Edge | undefined)[] } {
-  const previous = edges[(run.first.index + edges.length - 1) % edges.length];
-  const next = edges[(run.last.index + 1) % edges.length];
+  const previous = getCyclicItem(edges, run.first.index - 1);
+  const next = getCyclicItem(edges, run.last.index + 1);
   const ends = [
     classifyRunEnd(design, previous, run.first, previous),
     classifyRunEnd(design, run.last, next, next),

@@ -8,6 +8,13 @@ export type Pier = { id: string; center: Point };
 /** The input of `measureLoadPath`. It has no footings, because they are sized from the result. */
 export type Structure = { members: readonly FramingMember[]; piers: readonly Pier[] };
 
+/** The dimensions of a design that the measurements depend on. */
+export type LoadSettings = {
+  outline: readonly Point[];
+  joistSpacingMm: number;
+  postWidthMm: number;
+};
+
 export type JoistSupport = {
   /** A joist hangs from the face of a ledger or flush beam, and bears on top of a dropped beam. */
   connection: 'hanger' | 'top';
@@ -23,6 +30,8 @@ export type JoistLoad = {
   supports: JoistSupport[];
   /** Distance between the first and last support, less any part that lies along a beam. */
   spanMm: number;
+  /** The length that counterbalances a cantilever: spanMm, or the part that lies along a beam. */
+  backSpanMm: number;
   /** The longer overhang, from a beam's centerline to the outer face of the rim; 0 if none. */
   cantileverMm: number;
   /** The shorter bearing length of the two ends; null when both ends are in hangers. */

@@ -1,23 +1,20 @@
 import { getCenterlinePoint, type Carrier } from './carriers';
-import type { BeamCantilever, BeamLoad, BeamSpan, BearingLoad } from './load-path';
+import type { BeamCantilever, BeamLoad, BeamSpan, BearingLoad, LoadSettings } from './load-path';
+import { getMaxCapOverhangMm, MAX_CAP_GAP_MM } from './post-cap';
 import { getLoadedStations, getTributaryWidthMm } from './tributary-extent';
 import { clampValue } from '../geometry/clamp-value';
-import { getCrossProduct, getDotProduct, type Point } from '../geometry/point';
+import { getCrossProduct, getDotProduct } from '../geometry/point';
 import type { FramingMember } from '../members/member';
-import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
+import { TOLERANCE_MM } from '../units/units';
 
 type Seat = { bearing: BearingLoad; stationMm: number };
 
-/** A beam that runs into the side of another stops short of the center of their shared post. */
-const MAX_END_GAP_MM = 100;
-/** A shorter overhang is within the post cap or the miter, and is not a cantilever. */
-const MIN_CANTILEVER_MM = 6 * MM_PER_INCH;
 /** Extra reaction at an interior post under an unspliced beam (DCA 6 Appendix B). */
 const CONTINUITY_FACTOR = 1.25;
 
 function isBearingUnderCenterline({ center, post }: BearingLoad, carrier: Carrier): boolean {
   const offsetMm = Math.abs(getCrossProduct(carrier.direction, center) - carrier.offsetMm);
-  if (!post) return carrier.plies[0].member.type === 'beam' && offsetMm <= MAX_END_GAP_MM;
+  if (!post) return carrier.plies[0].member.type === 'beam' && offsetMm <= MAX_CAP_GAP_MM;
   return (
     Math.abs(post.end.z - carrier.bottomMm) <= TOLERANCE_MM &&
     offsetMm <= Math.max(post.widthMm, post.depthMm) / 2 + TOLERANCE_MM
@@ -31,10 +28,10 @@ function findSeats(carrier: Carrier, bearings: readonly BearingLoad[]): Seat[] {
   for (let index = 0; index < bearings.length; index++) {
     const bearing = bearings[index];
     const distanceMm = direction.x * bearing.center.y - direction.y * bearing.center.x - offsetMm;
-    if (distanceMm > MAX_END_GAP_MM || distanceMm < -MAX_END_GAP_MM) continue;
+    if (distanceMm > MAX_CAP_GAP_MM || distanceMm < -MAX_CAP_GAP_MM) continue;
     const stationMm = getDotProduct(direction, bearing.center);
     const endGapMm = Math.max(stations.min - stationMm, stationMm - stations.max);
-    if (endGapMm <= MAX_END_GAP_MM && isBearingUnderCenterline(bearing, carrier)) {
+    if (endGapMm <= MAX_CAP_GAP_MM && isBearingUnderCenterline(bearing, carrier)) {
       seats.push({ bearing, stationMm });
     }
   }
@@ -67,16 +64,15 @@ function addTributaryAreas(
   carrier: Carrier,
   seats: Seat[],
   spans: BeamSpan[],
-  outline: readonly Point[],
-  spacingMm: number,
+  { outline, joistSpacingMm }: LoadSettings,
 ): void {
-  const loadedStations = getLoadedStations(carrier, outline, spacingMm);
+  const loadedStations = getLoadedStations(carrier, outline, joistSpacingMm);
   // The nearest joist beyond each end of a span counts toward the width of that span.
-  const marginMm = spacingMm - TOLERANCE_MM;
+  const marginMm = joistSpacingMm - TOLERANCE_MM;
   // Decking bears on the edge above a beam even where no joist ends on that beam.
   const getAreaMm2 = (minMm: number, maxMm: number): number =>
     Math.max(0, maxMm - minMm) *
-    Math.max(spacingMm, getTributaryWidthMm(carrier, minMm - marginMm, maxMm + marginMm));
+    Math.max(joistSpacingMm, getTributaryWidthMm(carrier, minMm - marginMm, maxMm + marginMm));
 
   let precedingAreaMm2 = getAreaMm2(loadedStations.min, seats[0].stationMm);
   seats.forEach(({ bearing, stationMm }, index) => {
@@ -99,8 +95,7 @@ function addTributaryAreas(
 export function measureBeam(
   carrier: Carrier,
   bearings: readonly BearingLoad[],
-  outline: readonly Point[],
-  joistSpacingMm: number,
+  settings: LoadSettings,
 ): BeamLoad {
   const seats = findSeats(carrier, bearings);
   const spans = seats.slice(1).map(({ stationMm }, index): BeamSpan => ({
@@ -112,13 +107,13 @@ export function measureBeam(
   const endMm = getEndStationMm(carrier, 1);
   const cantilevers: BeamCantilever[] = [];
   const addCantilever = (lengthMm: number, backSpan?: BeamSpan): void => {
-    if (lengthMm <= MIN_CANTILEVER_MM + TOLERANCE_MM) return;
+    if (lengthMm <= getMaxCapOverhangMm(settings.postWidthMm) + TOLERANCE_MM) return;
     cantilevers.push({ lengthMm, backSpanMm: backSpan?.lengthMm ?? 0 });
   };
   if (seats.length > 0) {
     addCantilever(seats[0].stationMm - startMm, spans[0]);
     addCantilever(endMm - seats[seats.length - 1].stationMm, spans[spans.length - 1]);
-    addTributaryAreas(carrier, seats, spans, outline, joistSpacingMm);
+    addTributaryAreas(carrier, seats, spans, settings);
   }
 
   return {

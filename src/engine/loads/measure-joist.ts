@@ -18,7 +18,12 @@ const SKEW_COSINE = Math.sin(Math.PI / 180);
 /** A joist that lies along a beam counts as supported from this far onto the beam: 12 in. */
 const SEAT_MARGIN_MM = 304.8;
 
-/** Returns the distance, square to the carrier, from its centerline to the outer face of the rim. */
+/** A part that lies along a beam counts as a back span up to the table's first column: 4 ft. */
+const MAX_SEATED_BACK_SPAN_MM = 1219.2;
+
+/**
+ * Returns the distance, square to the carrier, from its centerline to the outer face of the rim.
+ */
 function getSetbackMm({ carrier, sine }: Contact, overhangMm: number): number {
   if (overhangMm > TOLERANCE_MM) return overhangMm * Math.abs(sine) + FRAMING_THICKNESS_MM;
   return carrier.isLedger ? 2 * carrier.halfWidthMm : 0;
@@ -37,12 +42,12 @@ function getCantileverMm(contact: Contact, tip: JoistTip, halfPostMm: number): n
   return isUnderEdge ? 0 : overhangMm + FRAMING_THICKNESS_MM;
 }
 
-/** Where two beams meet under an end, as at a mitered corner, the better support counts. */
+/** Of two beams within half a post under an end, as at a corner, the better support counts. */
 function measureEnd(contacts: Contact[], tip: JoistTip, halfPostMm: number): JoistEnd {
   const { min, max } = contacts[tip.outwardSign < 0 ? 0 : contacts.length - 1].overlap;
   const end = { cantileverMm: Infinity, bearingLengthMm: 0 };
   for (const contact of contacts) {
-    if (contact.overlap.min > max || contact.overlap.max < min) continue;
+    if (contact.overlap.min > max + halfPostMm || contact.overlap.max < min - halfPostMm) continue;
     end.cantileverMm = Math.min(end.cantileverMm, getCantileverMm(contact, tip, halfPostMm));
     const seatLengthMm = contact.seat ? contact.seat.max - contact.seat.min : Infinity;
     end.bearingLengthMm = Math.max(end.bearingLengthMm, seatLengthMm);
@@ -65,6 +70,15 @@ function getSpanMm(contacts: Contact[]): number {
   return spanMm;
 }
 
+function getBackSpanMm(contacts: Contact[], spanMm: number): number {
+  let backSpanMm = spanMm;
+  for (const { seat } of contacts) {
+    if (seat)
+      backSpanMm = Math.max(backSpanMm, Math.min(seat.max - seat.min, MAX_SEATED_BACK_SPAN_MM));
+  }
+  return backSpanMm;
+}
+
 /** Measures `member` on the carriers that it meets, and appends its load to each of them. */
 export function measureJoist(
   member: FramingMember,
@@ -80,7 +94,7 @@ export function measureJoist(
     isSkewed: Math.abs(cosine) > SKEW_COSINE,
   }));
   if (contacts.length < 2) {
-    return { member, supports, spanMm: 0, cantileverMm: 0, bearingLengthMm: null };
+    return { member, supports, spanMm: 0, backSpanMm: 0, cantileverMm: 0, bearingLengthMm: null };
   }
 
   const first = contacts[0];
@@ -118,6 +132,7 @@ export function measureJoist(
     member,
     supports,
     spanMm,
+    backSpanMm: getBackSpanMm(contacts, spanMm),
     cantileverMm: Math.max(start.cantileverMm, end.cantileverMm),
     bearingLengthMm: bearingLengthMm === Infinity ? null : bearingLengthMm,
   };

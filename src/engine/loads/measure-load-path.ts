@@ -1,13 +1,14 @@
 import memoize from 'memoize-one';
 
 import { groupCarriers, type Carrier } from './carriers';
-import type { BearingLoad, LedgerLoad, LoadPath, Structure } from './load-path';
+import type { BearingLoad, LedgerLoad, LoadPath, LoadSettings, Structure } from './load-path';
 import { measureBeam } from './measure-beam';
 import { measureJoist } from './measure-joist';
 import { measureStringer } from './measure-stringer';
 import { getLoadedStations, getTributaryWidthMm } from './tributary-extent';
 import type { DeckDesign } from '../design/deck-design';
-import { interpolatePoints, type Point } from '../geometry/point';
+import { getCyclicItem } from '../geometry/cyclic-item';
+import { interpolatePoints } from '../geometry/point';
 import { getDistanceToSegment } from '../geometry/segment';
 import { LAYOUT_SPACINGS_MM, LUMBER_SECTIONS } from '../members/lumber';
 import type { FramingMember, MemberType } from '../members/member';
@@ -18,16 +19,12 @@ function isLedgerOnHouseEdge(
 ): boolean {
   const middle = interpolatePoints(ledger.start, ledger.end, 0.5);
   return houseEdgeIndexes.some((edgeIndex) => {
-    const edge = { start: vertices[edgeIndex], end: vertices[(edgeIndex + 1) % vertices.length] };
+    const edge = { start: vertices[edgeIndex], end: getCyclicItem(vertices, edgeIndex + 1) };
     return getDistanceToSegment(middle, edge) <= ledger.widthMm;
   });
 }
 
-function measureLedger(
-  carrier: Carrier,
-  outline: readonly Point[],
-  joistSpacingMm: number,
-): LedgerLoad[] {
+function measureLedger(carrier: Carrier, { outline, joistSpacingMm }: LoadSettings): LedgerLoad[] {
   const joistSpanMm = carrier.loads.reduce((spanMm, load) => Math.max(spanMm, load.spanMm), 0);
   const widthMm = Math.max(joistSpacingMm, getTributaryWidthMm(carrier));
   const { stations } = carrier;
@@ -45,8 +42,11 @@ function traceLoads(
   members: Structure['members'],
   piers: Structure['piers'],
 ): LoadPath {
-  const joistSpacingMm = LAYOUT_SPACINGS_MM[design.properties.joistSpacingMm];
-  const halfPostMm = LUMBER_SECTIONS[design.properties.postSize].widthMm / 2;
+  const settings: LoadSettings = {
+    outline: design.vertices,
+    joistSpacingMm: LAYOUT_SPACINGS_MM[design.properties.joistSpacingMm],
+    postWidthMm: LUMBER_SECTIONS[design.properties.postSize].widthMm,
+  };
   const membersByType: Partial<Record<MemberType, FramingMember[]>> = {};
   for (const member of members) (membersByType[member.type] ??= []).push(member);
   const getMembers = (type: MemberType): FramingMember[] => membersByType[type] ?? [];
@@ -70,12 +70,12 @@ function traceLoads(
   // Order matters: joists and stringers load the carriers, and the carriers load the bearings.
   const joistCarriers = [...ledgers, ...beams];
   return {
-    joists: getMembers('joist').map((joist) => measureJoist(joist, joistCarriers, halfPostMm)),
-    stringers: getMembers('stringer').map((stringer) => measureStringer(stringer, headers)),
-    ledgers: ledgers.flatMap((ledger) => measureLedger(ledger, design.vertices, joistSpacingMm)),
-    beams: [...beams, ...headers].map((beam) =>
-      measureBeam(beam, bearings, design.vertices, joistSpacingMm),
+    joists: getMembers('joist').map((joist) =>
+      measureJoist(joist, joistCarriers, settings.postWidthMm / 2),
     ),
+    stringers: getMembers('stringer').map((stringer) => measureStringer(stringer, headers)),
+    ledgers: ledgers.flatMap((ledger) => measureLedger(ledger, settings)),
+    beams: [...beams, ...headers].map((beam) => measureBeam(beam, bearings, settings)),
     bearings,
   };
 }

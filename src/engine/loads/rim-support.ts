@@ -20,7 +20,10 @@ const MAX_UNSUPPORTED_LENGTH_MM = LAYOUT_SPACINGS_MM[610];
 /** A joist within 30 degrees of square carries a rim as a cantilever. */
 const MAX_SQUARE_COSINE = 0.5;
 
-/** Returns true when `rim` is short, a beam runs under it, or a joist square to it ends near its middle. */
+/**
+ * Returns true when `rim` is short, a beam runs under it, or a joist square to it ends near its
+ * middle.
+ */
 export function isRimSupported(rim: FramingMember, { beams, joists }: LoadPath): boolean {
   if (rim.lengthMm <= MAX_UNSUPPORTED_LENGTH_MM) return true;
   const middle = interpolatePoints(rim.start, rim.end, 0.5);

@@ -8,7 +8,10 @@ import { getMemberFootprint } from '../members/member-prism';
 import { MIN_BEARING_LENGTH_MM } from '../tables/joist-limits';
 import { TOLERANCE_MM } from '../units/units';
 
-/** Counts the beam ends that stop at the side of another beam, with too little bearing on their post. */
+/**
+ * Counts the beam ends that stop at the side of another beam, with too little bearing on their
+ * post.
+ */
 function countHungBeamEnds({ beams, bearings }: LoadPath): number {
   const postsById = new Map(bearings.map(({ id, post }) => [id, post]));
   const isEndHung = (end: Point, otherEnd: Point, bearingId: string): boolean => {

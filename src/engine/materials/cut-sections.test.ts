@@ -13,7 +13,7 @@ function createLists(
 ): DeckLists {
   const builder = new MemberBuilder('test');
   for (const [kind, lengthIn] of pieces) {
-    builder.addVertical(kind, { x: 0, y: 0 }, { min: 0, max: lengthIn * 25.4 }, { x: 1, y: 0 });
+    builder.addVerticalBox(kind, { x: 0, y: 0 }, { min: 0, max: lengthIn * 25.4 }, { x: 1, y: 0 });
   }
   return { units, areaMm2: 0, materials: [], stockBoards: buildCutList(builder.members) };
 }

@@ -1,7 +1,7 @@
 import { groupItems, sumItems } from './collections';
 import { HARDWARE_SIZES, type HardwareContext, type HardwareLine } from './hardware-context';
 import { getLengthQuantity } from './material-line';
-import { divideEvenly } from '../geometry/divide-evenly';
+import { divideRange } from '../geometry/divide-range';
 import { getCrossProduct, getDirection, getDistance } from '../geometry/point';
 import type { BeamLoad, LedgerLoad } from '../loads/load-path';
 import { getMaxLedgerFastenerSpacingMm } from '../tables/ledger-limits';
@@ -23,7 +23,9 @@ const SCREWS_PER_BLOCK = 4;
 const LAG_SCREWS_PER_BRACE = 2;
 const PARALLEL_SINE = 1e-3;
 
-/** Returns the number of directions among the ledgers. Parallel ledgers restrain the deck together. */
+/**
+ * Returns the number of directions among the ledgers. Parallel ledgers restrain the deck together.
+ */
 function countLedgerWalls(ledgers: LedgerLoad[]): number {
   const directions = ledgers.map(({ member }) => getDirection(member.start, member.end));
   return directions.filter((direction, index) =>
@@ -50,7 +52,7 @@ export function listLedgerHardware({
       size: HARDWARE_SIZES.lagScrew[units],
       qty: sumItems(group, ({ member }) => {
         const lastMm = member.lengthMm - LEDGER_END_DISTANCE_MM;
-        return divideEvenly(LEDGER_END_DISTANCE_MM, lastMm, spacingMm ?? UNTABULATED_LAG_SPACING_MM)
+        return divideRange(LEDGER_END_DISTANCE_MM, lastMm, spacingMm ?? UNTABULATED_LAG_SPACING_MM)
           .length;
       }),
       note:
@@ -83,7 +85,7 @@ export function listLedgerHardware({
 function countBeamNails(beam: BeamLoad): number {
   const lengthMm = getDistance(beam.start, beam.end);
   const plyCount = Math.round(sumItems(beam.plies, (ply) => ply.lengthMm) / lengthMm);
-  const nailsPerRow = divideEvenly(0, lengthMm, BEAM_NAIL_SPACING_MM).length;
+  const nailsPerRow = divideRange(0, lengthMm, BEAM_NAIL_SPACING_MM).length;
   return Math.max(0, plyCount - 1) * BEAM_NAIL_ROW_COUNT * nailsPerRow;
 }
 

@@ -5,7 +5,7 @@ import { HARDWARE_SIZES, type HardwareContext, type HardwareLine } from './hardw
 import type { MaterialLine } from './material-line';
 import type { DeckModel } from '../deck-model';
 import { formatLumberSize } from '../design/labels';
-import { divideEvenly } from '../geometry/divide-evenly';
+import { divideRange } from '../geometry/divide-range';
 import { layoutStringers } from '../stairs/stair-framing';
 import { MM_PER_FOOT, type Units } from '../units/units';
 
@@ -58,7 +58,7 @@ function listGuardHardware({ properties, units, getMembers }: HardwareContext): 
     (getMembers('rail').length + getMembers('handrail_block').length) * SCREWS_PER_RAIL +
     sumItems(
       getMembers('rail_cap'),
-      (cap) => divideEvenly(0, cap.lengthMm, CAP_SCREW_SPACING_MM).length,
+      (cap) => divideRange(0, cap.lengthMm, CAP_SCREW_SPACING_MM).length,
     );
   return [
     {

@@ -16,7 +16,10 @@ export type MaterialCategory = (typeof MATERIAL_CATEGORIES)[number];
 export type MaterialUnit =
   'board' | 'piece' | 'sheet' | 'bundle' | 'bag' | 'ft' | 'm' | 'sq ft' | 'm²';
 
-/** One item of the material list. `item`, `note` and the size of anything but lumber are text for the user. */
+/**
+ * One item of the material list. `item`, `note` and the size of anything but lumber are text for
+ * the user.
+ */
 export type MaterialLine = {
   category: MaterialCategory;
   item: string;

@@ -17,7 +17,9 @@ import { TOLERANCE_MM } from '../units/units';
 
 export type MemberKind = Pick<FramingMember, 'type' | 'category' | 'material' | 'size'>;
 
-/** In a vertical plane, x is the plan distance from `origin` along `direction` and y is the height. */
+/**
+ * In a vertical plane, x is the plan distance from `origin` along `direction` and y is the height.
+ */
 export type VerticalPlane = { origin: Point; direction: Point };
 
 type MemberGeometry = Pick<FramingMember, 'start' | 'end' | 'lengthMm' | 'widthMm' | 'depthMm'>;
@@ -54,7 +56,7 @@ export class MemberBuilder {
   }
 
   /** Adds a post or a baluster. Its wider face is parallel to `widthDirection`. */
-  addVertical(
+  addVerticalBox(
     kind: MemberKind,
     center: Point,
     heights: Interval,
@@ -76,7 +78,7 @@ export class MemberBuilder {
   addVerticalProfile(kind: MemberKind, plane: VerticalPlane, profile: Point[]): void {
     const { minX, maxX, minY, maxY } = getBounds(profile);
     const center = movePoint(plane.origin, plane.direction, (minX + maxX) / 2);
-    const member = this.addVertical(kind, center, { min: minY, max: maxY }, plane.direction);
+    const member = this.addVerticalBox(kind, center, { min: minY, max: maxY }, plane.direction);
     member.profile = profile.map((point) => convertPlanePoint(plane, point));
   }
 
@@ -92,7 +94,9 @@ export class MemberBuilder {
     });
   }
 
-  /** Adds a horizontal member that covers `footprint`, with its grain along the unit vector `axis`. */
+  /**
+   * Adds a horizontal member that covers `footprint`, with its grain along the unit vector `axis`.
+   */
   addFootprint(kind: MemberKind, footprint: Point[], axis: Point, heights: Interval): void {
     const rectangle = getBoundingRectangle(footprint, axis);
     const member = this.addBox(kind, rectangle, rectangle.widthMm, heights);

@@ -8,7 +8,9 @@ import {
   type Point3,
 } from '../geometry/point';
 
-/** The solid swept by the planar polygon `base`, of either winding, along the vector `extrusion`. */
+/**
+ * The solid swept by the planar polygon `base`, of either winding, along the vector `extrusion`.
+ */
 export type Prism = { base: Point3[]; extrusion: Point3 };
 
 const X_AXIS: Point = { x: 1, y: 0 };

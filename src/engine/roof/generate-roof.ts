@@ -1,9 +1,11 @@
+import { getCornerPostDirection } from './corner-post-direction';
 import { createHipRoofPlanes } from './hip-roof';
 import type { DeckDesign } from '../design/deck-design';
 import { getJoistTopMm } from '../framing/levels';
 import { clipPolygonToHalfPlane } from '../geometry/clipping';
 import { getConvexHull, getExtent, removeShortEdges } from '../geometry/convex';
-import { divideEvenly } from '../geometry/divide-evenly';
+import { getCyclicItem } from '../geometry/cyclic-item';
+import { divideRange } from '../geometry/divide-range';
 import { clipEdgeLine, getEdgePoint, offsetVertices } from '../geometry/edge-coordinates';
 import {
   createPoint3,
@@ -17,7 +19,6 @@ import {
 import { getEdges, isPointInPolygon, type Edge } from '../geometry/polygon';
 import { getDistanceToSegment } from '../geometry/segment';
 import { reverseVector } from '../geometry/vector';
-import { getCornerPostDirection } from '../members/corner-post';
 import { FRAMING_THICKNESS_MM, LUMBER_SECTIONS } from '../members/lumber';
 import type { FramingMember } from '../members/member';
 import { MemberBuilder, type MemberKind } from '../members/member-builder';
@@ -40,7 +41,9 @@ const MAX_RAFTER_SPACING_MM = 2 * MM_PER_FOOT;
 const SHEATHING_THICKNESS_MM = 12.7;
 const RAFTER_DEPTH_MM = LUMBER_SECTIONS['2x6'].widthMm;
 
-/** Returns the convex polygon of post centers: one in each outer corner that has room for a post. */
+/**
+ * Returns the convex polygon of post centers: one in each outer corner that has room for a post.
+ */
 function layoutPosts(vertices: Point[]): Point[] {
   const edges = getEdges(vertices);
   const centers = offsetVertices(vertices, -POST_INSET_MM).filter(
@@ -68,7 +71,7 @@ function layoutEaves({ vertices, houseEdgeIndexes }: DeckDesign, posts: Point[])
 /** Returns the hips and ridges: the edges that two planes share. */
 function findHipLines(planes: Point3[][]): RafterLine[] {
   const lines = planes.flatMap((plane) =>
-    plane.map((start, index) => ({ start, end: plane[(index + 1) % plane.length] })),
+    plane.map((start, index) => ({ start, end: getCyclicItem(plane, index + 1) })),
   );
   const midpoints = lines.map(({ start, end }) => interpolatePoints(start, end, 0.5));
   return lines.filter((_, index) =>
@@ -85,7 +88,7 @@ function layoutJackLines(header: Edge, plane: Point3[], heightMm: number): Rafte
     direction: reverseVector(header.outwardNormal),
     outwardNormal: header.direction,
   };
-  return divideEvenly(0, header.lengthMm, MAX_RAFTER_SPACING_MM)
+  return divideRange(0, header.lengthMm, MAX_RAFTER_SPACING_MM)
     .slice(1, -1)
     .flatMap((alongMm) => {
       const getSurfacePoint = (insetMm: number): Point3 =>
@@ -130,7 +133,7 @@ export function generateRoof(design: DeckDesign): Roof {
   for (const { index, start, end, direction } of headers) {
     const nextIndex = (index + 1) % headers.length;
     const postDirection = getCornerPostDirection(direction, headers[nextIndex].direction);
-    builder.addVertical(
+    builder.addVerticalBox(
       { ...lumber, type: 'roof_post', size: '6x6' },
       end,
       postHeights,

@@ -68,7 +68,9 @@ export function selectBetterEvaluation(preferred: Evaluation, other: Evaluation)
   return getPenalty(other) < getPenalty(preferred) ? other : preferred;
 }
 
-/** Predicts from the tables alone whether the sections in `properties` suit the spans of loadPath. */
+/**
+ * Predicts from the tables alone whether the sections in `properties` suit the spans of loadPath.
+ */
 function areSectionsSufficient(properties: DeckProperties, { joists, beams }: LoadPath): boolean {
   const maxJoistSpanMm = getMaxJoistSpanMm(properties) * WARNING_UTILIZATION;
   if (joists.some((joist) => joist.spanMm > maxJoistSpanMm)) return false;
@@ -128,7 +130,9 @@ function sizePostSpacing(design: DeckDesign): Evaluation {
   return best;
 }
 
-/** Returns a higher interiorBeamCount: the fewest equal bays that the evaluated joists could span. */
+/**
+ * Returns a higher interiorBeamCount: the fewest equal bays that the evaluated joists could span.
+ */
 export function estimateInteriorBeamCount(evaluation: Evaluation): number {
   const { interiorBeamCount } = evaluation.design.properties;
   const spanRatio = getRuleUtilization(evaluation, 'joist_span') / WARNING_UTILIZATION;

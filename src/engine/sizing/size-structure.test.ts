@@ -7,7 +7,12 @@ import { createFortyVertexDesign } from '../../../test/fixtures/large-designs';
 import { convertToMm, createRectangle } from '../../../test/fixtures/structural-fixtures';
 import { checkStructure } from '../checks/check-structure';
 import { getWeakMemberIds } from '../checks/weak-members';
-import type { DeckDesign, DeckProperties } from '../design/deck-design';
+import {
+  JOIST_SPACINGS_MM,
+  type DeckDesign,
+  type DeckProperties,
+  type PostSize,
+} from '../design/deck-design';
 import { updateProperties } from '../design/update-properties';
 import { findBestStair } from '../stairs/stair-placement';
 
@@ -41,6 +46,22 @@ describe('sizeStructure', () => {
 
   test('leaves no failure on the 40-vertex outline', () => {
     expect(listFailingRules(sizeStructure(createFortyVertexDesign()))).toEqual([]);
+  });
+
+  // prettier-ignore
+  test.each<[string, PostSize, number, number[][]]>([
+    ['a short beam at a 45 degree tip', '8x8', 2, [[3370, 0], [2862, -487], [-2032, -1600], [-2032, 0]]],
+    ['a hairpin notch', '6x6', 0, [[0, 0], [3859, 0], [4098, 6324], [1796, 5640], [2359, 5949], [-256, 6164]]],
+    ['a joist along the beam of a sharp tip', '8x8', 3, [[-2438, 0], [-2438, 1516], [-1758, 1516], [-1758, 5203], [0, 5203], [0, 1516], [991, 2557], [914, 0]]],
+  ])('leaves no failure on an outline with %s', (_title, postSize, houseEdgeIndex, coordinates) => {
+    const vertices = coordinates.map(([x, y]) => ({ x, y }));
+    const design = { ...createRectangle(192, 144), vertices, houseEdgeIndexes: [houseEdgeIndex] };
+
+    const failingRules = JOIST_SPACINGS_MM.flatMap((joistSpacingMm) =>
+      listFailingRules(sizeStructure(updateProperties(design, { postSize, joistSpacingMm }))),
+    );
+
+    expect(failingRules).toEqual([]);
   });
 
   test('keeps the outline, height, species, decking and loads', () => {

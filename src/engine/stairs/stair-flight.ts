@@ -19,6 +19,8 @@ export type StairFlight = {
   totalRunMm: number;
   /** Plan rectangle of the treads. */
   footprint: Point[];
-  /** Plan rectangle of the concrete pad at grade. It extends under the stringers that bear on it. */
+  /**
+   * Plan rectangle of the concrete pad at grade. It extends under the stringers that bear on it.
+   */
   landing: Point[];
 };

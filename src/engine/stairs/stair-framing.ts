@@ -17,7 +17,7 @@ import {
 import { FOOTING_TOP_MM, getJoistTopMm } from '../framing/levels';
 import { clipPolygonToHalfPlane } from '../geometry/clipping';
 import { getExtent } from '../geometry/convex';
-import { divideEvenly } from '../geometry/divide-evenly';
+import { divideRange } from '../geometry/divide-range';
 import { getDirection, getPerpendicular, type Point } from '../geometry/point';
 import { FRAMING_THICKNESS_MM, LUMBER_SECTIONS, MAX_STOCK_LENGTH_MM } from '../members/lumber';
 import type { FramingMember } from '../members/member';
@@ -45,7 +45,7 @@ function layoutMemberCenters(
   memberWidthMm: number,
   maxSpacingMm: number,
 ): number[] {
-  return divideEvenly(memberWidthMm / 2, flightWidthMm - memberWidthMm / 2, maxSpacingMm);
+  return divideRange(memberWidthMm / 2, flightWidthMm - memberWidthMm / 2, maxSpacingMm);
 }
 
 /** Returns the centers of the stringers, measured from one side of the flight. */
@@ -153,7 +153,7 @@ function generateFlightFraming(properties: DeckProperties, flight: StairFlight):
       postSection.widthMm,
       MAX_POST_SPACING_MM,
     )) {
-      builder.addVertical(
+      builder.addVerticalBox(
         { ...lumber, type: 'stair_post', size: postSize },
         getFlightPoint(flight, acrossMm, runMm + postSection.thicknessMm / 2),
         { min: FOOTING_TOP_MM, max: headerBottomMm },

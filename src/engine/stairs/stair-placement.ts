@@ -67,7 +67,10 @@ function getFrontDirection({ houseEdgeIndexes }: DeckDesign, edges: Edge[]): Poi
   return longest ? reverseVector(longest.outwardNormal) : { x: 0, y: 1 };
 }
 
-/** Returns a new stair on the free edge with the greatest projected length toward the front, or null. */
+/**
+ * Returns a new stair on the free edge with the greatest projected length toward the front, or
+ * null.
+ */
 export function findBestStair(design: DeckDesign): Stair | null {
   const edges = getEdges(design.vertices);
   const frontDirection = getFrontDirection(design, edges);

@@ -18,10 +18,14 @@ import {
 import type { FramingMember } from '../members/member';
 import { MemberBuilder } from '../members/member-builder';
 
-/** The top nosing is a ripped deck board on edge, deep enough to be screwed to the rim: 3 1/2 in. */
+/**
+ * The top nosing is a ripped deck board on edge, deep enough to be screwed to the rim: 3 1/2 in.
+ */
 const TOP_NOSING_DEPTH_MM = 88.9;
 
-/** Returns the deck's nosing, and two boards and a riser for each tread. The rim is the top riser. */
+/**
+ * Returns the deck's nosing, and two boards and a riser for each tread. The rim is the top riser.
+ */
 export function generateTreads(properties: DeckProperties, flight: StairFlight): FramingMember[] {
   const builder = new MemberBuilder(`stair-${flight.stairIndex}`);
   const lumber = { category: 'stairs', material: getDeckingMaterial(properties) } as const;

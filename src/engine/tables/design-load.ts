@@ -21,7 +21,9 @@ function getTotalLoadPsf({ liveLoadPsf, deadLoadPsf }: DesignLoad): number {
   return liveLoadPsf + Math.max(deadLoadPsf, TABLE_DEAD_LOAD_PSF);
 }
 
-/** Returns false when the limits for `load` are derived from the tables instead of read from them. */
+/**
+ * Returns false when the limits for `load` are derived from the tables instead of read from them.
+ */
 export function isTabulatedLoad({ liveLoadPsf, deadLoadPsf }: DesignLoad): boolean {
   return liveLoadPsf === TABLE_LIVE_LOAD_PSF && deadLoadPsf <= TABLE_DEAD_LOAD_PSF;
 }

@@ -1,13 +1,17 @@
 import { getLoadRatio, getSpanTableLoadPsf } from './design-load';
+import table from './joist-spans.json';
 import { createRowLookup, interpolateRow, roundDownInches } from './table-lookup';
 import type { DeckProperties } from '../design/deck-design';
 import { MM_PER_INCH } from '../units/units';
-import table from './joist-spans.json';
 
-/** A joist or beam cantilever is at most this fraction of the adjacent span (IRC R507.5, R507.6). */
+/**
+ * A joist or beam cantilever is at most this fraction of the adjacent span (IRC R507.5, R507.6).
+ */
 export const MAX_CANTILEVER_RATIO = 1 / 4;
 
-/** The end of a joist or beam bears on at least 1.5 in of wood or metal (IRC R507.5.1, R507.6.1). */
+/**
+ * The end of a joist or beam bears on at least 1.5 in of wood or metal (IRC R507.5.1, R507.6.1).
+ */
 export const MIN_BEARING_LENGTH_MM = 1.5 * MM_PER_INCH;
 
 const lookUpRow = createRowLookup(table, (row) => `${row.loadPsf}/${row.size}`);

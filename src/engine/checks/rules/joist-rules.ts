@@ -53,10 +53,10 @@ export const JOIST_CANTILEVER_RULE: Rule = {
   measure: ({ properties, loadPath }) =>
     loadPath.joists
       .filter((joist) => joist.cantileverMm > 0)
-      .map(({ member, spanMm, cantileverMm }) => ({
+      .map(({ member, backSpanMm, cantileverMm }) => ({
         members: [member],
         actual: cantileverMm,
-        allowed: getMaxJoistCantileverMm(properties, spanMm),
+        allowed: getMaxJoistCantileverMm(properties, backSpanMm),
       })),
   getTitle: createCountTitle('joist overhangs too far', 'joists overhang too far'),
   suggestion: 'Shorten the overhang to bring the beam closer to the edge, or use deeper joists.',

@@ -4,7 +4,7 @@ import { TOLERANCE_MM } from '../units/units';
 const COUNT_EPSILON = 1e-9;
 
 /** Returns the fewest evenly spaced positions, both ends included, at most `maxSpacingMm` apart. */
-export function divideEvenly(startMm: number, endMm: number, maxSpacingMm: number): number[] {
+export function divideRange(startMm: number, endMm: number, maxSpacingMm: number): number[] {
   const lengthMm = endMm - startMm;
   const spaceCount = Math.max(
     1,
