@@ -1,4 +1,4 @@
-import type { ErrorCode } from '../src/protocol/auth-schema';
+import type { ErrorCode } from '../src/protocol/error-schema';
 
 /** An error whose code and message are sent to the client. Its cause is only logged. */
 export class ApiError extends Error {

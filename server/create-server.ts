@@ -19,6 +19,7 @@ import type { ServerContext } from './server-context';
 import { registerSyncRoutes } from './sync/sync-routes';
 
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
+/** The time in which a client must send its whole request: a full push on a slow mobile network. */
 const REQUEST_TIMEOUT_MS = 120_000;
 
 type ServerOptions = {
@@ -51,6 +52,7 @@ export function createServer(options: ServerOptions): FastifyInstance {
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
+    // A request that arrives on an open connection during shutdown is served instead of refused.
     return503OnClosing: false,
   });
   server.setValidatorCompiler(validatorCompiler);

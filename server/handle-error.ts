@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { ApiError } from './api-error';
-import { ERROR_STATUS_CODES, type ErrorResponse } from '../src/protocol/auth-schema';
+import { ERROR_STATUS_CODES, type ErrorResponse } from '../src/protocol/error-schema';
 
 function isServerErrorStatus(statusCode: number): boolean {
   return statusCode >= ERROR_STATUS_CODES.internal_error;

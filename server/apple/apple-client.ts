@@ -27,7 +27,7 @@ export type AppleCredentials = {
 };
 
 const tokenResponseSchema = z.object({ id_token: z.string(), refresh_token: z.string() });
-const errorResponseSchema = z.object({ error: z.string() });
+const appleErrorSchema = z.object({ error: z.string() });
 
 export function createAppleClient(
   { bundleId, teamId, keyId, privateKey }: AppleCredentials,
@@ -62,7 +62,7 @@ export function createAppleClient(
       const body: unknown = await response.json().catch(() => undefined);
       if (response.ok) return bodySchema.parse(body);
 
-      const errorCode = errorResponseSchema.safeParse(body).data?.error;
+      const errorCode = appleErrorSchema.safeParse(body).data?.error;
       if (errorCode === 'invalid_grant') return null;
       throw new Error(`status ${response.status}, error ${errorCode ?? 'unspecified'}`);
     } catch (cause) {

@@ -27,6 +27,9 @@ function hashCode(keyring: Keyring, email: string, code: string): string {
 export async function issueSignInCode(context: ServerContext, email: string): Promise<void> {
   const { kysely, keyring, clock, mailer } = context;
   const code = generateCode();
+  // Sending comes first, so that an SMTP failure keeps the previous code valid.
+  await mailer.sendSignInCode(email, code);
+
   const columns = {
     codeHash: hashCode(keyring, email, code),
     attemptCount: 0,
@@ -37,7 +40,6 @@ export async function issueSignInCode(context: ServerContext, email: string): Pr
     .values({ email, ...columns })
     .onConflict((conflict) => conflict.column('email').doUpdateSet(columns))
     .execute();
-  await mailer.sendSignInCode(email, code);
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { errorResponseSchema } from '../protocol/auth-schema';
+import { errorResponseSchema } from '../protocol/error-schema';
 import { BackendError } from '../services/backend-error';
 
 const REQUEST_TIMEOUT_MS = 20_000;

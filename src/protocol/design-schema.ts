@@ -21,6 +21,7 @@ import {
   HEIGHT_RANGE_MM,
   INTERIOR_BEAM_COUNT_RANGE,
   JOIST_CANTILEVER_RANGE_MM,
+  MAX_DECK_SIZE_MM,
   MAX_STAIR_COUNT,
   MAX_VERTEX_COUNT,
   POST_SPACING_RANGE_MM,
@@ -29,16 +30,23 @@ import {
 } from '../engine/design/limits';
 import { validateOutline } from '../engine/design/validate-outline';
 
+/** 10 km. Farther from the origin, floating-point error exceeds the engine's tolerances. */
+const COORDINATE_RANGE_MM: InputRange = { min: -1e7, max: 1e7 };
+/** No edge is longer than the diagonal of the largest deck. */
+const STAIR_OFFSET_RANGE_MM: InputRange = { min: 0, max: MAX_DECK_SIZE_MM * Math.SQRT2 };
+
 function createRangeSchema({ min, max }: InputRange): z.ZodNumber {
   return z.number().min(min).max(max);
 }
 
+const coordinateSchema = createRangeSchema(COORDINATE_RANGE_MM);
+const vertexSchema = z.object({ x: coordinateSchema, y: coordinateSchema });
 const edgeIndexSchema = z.int().min(0);
 
 const stairSchema = z.object({
   edgeIndex: edgeIndexSchema,
   widthMm: createRangeSchema(STAIR_WIDTH_RANGE_MM),
-  offsetMm: z.number().min(0),
+  offsetMm: createRangeSchema(STAIR_OFFSET_RANGE_MM),
 });
 
 const propertiesSchema = z.object({
@@ -68,17 +76,25 @@ function hasValidEdgeIndexes({ vertices, houseEdgeIndexes, properties }: DeckDes
   return edgeIndexes.every((edgeIndex) => edgeIndex < vertices.length);
 }
 
+function hasConsistentAttachment({ attachment, houseEdgeIndexes }: DeckDesign): boolean {
+  return attachment === (houseEdgeIndexes.length > 0 ? 'house' : 'freestanding');
+}
+
 export const designSchema: z.ZodType<DeckDesign, DeckDesign> = z
   .object({
     shape: z.enum(SHAPES),
     attachment: z.enum(ATTACHMENTS),
-    vertices: z.array(z.object({ x: z.number(), y: z.number() })).max(MAX_VERTEX_COUNT),
+    vertices: z.array(vertexSchema).max(MAX_VERTEX_COUNT),
     houseEdgeIndexes: z.array(edgeIndexSchema).max(MAX_VERTEX_COUNT),
     properties: propertiesSchema,
   })
   .refine((design) => validateOutline(design.vertices) === null, 'vertices is not a valid outline')
   .refine(hasValidEdgeIndexes, 'an edge index is out of range for vertices')
   .refine(
-    (design) => (design.attachment === 'house') === design.houseEdgeIndexes.length > 0,
+    ({ houseEdgeIndexes }) => new Set(houseEdgeIndexes).size === houseEdgeIndexes.length,
+    'houseEdgeIndexes contains a duplicate',
+  )
+  .refine(
+    hasConsistentAttachment,
     'houseEdgeIndexes must be empty exactly when attachment is freestanding',
   );

@@ -12,8 +12,11 @@ export const projectNameSchema = z
   .min(1, 'Give your deck a name')
   .max(MAX_PROJECT_NAME_LENGTH, `Use ${MAX_PROJECT_NAME_LENGTH} characters or fewer`);
 
+/** The format of Date.toISOString. With a fixed precision, timestamps sort as strings. */
+const timestampSchema = z.iso.datetime({ precision: 3 });
+
 const lastCheckSchema = z.object({
-  runAt: z.iso.datetime(),
+  runAt: timestampSchema,
   status: z.enum(['pass', 'warn', 'fail']),
   /** Number of issue groups whose severity equals status. */
   issueCount: z.int().min(0),
@@ -33,8 +36,8 @@ export const projectSchema = z.object({
   planDetails: planDetailsSchema,
   /** True for the copy that sync creates to keep both sides of concurrent edits. */
   isConflictCopy: z.boolean(),
-  updatedAt: z.iso.datetime(),
-  deletedAt: z.iso.datetime().nullable(),
+  updatedAt: timestampSchema,
+  deletedAt: timestampSchema.nullable(),
 });
 
 export type Project = z.infer<typeof projectSchema>;

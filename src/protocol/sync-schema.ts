@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createDeepStrictSchema } from './deep-strict-schema';
 import { projectSchema } from './project-schema';
 
 /** Both take a POST with a bearer token. An incompatible projectSchema needs a new path version. */
@@ -32,7 +33,7 @@ const pushRowSchema = z.object({
   /** The revisionId of RxDB's assumedMasterState, or null for a document that was never synced. */
   assumedRevisionId: z.uuid().nullable(),
   /** Strict, because a server that dropped the field of a newer app would lose data. */
-  document: syncDocumentSchema.strict(),
+  document: createDeepStrictSchema(syncDocumentSchema),
 });
 
 export const pushRequestSchema = z.object({ rows: z.array(pushRowSchema).max(SYNC_BATCH_SIZE) });

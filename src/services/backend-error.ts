@@ -1,4 +1,4 @@
-import type { ErrorCode } from '../protocol/auth-schema';
+import type { ErrorCode } from '../protocol/error-schema';
 
 /** `unreachable` covers a network failure, a timeout and a response that is not the server's. */
 export type BackendErrorCode = ErrorCode | 'unreachable';

@@ -37,8 +37,9 @@ function createUniqueClientAddress(): string {
 }
 
 export function getSuccessBody({ status, body }: ApiResponse): unknown {
-  if (status >= 400)
+  if (status >= 400) {
     throw new Error(`request failed with status ${status}: ${JSON.stringify(body)}`);
+  }
   return body;
 }
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { createUniqueEmail } from './api-client';
 import { lockProjectsTable } from './concurrency';
 import { startTestServer, type TestServer } from './test-server';
@@ -8,8 +10,6 @@ import { createHttpBackendServices } from '../../src/adapters/http-backend-servi
 import type { Project } from '../../src/protocol/project-schema';
 import type { BackendServices } from '../../src/services/account-services';
 import { closeDevices, launchDevice, type TestDevice } from '../fixtures/test-device';
-
-const MS_PER_DAY = 86_400_000;
 
 let server: TestServer;
 let backend: BackendServices;
@@ -116,7 +116,7 @@ test('a pull resumes after a server restart between two batches', async () => {
 });
 
 test('an edit made in an expired session syncs after the next sign-in', async () => {
-  server.advanceClock(91 * MS_PER_DAY);
+  server.advanceClock(91 * millisecondsInDay);
   await tablet.resizeProject(project.id, 5000);
   await tablet.sync();
   expect(tablet.state.syncStatus).toBe('expired');

@@ -156,8 +156,10 @@ describe('POST /auth/code/verify', () => {
 
   test('rejects the code of another address', async () => {
     const code = await requestAndReadCode();
+    const otherEmail = createUniqueEmail();
+    await client.requestCode(otherEmail);
 
-    expect(await client.verifyCode(createUniqueEmail(), code)).toMatchObject(INVALID_CODE);
+    expect(await client.verifyCode(otherEmail, code)).toMatchObject(INVALID_CODE);
   });
 
   test('rejects identically with and without an account', async () => {
@@ -198,6 +200,14 @@ describe('POST /auth/code/verify', () => {
     expect(await client.verifyCode(email, code)).toMatchObject(INVALID_CODE);
   });
 
+  test('accepts a code after the SMTP server rejected its replacement', async () => {
+    const code = await requestAndReadCode();
+    server.inbox.rejectMessages(email);
+    await client.requestCode(email);
+
+    expect(await client.verifyCode(email, code)).toMatchObject({ status: 200 });
+  });
+
   test('accepts exactly one of 10 concurrent requests with the same code', async () => {
     const code = await requestAndReadCode();
 
@@ -220,7 +230,7 @@ describe('POST /auth/code/verify', () => {
     expect(await client.verifyCode(email, code)).toMatchObject(INVALID_CODE);
   });
 
-  test('accepts a new code after the previous code ran out of attempts', async () => {
+  test('accepts a new code after the previous code reached its attempt limit', async () => {
     await sendWrongCodes(await requestAndReadCode(), 5);
 
     expect(await client.verifyCode(email, await requestAndReadCode())).toMatchObject({

@@ -1,7 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { startTestServer, type TestServer } from './test-server';
-import { createSmtpMailer } from '../../server/mail/smtp-mailer';
 
 const EMAIL = 'builder@example.com';
 
@@ -17,12 +16,20 @@ function sendRequest(method: string, path: string, body?: unknown) {
 }
 
 describe('GET /health', () => {
-  test('responds 503 while PostgreSQL is unreachable and 200 after it returns', async () => {
+  beforeEach(async () => {
     await server.database.setConnectionsAllowed(false);
     await server.database.terminateConnections();
+  });
+
+  test('responds 503 while PostgreSQL is unreachable', async () => {
     expect(await sendRequest('GET', '/health')).toMatchObject({ status: 503 });
+  });
+
+  test('responds 200 when PostgreSQL is reachable after a failed probe', async () => {
+    await sendRequest('GET', '/health');
 
     await server.database.setConnectionsAllowed(true);
+
     expect(await sendRequest('GET', '/health')).toMatchObject({
       status: 200,
       body: { status: 'ok' },
@@ -153,31 +160,4 @@ describe('cleanup at start', () => {
 
     expect(await countRows()).toEqual({ sessions: 0, codes: 0, nonces: 0, limits: 0 });
   });
-});
-
-describe('SMTP mailer', () => {
-  test('sends the code in the subject, the text part and the HTML part', async () => {
-    await createSmtpMailer(server.inbox.options).sendSignInCode(EMAIL, '004217');
-
-    expect(server.inbox.getMessages(EMAIL)).toMatchObject([
-      {
-        from: { name: 'Deck Design', address: 'sign-in@example.com' },
-        subject: '004217 is your Deck Design sign-in code',
-        text: expect.stringMatching(/004217.*10 minutes/s),
-        html: expect.stringContaining('>004217<'),
-      },
-    ]);
-  });
-
-  test.each(['starttls', 'tls'] as const)(
-    'security %s refuses a server without TLS',
-    async (security) => {
-      const mailer = createSmtpMailer({ ...server.inbox.options, security });
-
-      await expect(mailer.sendSignInCode(EMAIL, '004217')).rejects.toMatchObject({
-        code: 'service_unavailable',
-      });
-      expect(server.inbox.getMessages(EMAIL)).toEqual([]);
-    },
-  );
 });

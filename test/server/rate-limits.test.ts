@@ -1,7 +1,7 @@
 import { createUniqueEmail, type ApiResponse } from './api-client';
 import { countStatuses, runConcurrently } from './concurrency';
 import { startTestServer, type TestServer } from './test-server';
-import { errorResponseSchema } from '../../src/protocol/auth-schema';
+import { errorResponseSchema } from '../../src/protocol/error-schema';
 
 const EMAIL = 'builder@example.com';
 

@@ -45,8 +45,9 @@ export function spawnServer(
   });
   let output = '';
   let hasExited = false;
-  for (const stream of [child.stdout, child.stderr])
+  for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (chunk) => (output += chunk));
+  }
   const exitCode = once(child, 'close').then(() => {
     hasExited = true;
     return child.exitCode;

@@ -120,6 +120,31 @@ describe('POST /sync/v1/push', () => {
     expect(await client.pullAllDocuments()).toEqual([]);
   });
 
+  test('rejects an unknown field instead of dropping it', async () => {
+    const row = createInsertRow();
+
+    expect(await sendPush([{ ...row, document: { ...row.document, notes: '' } }])).toMatchObject({
+      status: 400,
+      body: { message: 'body/rows/0/document/notes is an unknown field' },
+    });
+  });
+
+  test('rejects an unknown field of a nested object instead of dropping it', async () => {
+    const { design } = createInsertRow().document;
+    const vertices = design.vertices.map((vertex) => ({ ...vertex, radiusMm: 100 }));
+
+    expect(await sendPush([createInsertRow({ design: { ...design, vertices } })])).toMatchObject({
+      status: 400,
+      body: { message: 'body/rows/0/document/design/vertices/0/radiusMm is an unknown field' },
+    });
+  });
+
+  test('rejects a timestamp with more than 3 fractional digits', async () => {
+    const row = createInsertRow({ updatedAt: '2027-01-02T03:04:05.0000Z' });
+
+    expect(await sendPush([row])).toMatchObject(INVALID_REQUEST);
+  });
+
   test('rejects an outline whose edges cross', async () => {
     const vertices = [
       { x: 0, y: 0 },

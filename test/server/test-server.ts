@@ -33,7 +33,7 @@ export type TestServer = {
   createClient(options?: ApiClientOptions): ApiClient;
   /** Signs in by e-mail code, by default to a new account. */
   signIn(email?: string): Promise<Session>;
-  /** The clock of codes, sessions and Apple tokens moves only by this. Rate limits use real time. */
+  /** Advances the fake clock of codes, sessions and Apple tokens. Rate limits use real time. */
   advanceClock(durationMs: number): void;
   /** Stops listening, aborts the requests in progress and keeps the database. */
   stop(): Promise<void>;
