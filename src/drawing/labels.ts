@@ -18,8 +18,8 @@ const WIDTHS_EM = new Map(
   ),
 );
 
-/** Minimum distance in points between a label and an obstacle. */
-const LABEL_CLEARANCE = 2;
+/** Minimum distance between a label and an obstacle. */
+const LABEL_CLEARANCE_PT = 2;
 
 export function estimateTextWidth(text: string, fontSize: number): number {
   let widthEm = 0;
@@ -67,15 +67,16 @@ export class LabelLayout {
   }
 
   isFree(bounds: Bounds): boolean {
-    const minX = bounds.minX - LABEL_CLEARANCE;
-    const minY = bounds.minY - LABEL_CLEARANCE;
-    const maxX = bounds.maxX + LABEL_CLEARANCE;
-    const maxY = bounds.maxY + LABEL_CLEARANCE;
+    const minX = bounds.minX - LABEL_CLEARANCE_PT;
+    const minY = bounds.minY - LABEL_CLEARANCE_PT;
+    const maxX = bounds.maxX + LABEL_CLEARANCE_PT;
+    const maxY = bounds.maxY + LABEL_CLEARANCE_PT;
     // This loop runs thousands of times per drag step, and Hermes does not inline calls.
     for (let index = 0; index < this.occupiedBounds.length; index++) {
       const other = this.occupiedBounds[index];
-      if (minX < other.maxX && maxX > other.minX && minY < other.maxY && maxY > other.minY)
+      if (minX < other.maxX && maxX > other.minX && minY < other.maxY && maxY > other.minY) {
         return false;
+      }
     }
     return true;
   }

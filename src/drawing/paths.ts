@@ -6,11 +6,11 @@ import type { Segment } from '../engine/geometry/segment';
 export type Circle = { center: Point; radius: number };
 
 /** Coordinates are rounded to 1/100 point. */
-const PRECISION = 100;
+const STEPS_PER_POINT = 100;
 
 function formatPoint({ x, y }: Point, { scale, offsetX, offsetY }: Viewport): string {
-  const viewX = Math.round((x * scale + offsetX) * PRECISION) / PRECISION;
-  const viewY = Math.round((y * scale + offsetY) * PRECISION) / PRECISION;
+  const viewX = Math.round((x * scale + offsetX) * STEPS_PER_POINT) / STEPS_PER_POINT;
+  const viewY = Math.round((y * scale + offsetY) * STEPS_PER_POINT) / STEPS_PER_POINT;
   return `${viewX} ${viewY}`;
 }
 
@@ -51,7 +51,8 @@ export function drawCircles(
     const left = formatPoint({ x: center.x - radius, y: center.y }, viewport);
     const right = formatPoint({ x: center.x + radius, y: center.y }, viewport);
     // SVG enlarges a radius that is too small for its chord, so rounding down keeps semicircles.
-    const viewRadius = (Math.round(radius * viewport.scale * PRECISION) - 1) / PRECISION;
+    const viewRadius =
+      (Math.round(radius * viewport.scale * STEPS_PER_POINT) - 1) / STEPS_PER_POINT;
     const arc = `A${viewRadius} ${viewRadius} 0 0 1 `;
     data += `M${left}${arc}${right}${arc}${left}Z`;
   }

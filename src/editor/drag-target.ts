@@ -1,17 +1,13 @@
+import { getPreviousEdge } from './adjacent-edges';
 import type { EditResult } from './edit-result';
 import type { EditTarget } from './hit-test';
-import {
-  getAdjacentEdge,
-  getOutlineCenter,
-  moveEdge,
-  moveVertex,
-  scaleOutline,
-} from './outline-edits';
+import { getOutlineCenter, moveEdge, moveVertex, scaleOutline } from './outline-edits';
 import {
   roundToStep,
   snapEdgeOffset,
   snapStairOffset,
   snapVertex,
+  type Snap,
   type SnapSettings,
 } from './snapping';
 import { getStairEdge, moveStair } from './stair-edits';
@@ -25,7 +21,7 @@ import {
   subtractPoints,
   type Point,
 } from '../engine/geometry/point';
-import { getEdges } from '../engine/geometry/polygon';
+import { getEdges, type Edge } from '../engine/geometry/polygon';
 import { getAcrossFlatsMm } from '../engine/geometry/regular-polygon';
 import type { Segment } from '../engine/geometry/segment';
 
@@ -64,16 +60,19 @@ function dragRegularShape(
   return { ...scaleOutline(design, snappedWidthMm / widthMm), guides: [] };
 }
 
-function dragEdge(design: DeckDesign, { target, displacement, snapSettings }: Drag): DragResult {
+/** Returns the snapped part of the displacement that is perpendicular to `edge`. */
+function getEdgeOffset(
+  edges: Edge[],
+  edge: Edge,
+  { displacement, snapSettings }: Drag,
+): Snap<number> {
+  return snapEdgeOffset(edges, edge, getDotProduct(displacement, edge.outwardNormal), snapSettings);
+}
+
+function dragEdge(design: DeckDesign, drag: Drag): DragResult {
   const edges = getEdges(design.vertices);
-  const edge = edges[target.index];
-  const { value, guides } = snapEdgeOffset(
-    edges,
-    edge,
-    getDotProduct(displacement, edge.outwardNormal),
-    snapSettings,
-  );
-  return { ...moveEdge(design, target.index, value), guides };
+  const { value, guides } = getEdgeOffset(edges, edges[drag.target.index], drag);
+  return { ...moveEdge(design, drag.target.index, value), guides };
 }
 
 function dragCustomVertex(
@@ -91,19 +90,12 @@ function dragCustomVertex(
 }
 
 /** Snaps each of the two edges at the vertex, and moves the vertex to their intersection. */
-function dragTemplateVertex(
-  design: DeckDesign,
-  { target, displacement, snapSettings }: Drag,
-): DragResult {
+function dragTemplateVertex(design: DeckDesign, drag: Drag): DragResult {
+  const { target } = drag;
   const edges = getEdges(design.vertices);
-  const [incoming, outgoing] = [-1, 0].map((step) => {
-    const edge = getAdjacentEdge(edges, edges[target.index], step);
-    const { value, guides } = snapEdgeOffset(
-      edges,
-      edge,
-      getDotProduct(displacement, edge.outwardNormal),
-      snapSettings,
-    );
+  const vertexEdges = [getPreviousEdge(edges, edges[target.index]), edges[target.index]];
+  const [incoming, outgoing] = vertexEdges.map((edge) => {
+    const { value, guides } = getEdgeOffset(edges, edge, drag);
     return {
       origin: movePoint(edge.start, edge.outwardNormal, value),
       direction: edge.direction,

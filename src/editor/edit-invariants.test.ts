@@ -11,6 +11,9 @@ import { getEdges } from '../engine/geometry/polygon';
 import { TOLERANCE_MM } from '../engine/units/units';
 import { designSchema } from '../protocol/design-schema';
 
+const MAX_DIRECTION_ERROR = 1e-9;
+const MAX_LENGTH_ERROR_MM = 1e-6;
+
 const sequenceArbitrary = fc.array(editArbitrary, { maxLength: 60, size: 'max' });
 
 /** Applies random edit sequences to each template, and tests every committed design. */
@@ -55,7 +58,8 @@ test('the edges of a template keep their directions', async () => {
     if (shape === 'custom') return true;
     const templateEdges = getEdges(createEditorDesign(shape).vertices);
     return getEdges(vertices).every(
-      ({ index, direction }) => getDistance(direction, templateEdges[index].direction) < 1e-9,
+      ({ index, direction }) =>
+        getDistance(direction, templateEdges[index].direction) < MAX_DIRECTION_ERROR,
     );
   });
 });
@@ -63,7 +67,10 @@ test('the edges of a template keep their directions', async () => {
 test('the edges of a regular shape have equal lengths', async () => {
   await assertInvariant(({ shape, vertices }) => {
     const lengthsMm = getEdges(vertices).map((edge) => edge.lengthMm);
-    return !isRegularShape(shape) || Math.max(...lengthsMm) - Math.min(...lengthsMm) < 1e-6;
+    return (
+      !isRegularShape(shape) ||
+      Math.max(...lengthsMm) - Math.min(...lengthsMm) < MAX_LENGTH_ERROR_MM
+    );
   });
 });
 

@@ -86,7 +86,7 @@ test('a move within one grid cell returns the same state object', () => {
   expect(reduceGesture(state, createMove(19.2, 9.2)).state).toBe(state);
 });
 
-test('sliding along one guide reports one snap', () => {
+test('consecutive moves along one guide emit one snap effect', () => {
   expect(runGesture(PRESS, createMove(19, 9), createMove(17, 9), createMove(17, 8)).snapCount).toBe(
     1,
   );

@@ -23,16 +23,37 @@ function findOutlineTarget(edges: Edge[], point: Point, radiusMm: number): EditT
   const alongMm = getDistance(edge.start, getClosestPoint(edge, point));
   const vertexRangeMm = Math.min(radiusMm, edge.lengthMm * MAX_VERTEX_FRACTION);
   if (alongMm <= vertexRangeMm) return { type: 'vertex', index: edge.index };
-  if (alongMm >= edge.lengthMm - vertexRangeMm)
+  if (alongMm >= edge.lengthMm - vertexRangeMm) {
     return { type: 'vertex', index: (edge.index + 1) % edges.length };
+  }
   return { type: 'edge', index: edge.index };
+}
+
+/** A stair's hit area is at least one touch diameter long. */
+function findStairTarget(
+  design: DeckDesign,
+  edges: Edge[],
+  point: Point,
+  radiusMm: number,
+): EditTarget | null {
+  const flight = layoutStairs(design).find(({ stairIndex, totalRunMm }) => {
+    const { edgeIndex, offsetMm, widthMm } = design.properties.stairs[stairIndex];
+    const hitArea = createEdgeRectangle(
+      edges[edgeIndex],
+      { min: offsetMm, max: offsetMm + widthMm },
+      { min: radiusMm * STAIR_CLEARANCE_FRACTION, max: Math.max(totalRunMm, 2 * radiusMm) },
+    );
+    return isPointInPolygon(point, hitArea);
+  });
+  return flight ? { type: 'stair', index: flight.stairIndex } : null;
 }
 
 export function getTargetCenter(design: DeckDesign, { type, index }: EditTarget): Point {
   const { vertices } = design;
   if (type === 'vertex') return vertices[index];
-  if (type === 'edge')
+  if (type === 'edge') {
     return interpolatePoints(vertices[index], vertices[(index + 1) % vertices.length], 0.5);
+  }
   return getBoundsCenter(getBounds(layoutStairs(design)[index].footprint));
 }
 
@@ -45,19 +66,5 @@ export function findEditTarget(
   const edges = getEdges(design.vertices);
   const outlineTarget = findOutlineTarget(edges, point, radiusMm);
   if (outlineTarget?.type === 'vertex') return outlineTarget;
-  const flights = layoutStairs(design);
-  const stairIndex = design.properties.stairs.findIndex(
-    ({ edgeIndex, offsetMm, widthMm }, index) => {
-      const runMm = Math.max(flights[index].totalRunMm, 2 * radiusMm);
-      return isPointInPolygon(
-        point,
-        createEdgeRectangle(
-          edges[edgeIndex],
-          { min: offsetMm, max: offsetMm + widthMm },
-          { min: radiusMm * STAIR_CLEARANCE_FRACTION, max: runMm },
-        ),
-      );
-    },
-  );
-  return stairIndex >= 0 ? { type: 'stair', index: stairIndex } : outlineTarget;
+  return findStairTarget(design, edges, point, radiusMm) ?? outlineTarget;
 }

@@ -9,31 +9,28 @@ import { findBestStair } from '../engine/stairs/stair-placement';
 function setHouseEdges(design: DeckDesign, houseEdgeIndexes: number[]): DeckDesign {
   const { stairs } = design.properties;
   const keptStairs = stairs.filter((stair) => !houseEdgeIndexes.includes(stair.edgeIndex));
+  const removedCount = stairs.length - keptStairs.length;
   const attachment = houseEdgeIndexes.length > 0 ? 'house' : 'freestanding';
   let nextDesign = updateProperties(
     { ...design, attachment, houseEdgeIndexes },
     { stairs: keptStairs },
   );
-  for (let stairCount = keptStairs.length; stairCount < stairs.length; stairCount++) {
+  for (let index = 0; index < removedCount; index++) {
     const stair = findBestStair(nextDesign);
-    if (stair)
-      nextDesign = updateProperties(nextDesign, {
-        stairs: [...nextDesign.properties.stairs, stair],
-      });
+    if (!stair) break;
+    nextDesign = updateProperties(nextDesign, { stairs: [...nextDesign.properties.stairs, stair] });
   }
   return nextDesign;
 }
 
-/** A custom shape attaches along the edge with the most length toward the top of the plan. */
+/** A custom shape attaches along the edge with the greatest projected length that faces -y. */
 function getDefaultHouseEdgeIndexes({ shape, vertices }: DeckDesign): number[] {
-  if (shape !== 'custom')
+  if (shape !== 'custom') {
     return createTemplateDesign({ shape, attachment: 'house' }).houseEdgeIndexes;
+  }
   const getFrontageMm = (edge: Edge): number => -edge.outwardNormal.y * edge.lengthMm;
-  return [
-    getEdges(vertices).reduce((best, edge) =>
-      getFrontageMm(edge) > getFrontageMm(best) ? edge : best,
-    ).index,
-  ];
+  const [topEdge] = getEdges(vertices).sort((a, b) => getFrontageMm(b) - getFrontageMm(a));
+  return [topEdge.index];
 }
 
 /** The freestanding template has no house edge, so it stays freestanding. */

@@ -1,5 +1,6 @@
+import { getNextEdge, getPreviousEdge } from './adjacent-edges';
 import type { EditError, EditResult } from './edit-result';
-import { fitStairsToEdges } from './stair-edits';
+import { fitStairsToEdges, getStairCenterMm } from './stair-edits';
 import type { DeckDesign, Stair } from '../engine/design/deck-design';
 import { MIN_EDGE_LENGTH_MM } from '../engine/design/limits';
 import { isRegularShape } from '../engine/design/templates';
@@ -39,11 +40,7 @@ function replaceOutline(design: DeckDesign, vertices: Point[], mapping?: EdgeMap
   const edges = getEdges(vertices);
   const projectedStairs = design.properties.stairs.map((stair) => {
     const edgeIndex = mapping?.getStairEdgeIndex(stair) ?? stair.edgeIndex;
-    const center = getEdgePoint(
-      previousEdges[stair.edgeIndex],
-      stair.offsetMm + stair.widthMm / 2,
-      0,
-    );
+    const center = getEdgePoint(previousEdges[stair.edgeIndex], getStairCenterMm(stair), 0);
     const offsetMm = projectOntoEdge(edges[edgeIndex], [center]).min - stair.widthMm / 2;
     const hasMoved = Math.abs(offsetMm - stair.offsetMm) >= MIN_CHANGE_MM;
     return { ...stair, edgeIndex, offsetMm: hasMoved ? offsetMm : stair.offsetMm };
@@ -54,7 +51,7 @@ function replaceOutline(design: DeckDesign, vertices: Point[], mapping?: EdgeMap
     : { design: nextDesign, error: 'stair_exceeds_edge' };
 }
 
-/** Detects a move that carried an edge completely across another one, into a simple polygon. */
+/** Detects an edge that moved completely across another, which validateOutline cannot detect. */
 function findInversion(design: DeckDesign, vertices: Point[]): EditError | null {
   if (getSignedArea(vertices) * getSignedArea(design.vertices) < 0) return 'edges_cross';
   if (design.shape === 'custom') return null;
@@ -97,18 +94,13 @@ function slideVertex(vertex: Point, edge: Edge, neighbor: Edge, outwardMm: numbe
     : movePoint(vertex, neighbor.direction, outwardMm / sine);
 }
 
-/** Returns the edge that is `step` positions after `edge`; a negative `step` counts backward. */
-export function getAdjacentEdge(edges: readonly Edge[], edge: Edge, step: number): Edge {
-  return edges[(edge.index + step + edges.length) % edges.length];
-}
-
 /** Moves an edge of a shape that is not regular parallel to itself. */
 export function moveEdge(design: DeckDesign, edgeIndex: number, outwardMm: number): EditResult {
   const edges = getEdges(design.vertices);
   const edge = edges[edgeIndex];
-  const next = getAdjacentEdge(edges, edge, 1);
+  const next = getNextEdge(edges, edge);
   const vertices = [...design.vertices];
-  vertices[edge.index] = slideVertex(edge.start, edge, getAdjacentEdge(edges, edge, -1), outwardMm);
+  vertices[edge.index] = slideVertex(edge.start, edge, getPreviousEdge(edges, edge), outwardMm);
   vertices[next.index] = slideVertex(edge.end, edge, next, outwardMm);
   return moveVertices(design, vertices);
 }
@@ -120,14 +112,13 @@ export function moveVertex(design: DeckDesign, vertexIndex: number, position: Po
   if (design.shape !== 'custom') {
     const edges = getEdges(design.vertices);
     const outgoing = edges[vertexIndex];
-    const [beforeIncoming, incoming, afterOutgoing] = [-2, -1, 1].map((step) =>
-      getAdjacentEdge(edges, outgoing, step),
-    );
+    const incoming = getPreviousEdge(edges, outgoing);
+    const afterOutgoing = getNextEdge(edges, outgoing);
     const displacement = subtractPoints(position, outgoing.start);
     vertices[incoming.index] = slideVertex(
       incoming.start,
       incoming,
-      beforeIncoming,
+      getPreviousEdge(edges, incoming),
       getDotProduct(displacement, incoming.outwardNormal),
     );
     vertices[afterOutgoing.index] = slideVertex(
@@ -146,8 +137,8 @@ export function setEdgeLength(design: DeckDesign, edgeIndex: number, lengthMm: n
   const edges = getEdges(design.vertices);
   const edge = edges[edgeIndex];
   if (isRegularShape(design.shape)) return scaleOutline(design, lengthMm / edge.lengthMm);
-  const next = getAdjacentEdge(edges, edge, 1);
-  const afterNext = getAdjacentEdge(edges, edge, 2);
+  const next = getNextEdge(edges, edge);
+  const afterNext = getNextEdge(edges, next);
   const outwardMm = (lengthMm - edge.lengthMm) * getDotProduct(edge.direction, next.outwardNormal);
   const vertices = [...design.vertices];
   vertices[next.index] = movePoint(edge.start, edge.direction, lengthMm);
@@ -172,8 +163,7 @@ export function insertVertex(design: DeckDesign, edgeIndex: number): EditResult 
     ),
     getStairEdgeIndex: (stair) => {
       const isOnSecondHalf =
-        stair.edgeIndex === edgeIndex &&
-        2 * stair.offsetMm + stair.widthMm > lengthMm + MIN_CHANGE_MM;
+        stair.edgeIndex === edgeIndex && getStairCenterMm(stair) > lengthMm / 2 + MIN_CHANGE_MM;
       return isOnSecondHalf ? edgeIndex + 1 : mapIndex(stair.edgeIndex);
     },
   });

@@ -1,4 +1,4 @@
-import { getAdjacentEdge } from './outline-edits';
+import { getNextEdge, getPreviousEdge } from './adjacent-edges';
 import { getEdgePoint } from '../engine/geometry/edge-coordinates';
 import {
   getLinePoint,
@@ -33,9 +33,9 @@ const GRID_STEPS_MM: Record<Units, number[]> = {
   imperial: [1, 3, 6, 12, 24].map((inches) => inches * MM_PER_INCH),
   metric: [10, 50, 100, 500],
 };
-/** In points on the screen. */
-const MIN_GRID_STEP = 3.5;
-const SNAP_DISTANCE = 7;
+/** A finger cannot select the steps of a finer grid. */
+const MIN_GRID_STEP_PT = 3.5;
+const SNAP_DISTANCE_PT = 7;
 /** Two guides that are closer to parallel than this sine do not define a point. */
 const MIN_GUIDE_SINE = 0.3;
 
@@ -53,8 +53,9 @@ const CORNER_ANGLES_RAD = [0, 45, 90, 135].map((angleDeg) => (angleDeg * Math.PI
 export function getSnapSettings(units: Units, scale: number): SnapSettings {
   const stepsMm = GRID_STEPS_MM[units];
   return {
-    gridStepMm: stepsMm.find((stepMm) => stepMm * scale >= MIN_GRID_STEP) ?? Math.max(...stepsMm),
-    toleranceMm: SNAP_DISTANCE / scale,
+    gridStepMm:
+      stepsMm.find((stepMm) => stepMm * scale >= MIN_GRID_STEP_PT) ?? Math.max(...stepsMm),
+    toleranceMm: SNAP_DISTANCE_PT / scale,
   };
 }
 
@@ -62,12 +63,13 @@ export function roundToStep(value: number, step: number, origin = 0): number {
   return origin + Math.round((value - origin) / step) * step;
 }
 
+/** Converts between grid steps on an axis and steps along the diagonal unit vector (x, y). */
 function getMajorComponent({ x, y }: Point): number {
   return Math.max(Math.abs(x), Math.abs(y));
 }
 
 /** Returns the items within `toleranceMm`, nearest first. Equally near items keep their order. */
-function filterNearest<Item>(
+function findNearItems<Item>(
   items: Item[],
   getDistanceMm: (item: Item) => number,
   toleranceMm: number,
@@ -87,12 +89,14 @@ export function snapEdgeOffset(
   if (!settings) return { value: outwardMm, guides: [] };
   const getOutwardMm = (vertex: Point): number =>
     getDotProduct(subtractPoints(vertex, edge.start), edge.outwardNormal);
+  const previous = getPreviousEdge(edges, edge);
+  const next = getNextEdge(edges, edge);
   // Alignment with the far end of a neighbor would leave that neighbor no length.
-  const ownEdges = [-1, 0, 1, 2].map((step) => getAdjacentEdge(edges, edge, step));
+  const excludedVertices = [previous.start, edge.start, edge.end, next.end];
   const otherVertices = edges
-    .filter((other) => !ownEdges.includes(other))
-    .map(({ start }) => start);
-  const [vertex] = filterNearest(
+    .map(({ start }) => start)
+    .filter((other) => !excludedVertices.includes(other));
+  const [vertex] = findNearItems(
     otherVertices,
     (other) => Math.abs(getOutwardMm(other) - outwardMm),
     settings.toleranceMm,
@@ -105,7 +109,6 @@ export function snapEdgeOffset(
     };
   }
   // The grid starts at the far end of the longer neighbor, which therefore gets a round length.
-  const [previous, , next] = ownEdges;
   const gridOrigin = previous.lengthMm >= next.lengthMm ? previous.start : next.end;
   const stepMm = settings.gridStepMm * getMajorComponent(edge.outwardNormal);
   return { value: roundToStep(outwardMm, stepMm, getOutwardMm(gridOrigin)), guides: [] };
@@ -113,7 +116,7 @@ export function snapEdgeOffset(
 
 /** Returns the lines on which the vertex makes a multiple of 45 degrees or aligns with another. */
 function listGuideLines(edges: Edge[], outgoing: Edge): Line[] {
-  const incoming = getAdjacentEdge(edges, outgoing, -1);
+  const incoming = getPreviousEdge(edges, outgoing);
   const listAngleLines = (origin: Point, { direction: base }: Edge): Line[] =>
     [
       ...AXES,
@@ -121,8 +124,8 @@ function listGuideLines(edges: Edge[], outgoing: Edge): Line[] {
       ...CORNER_ANGLES_RAD.map((angleRad) => rotatePoint(base, angleRad)),
     ].map((direction) => ({ origin, direction }));
   return [
-    ...listAngleLines(incoming.start, getAdjacentEdge(edges, incoming, -1)),
-    ...listAngleLines(outgoing.end, getAdjacentEdge(edges, outgoing, 1)),
+    ...listAngleLines(incoming.start, getPreviousEdge(edges, incoming)),
+    ...listAngleLines(outgoing.end, getNextEdge(edges, outgoing)),
     { origin: incoming.start, direction: getDirection(incoming.start, outgoing.end) },
     ...edges
       .filter((edge) => edge !== outgoing)
@@ -139,7 +142,7 @@ export function snapVertex(
 ): Snap<Point> {
   if (!settings) return { value: position, guides: [] };
   const { gridStepMm, toleranceMm } = settings;
-  const [line, ...otherLines] = filterNearest(
+  const [line, ...otherLines] = findNearItems(
     listGuideLines(edges, edges[vertexIndex]),
     (guide) => Math.abs(getOffset(guide, position)),
     toleranceMm,
@@ -178,8 +181,9 @@ export function snapStairOffset(
 ): Snap<number> {
   if (!settings) return { value: offsetMm, guides: [] };
   const centeredMm = (edge.lengthMm - widthMm) / 2;
-  if (Math.abs(offsetMm - centeredMm) > settings.toleranceMm)
+  if (Math.abs(offsetMm - centeredMm) > settings.toleranceMm) {
     return { value: roundToStep(offsetMm, settings.gridStepMm), guides: [] };
+  }
   const [start, end] = [-widthMm, widthMm].map((outwardMm) =>
     getEdgePoint(edge, edge.lengthMm / 2, outwardMm),
   );

@@ -9,6 +9,14 @@ import { findStairConflicts } from '../engine/stairs/stair-conflicts';
 import { findStairOnEdge } from '../engine/stairs/stair-placement';
 import { TOLERANCE_MM } from '../engine/units/units';
 
+/** Half of the check's tolerance, so that rounding error never fails a stair that was fitted. */
+const MAX_OVERHANG_MM = TOLERANCE_MM / 2;
+
+/** Returns the distance from the start of the stair's edge to its centerline. */
+export function getStairCenterMm({ offsetMm, widthMm }: Stair): number {
+  return offsetMm + widthMm / 2;
+}
+
 function sumWidthsMm(stairs: readonly Stair[]): number {
   return stairs.reduce((sum, stair) => sum + stair.widthMm, 0);
 }
@@ -18,10 +26,7 @@ function packStairs(stairs: readonly Stair[], edge: Edge): Stair[] {
   const packedStairs = [...stairs];
   const stairIndexes = [...stairs.keys()]
     .filter((index) => stairs[index].edgeIndex === edge.index)
-    .sort(
-      (a, b) =>
-        stairs[a].offsetMm + stairs[a].widthMm / 2 - stairs[b].offsetMm - stairs[b].widthMm / 2,
-    );
+    .sort((a, b) => getStairCenterMm(stairs[a]) - getStairCenterMm(stairs[b]));
   let minOffsetMm = 0;
   let maxOffsetMm = edge.lengthMm - sumWidthsMm(stairIndexes.map((index) => stairs[index]));
   for (const index of stairIndexes) {
@@ -41,13 +46,13 @@ function packStairs(stairs: readonly Stair[], edge: Edge): Stair[] {
 export function fitStairsToEdges(stairs: readonly Stair[], edges: readonly Edge[]): Stair[] | null {
   let fittedStairs = stairs.map((stair) => {
     const { lengthMm } = edges[stair.edgeIndex];
-    return stair.widthMm > lengthMm + TOLERANCE_MM / 2
+    return stair.widthMm > lengthMm + MAX_OVERHANG_MM
       ? { ...stair, widthMm: Math.max(lengthMm, STAIR_WIDTH_RANGE_MM.min) }
       : stair;
   });
   for (const edgeIndex of new Set(stairs.map((stair) => stair.edgeIndex))) {
     const totalWidthMm = sumWidthsMm(fittedStairs.filter((stair) => stair.edgeIndex === edgeIndex));
-    if (totalWidthMm > edges[edgeIndex].lengthMm + TOLERANCE_MM / 2) return null;
+    if (totalWidthMm > edges[edgeIndex].lengthMm + MAX_OVERHANG_MM) return null;
     fittedStairs = packStairs(fittedStairs, edges[edgeIndex]);
   }
   return fittedStairs;
@@ -73,7 +78,7 @@ export function getStairEdge({ vertices, properties }: DeckDesign, stairIndex: n
   return getEdges(vertices)[properties.stairs[stairIndex].edgeIndex];
 }
 
-/** Appends a stair as near the middle of the edge as there is room. */
+/** Appends a stair at the unobstructed position nearest to the midpoint of the edge. */
 export function addStair(design: DeckDesign, edgeIndex: number): EditResult {
   const { stairs } = design.properties;
   if (stairs.length >= MAX_STAIR_COUNT) return { design, error: 'too_many_stairs' };
@@ -89,7 +94,7 @@ export function removeStair(design: DeckDesign, stairIndex: number): DeckDesign 
   });
 }
 
-/** Slides a stair along its edge, as far toward `offsetMm` as the edge reaches. */
+/** Moves a stair along its edge to `offsetMm`, clamped to the ends of the edge. */
 export function moveStair(design: DeckDesign, stairIndex: number, offsetMm: number): EditResult {
   const stair = design.properties.stairs[stairIndex];
   const clampedMm = clampValue(

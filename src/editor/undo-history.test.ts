@@ -28,5 +28,7 @@ test('redoStep ignores an empty future', () => {
 
 test('recordStep keeps the latest 200 steps', () => {
   const states = Array.from({ length: 300 }, (_, index) => index + 1);
-  expect(states.reduce(recordStep, createUndoHistory(0)).past[0]).toBe(100);
+  const { past } = states.reduce(recordStep, createUndoHistory(0));
+  expect(past).toHaveLength(200);
+  expect(past[0]).toBe(100);
 });

@@ -1,4 +1,5 @@
 import {
+  createIllustration,
   projectHorizontalPath,
   projectPoint,
   projectVerticalFace,
@@ -9,7 +10,6 @@ import {
 } from './isometric';
 import { createPlatformLayers } from './platform-layers';
 import { SPECIES_COLORS } from '../../engine/design/material-colors';
-import { getBounds } from '../../engine/geometry/bounds';
 import {
   createPoint3,
   getDistance,
@@ -24,7 +24,13 @@ const WOOD_COLOR = SPECIES_COLORS.southern_pine;
 const BOARD_WIDTH_MM = 200;
 const DECK_TOP_MM = 950;
 const GUARD_HEIGHT_MM = 820;
+const BALUSTER_SPACING_MM = 210;
+const GUARD_POST_SPACING_MM = 2100;
 const STAIR = { leftX: 4450, rightX: 5750, topY: 2700, riserCount: 5, runMm: 330 };
+/** The stair guards end on the last tread, behind its nosing. */
+const STAIR_GUARD_RUN_MM = 3.7 * STAIR.runMm;
+const LAWN = { center: { x: 3100, y: 1900 }, radiusMm: 5000 };
+const CIRCLE_POINT_COUNT = 64;
 
 const OUTLINE: Point[] = [
   { x: 0, y: 0 },
@@ -45,9 +51,8 @@ const SHRUBS = [
 ];
 
 function createCircle(center: Point, radiusMm: number): Point[] {
-  const pointCount = 64;
-  return Array.from({ length: pointCount }, (_, index) => {
-    const angleRad = (2 * Math.PI * index) / pointCount;
+  return Array.from({ length: CIRCLE_POINT_COUNT }, (_, index) => {
+    const angleRad = (2 * Math.PI * index) / CIRCLE_POINT_COUNT;
     return {
       x: center.x + radiusMm * Math.cos(angleRad),
       y: center.y + radiusMm * Math.sin(angleRad),
@@ -56,7 +61,7 @@ function createCircle(center: Point, radiusMm: number): Point[] {
 }
 
 /** Returns evenly spaced vertical lines from `start` to `end`, both included. */
-function createUprights(start: Point3, end: Point3, maxSpacingMm: number): Point[][] {
+function createVerticalLines(start: Point3, end: Point3, maxSpacingMm: number): Point[][] {
   const intervalCount = Math.ceil(getDistance(start, end) / maxSpacingMm);
   return Array.from({ length: intervalCount + 1 }, (_, index) => {
     const fraction = index / intervalCount;
@@ -71,11 +76,15 @@ function createUprights(start: Point3, end: Point3, maxSpacingMm: number): Point
 
 function createGuardLayers(baseline: Point3[]): IllustrationLayer[] {
   const createLines = (maxSpacingMm: number): Point[][] =>
-    baseline.slice(1).flatMap((end, index) => createUprights(baseline[index], end, maxSpacingMm));
+    baseline
+      .slice(1)
+      .flatMap((end, index) => createVerticalLines(baseline[index], end, maxSpacingMm));
+  const balusters = createLines(BALUSTER_SPACING_MM);
+  const posts = createLines(GUARD_POST_SPACING_MM);
   const topRail = baseline.map((point) => projectPoint({ ...point, z: point.z + GUARD_HEIGHT_MM }));
   return [
-    { color: shadeColor(WOOD_COLOR, 0.62), strokeWidth: 22, paths: createLines(210) },
-    { color: shadeColor(WOOD_COLOR, 0.44), strokeWidth: 95, paths: createLines(2100) },
+    { color: shadeColor(WOOD_COLOR, 0.62), strokeWidth: 22, paths: balusters },
+    { color: shadeColor(WOOD_COLOR, 0.44), strokeWidth: 95, paths: posts },
     { color: shadeColor(WOOD_COLOR, 0.28), strokeWidth: 85, paths: [topRail] },
   ];
 }
@@ -112,14 +121,14 @@ export function createHeroIllustration(colors: HeroColors): Illustration {
     { x, y: STAIR.topY, z: DECK_TOP_MM },
     {
       x,
-      y: STAIR.topY + (STAIR.riserCount - 1.3) * STAIR.runMm,
+      y: STAIR.topY + STAIR_GUARD_RUN_MM,
       z: DECK_TOP_MM / STAIR.riserCount,
     },
   ];
-  const layers = [
+  return createIllustration([
     {
       color: colors.lawn,
-      paths: [projectHorizontalPath(createCircle({ x: 3100, y: 1900 }, 5000), 0)],
+      paths: [projectHorizontalPath(createCircle(LAWN.center, LAWN.radiusMm), 0)],
     },
     ...SHRUBS.map((shrub, index) => ({
       color: shadeColor(colors.foliage, index % 2 === 0 ? 0.12 : 0),
@@ -137,6 +146,5 @@ export function createHeroIllustration(colors: HeroColors): Illustration {
     ...createStairLayers(),
     ...createGuardLayers([corners[3], ...createStairSide(STAIR.leftX)]),
     ...createGuardLayers([corners[1], corners[2], ...createStairSide(STAIR.rightX)]),
-  ];
-  return { layers, bounds: getBounds(layers.flatMap((layer) => layer.paths.flat())) };
+  ]);
 }

@@ -1,9 +1,12 @@
-import type { Bounds } from '../../engine/geometry/bounds';
+import { getBounds, type Bounds } from '../../engine/geometry/bounds';
 import { createPoint3, getDotProduct, type Point, type Point3 } from '../../engine/geometry/point';
 
 /** Unit plan vector toward the viewer. */
 const VIEW_DIRECTION: Point = { x: 0.545, y: 0.838 };
+/** The foreshortening of horizontal distances along VIEW_DIRECTION. */
 const DEPTH_SCALE = 0.46;
+/** Red, green and blue. Blue darkens fastest, so shaded wood stays brown instead of turning gray. */
+const SHADE_WEIGHTS = [0.75, 1, 1.2];
 
 /** Polygons or polylines of one color, in projected mm. A layer without strokeWidth is filled. */
 export type IllustrationLayer = {
@@ -15,6 +18,10 @@ export type IllustrationLayer = {
 
 /** Layers in painting order. */
 export type Illustration = { bounds: Bounds; layers: IllustrationLayer[] };
+
+export function createIllustration(layers: IllustrationLayer[]): Illustration {
+  return { layers, bounds: getBounds(layers.flatMap((layer) => layer.paths.flat())) };
+}
 
 /** Returns a value that increases toward the viewer; it is positive for a visible face's normal. */
 export function getViewDepth(vector: Point): number {
@@ -48,9 +55,9 @@ export function projectVerticalFace(
   ];
 }
 
-/** Darkens a `#rrggbb` color. `amount` runs from 0 to 1; blue falls fastest, which keeps wood warm. */
+/** Darkens a `#rrggbb` color. `amount` runs from 0 (unchanged) to 1. */
 export function shadeColor(color: string, amount: number): string {
-  const channels = [0.75, 1, 1.2].map((weight, index) => {
+  const channels = SHADE_WEIGHTS.map((weight, index) => {
     const value = parseInt(color.slice(1 + 2 * index, 3 + 2 * index), 16);
     return Math.round(value * Math.max(0, 1 - amount * weight));
   });

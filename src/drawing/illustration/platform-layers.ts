@@ -21,6 +21,9 @@ export type Platform = {
   frameColor: string;
 };
 
+export const POST_WIDTH_MODULES = 0.7;
+const BOARD_GAP_MODULES = 0.1;
+
 function createBoardLines({ vertices, topZ, moduleMm }: Platform): Point[][] {
   const { minY, maxY } = getBounds(vertices);
   const lines: Point[][] = [];
@@ -66,13 +69,17 @@ export function createPlatformLayers(platform: Platform): IllustrationLayer[] {
 
   return [
     { color: 'black', opacity: 0.07, paths: [projectHorizontalPath(vertices, 0)] },
-    { color: shadeColor(frameColor, 0.5), strokeWidth: 0.7 * moduleMm, paths: posts },
+    {
+      color: shadeColor(frameColor, 0.5),
+      strokeWidth: POST_WIDTH_MODULES * moduleMm,
+      paths: posts,
+    },
     ...fasciaLayers,
     { color: deckingColor, paths: [projectHorizontalPath(vertices, topZ)] },
     {
       color: shadeColor(deckingColor, 0.5),
       opacity: 0.4,
-      strokeWidth: 0.1 * moduleMm,
+      strokeWidth: BOARD_GAP_MODULES * moduleMm,
       paths: createBoardLines(platform),
     },
   ];

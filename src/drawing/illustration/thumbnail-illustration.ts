@@ -1,4 +1,5 @@
 import {
+  createIllustration,
   getViewDepth,
   projectHorizontalPath,
   projectPoint,
@@ -7,7 +8,7 @@ import {
   type Illustration,
   type IllustrationLayer,
 } from './isometric';
-import { createPlatformLayers, type Platform } from './platform-layers';
+import { createPlatformLayers, POST_WIDTH_MODULES, type Platform } from './platform-layers';
 import type { DeckDesign } from '../../engine/design/deck-design';
 import { getDeckingColor, SPECIES_COLORS } from '../../engine/design/material-colors';
 import { getBounds, getBoundsCenter } from '../../engine/geometry/bounds';
@@ -18,6 +19,9 @@ import { getEdges } from '../../engine/geometry/polygon';
 const MODULE_COUNT = 48;
 const MIN_HEIGHT_MODULES = 2;
 const MAX_HEIGHT_MODULES = 7;
+const HEIGHT_PER_MODULE_MM = 500;
+/** The scales are fractions of the distance from the center to a vertex. */
+const GAZEBO = { postHeightModules: 13, roofHeightModules: 9, postScale: 0.93, eaveScale: 1.12 };
 
 function createGazeboLayers({
   vertices,
@@ -26,19 +30,25 @@ function createGazeboLayers({
   frameColor,
 }: Platform): IllustrationLayer[] {
   const center = getBoundsCenter(getBounds(vertices));
-  const eaveZ = topZ + 13 * moduleMm;
-  const apex = projectPoint(createPoint3(center, eaveZ + 9 * moduleMm));
+  const eaveZ = topZ + GAZEBO.postHeightModules * moduleMm;
+  const apex = projectPoint(createPoint3(center, eaveZ + GAZEBO.roofHeightModules * moduleMm));
   const posts = vertices.map((vertex) =>
-    projectVerticalLine(interpolatePoints(center, vertex, 0.93), topZ, eaveZ),
+    projectVerticalLine(interpolatePoints(center, vertex, GAZEBO.postScale), topZ, eaveZ),
   );
-  const roofLayers = getEdges(vertices.map((vertex) => interpolatePoints(center, vertex, 1.12)))
+  const roofLayers = getEdges(
+    vertices.map((vertex) => interpolatePoints(center, vertex, GAZEBO.eaveScale)),
+  )
     .sort((a, b) => getViewDepth(a.outwardNormal) - getViewDepth(b.outwardNormal))
     .map((edge) => ({
       color: shadeColor(frameColor, 0.52 + 0.12 * edge.outwardNormal.x),
       paths: [[...projectHorizontalPath([edge.start, edge.end], eaveZ), apex]],
     }));
   return [
-    { color: shadeColor(frameColor, 0.36), strokeWidth: 0.7 * moduleMm, paths: posts },
+    {
+      color: shadeColor(frameColor, 0.36),
+      strokeWidth: POST_WIDTH_MODULES * moduleMm,
+      paths: posts,
+    },
     ...roofLayers,
   ];
 }
@@ -54,13 +64,14 @@ export function createThumbnailIllustration({
   const platform: Platform = {
     vertices,
     moduleMm,
-    topZ: moduleMm * Math.min(MAX_HEIGHT_MODULES, MIN_HEIGHT_MODULES + properties.heightMm / 500),
+    topZ:
+      moduleMm *
+      Math.min(MAX_HEIGHT_MODULES, MIN_HEIGHT_MODULES + properties.heightMm / HEIGHT_PER_MODULE_MM),
     deckingColor: getDeckingColor(properties),
     frameColor: SPECIES_COLORS[properties.species],
   };
-  const layers = [
+  return createIllustration([
     ...createPlatformLayers(platform),
     ...(shape === 'gazebo' ? createGazeboLayers(platform) : []),
-  ];
-  return { layers, bounds: getBounds(layers.flatMap((layer) => layer.paths.flat())) };
+  ]);
 }

@@ -21,6 +21,8 @@ import { doesPolygonOverlapConvex } from '../../engine/geometry/convex';
 import { createDesign } from '../../engine/sizing/create-design';
 import { getLabelBounds } from '../labels';
 
+const MAX_ROUNDING_ERROR_PT = 0.01;
+
 function createModel(design: DeckDesign): PlanModel {
   return createPlanModel(design, generateFraming(design));
 }
@@ -32,7 +34,7 @@ function createOverlay(
   return { handles: design.vertices, selection: null, guides: [], rejection: null, ...changes };
 }
 
-function drawFitted(
+function drawFittedPlan(
   model: PlanModel,
   options: Partial<PlanOptions> = {},
   size = PHONE_CANVAS_SIZE,
@@ -69,15 +71,15 @@ describe.each(SHAPES)('the %s template, fitted on a phone,', (shape) => {
   const model = createModel(createDesign({ shape, attachment: getDefaultAttachment(shape) }));
 
   test('has a dimension on every edge', () => {
-    expect(drawFitted(model).dimensions).toHaveLength(model.edges.length);
+    expect(drawFittedPlan(model).dimensions).toHaveLength(model.edges.length);
   });
 
   test('has every label on the canvas', () => {
-    const clippedLabels = drawFitted(model).labels.filter((label) => {
+    const clippedLabels = drawFittedPlan(model).labels.filter((label) => {
       const { minX, minY, maxX, maxY } = getLabelBounds(label);
       return (
         Math.max(-minX, -minY, maxX - PHONE_CANVAS_SIZE.width, maxY - PHONE_CANVAS_SIZE.height) >
-        0.01
+        MAX_ROUNDING_ERROR_PT
       );
     });
     expect(clippedLabels).toEqual([]);
@@ -94,7 +96,7 @@ test('labels do not overlap for any design, size and selection', async () => {
       const overlay = createOverlay(model, {
         selection: { type: 'edge', index: index % model.edges.length },
       });
-      return !hasOverlappingLabels(drawFitted(model, { overlay }, { width, height: width }));
+      return !hasOverlappingLabels(drawFittedPlan(model, { overlay }, { width, height: width }));
     },
   );
   await fc.assert(property, { seed: 4, numRuns: 150 });
@@ -110,16 +112,16 @@ test('the extended house never covers the deck', async () => {
 });
 
 test('dimensions that are hidden on a phone appear at a larger scale', () => {
-  expect(drawFitted(fortyVertexModel).dimensions.length).toBeLessThan(40);
-  expect(drawFitted(fortyVertexModel, {}, { width: 4000, height: 4000 }).dimensions).toHaveLength(
-    40,
-  );
+  expect(drawFittedPlan(fortyVertexModel).dimensions.length).toBeLessThan(40);
+  expect(
+    drawFittedPlan(fortyVertexModel, {}, { width: 4000, height: 4000 }).dimensions,
+  ).toHaveLength(40);
 });
 
 test('a selected edge has a dimension although it is too short for one', () => {
   const overlay = createOverlay(fortyVertexModel, { selection: { type: 'edge', index: 10 } });
   expect(
-    drawFitted(fortyVertexModel, { overlay }).labels.filter(
+    drawFittedPlan(fortyVertexModel, { overlay }).labels.filter(
       (label) => label.style.fill === 'accent',
     ),
   ).toMatchObject([{ text: `3'-0"` }]);
@@ -129,11 +131,11 @@ test('selecting an edge does not move a visible dimension', () => {
   const model = createModel(createEditorDesign('l'));
   const overlay = createOverlay(model, { selection: { type: 'edge', index: 2 } });
   const getCenters = ({ dimensions }: PlanDrawing) => dimensions.map(({ label }) => label.center);
-  expect(getCenters(drawFitted(model, { overlay }))).toEqual(getCenters(drawFitted(model)));
+  expect(getCenters(drawFittedPlan(model, { overlay }))).toEqual(getCenters(drawFittedPlan(model)));
 });
 
 test('a straight deck is labeled with its dimensions, house and joists', () => {
-  expect(getTexts(drawFitted(straightModel))).toEqual([
+  expect(getTexts(drawFittedPlan(straightModel))).toEqual([
     `16'-0"`,
     `16'-0"`,
     `12'-0"`,
@@ -143,19 +145,21 @@ test('a straight deck is labeled with its dimensions, house and joists', () => {
   ]);
 });
 
-test('metric dimensions keep their millimeters', () => {
-  expect(getTexts(drawFitted(straightModel, { units: 'metric' }))).toContain('4.877 m');
+test('metric dimensions have millimeter precision', () => {
+  expect(getTexts(drawFittedPlan(straightModel, { units: 'metric' }))).toContain('4.877 m');
 });
 
 test('a regular shape is labeled with its width across the flats', () => {
-  expect(getTexts(drawFitted(createModel(createEditorDesign('gazebo'))))).toContain(
+  expect(getTexts(drawFittedPlan(createModel(createEditorDesign('gazebo'))))).toContain(
     `12'-0" across`,
   );
 });
 
-test('the dimensions layer hides the dimensions and notes', () => {
+test('turning the dimensions layer off hides the dimensions and notes', () => {
   expect(
-    getTexts(drawFitted(straightModel, { layers: { ...DEFAULT_PLAN_LAYERS, dimensions: false } })),
+    getTexts(
+      drawFittedPlan(straightModel, { layers: { ...DEFAULT_PLAN_LAYERS, dimensions: false } }),
+    ),
   ).toEqual(['HOUSE']);
 });
 
@@ -165,7 +169,7 @@ test.each([
 ])('with the framing layer %s, %d ledger is drawn', (framing, expectedCount) => {
   expect(
     countShapes(
-      drawFitted(straightModel, { layers: { ...DEFAULT_PLAN_LAYERS, framing } }),
+      drawFittedPlan(straightModel, { layers: { ...DEFAULT_PLAN_LAYERS, framing } }),
       'ledger',
     ),
   ).toBe(expectedCount);
@@ -174,7 +178,7 @@ test.each([
 test('weak members and footings are drawn in the fail color', () => {
   const { members, footings } = straightModel.framing;
   const weakMemberIds = new Set([members[0].id, members[1].id, footings[0].id]);
-  expect(countShapes(drawFitted(straightModel, { weakMemberIds }), 'fail')).toBe(3);
+  expect(countShapes(drawFittedPlan(straightModel, { weakMemberIds }), 'fail')).toBe(3);
 });
 
 test('a highlight is labeled in the color of its severity', () => {
@@ -184,7 +188,9 @@ test('a highlight is labeled in the color of its severity', () => {
     text: 'Near the limit',
   } as const;
   expect(
-    drawFitted(straightModel, { highlight }).labels.filter((label) => label.style.color === 'warn'),
+    drawFittedPlan(straightModel, { highlight }).labels.filter(
+      (label) => label.style.color === 'warn',
+    ),
   ).toMatchObject([{ text: 'Near the limit' }]);
 });
 
@@ -194,7 +200,7 @@ test('stairs that overlap each other are labeled', () => {
     { edgeIndex: 2, offsetFt: 3, widthFt: 4 },
     { edgeIndex: 3, offsetFt: 0, widthFt: 4 },
   );
-  expect(getTexts(drawFitted(createModel(design), {}, TABLET_CANVAS_SIZE))).toContain(
+  expect(getTexts(drawFittedPlan(createModel(design), {}, TABLET_CANVAS_SIZE))).toContain(
     'Stairs blocked',
   );
 });

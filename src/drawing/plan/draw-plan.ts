@@ -1,4 +1,5 @@
 /** Composes the layers into the plan that the Designer and the Check screen show. */
+import { drawDeck } from './deck-layers';
 import { layoutEdgeDimensions, type EdgeDimension } from './edge-dimensions';
 import {
   drawEditingOverlay,
@@ -13,21 +14,17 @@ import {
   placeHighlightLabel,
   placeHouseLabel,
   placeJoistLabel,
-  placeProblemLabel,
+  placeErrorLabel,
   placeWidthLabel,
   type CalloutContext,
 } from './plan-callouts';
 import type { PlanModel } from './plan-model';
-import { DIMENSION_GAP, type PlanTheme } from './plan-theme';
-import { drawStairArrows, drawTreads } from './stair-layers';
-import { drawDecking, drawFootings, drawMembers } from './structure-layers';
-import { FRAMING_THICKNESS_MM } from '../../engine/members/lumber';
-import type { FramingMember, MemberType } from '../../engine/members/member';
+import { DIMENSION_GAP_PT, type PlanTheme } from './plan-theme';
 import type { Units } from '../../engine/units/units';
 import { drawDimensionLines, drawExtensionLines } from '../dimension-lines';
 import type { Drawing, DrawingPath } from '../drawing';
 import { getLabelBounds, LabelLayout } from '../labels';
-import { drawPolygons, drawSegments } from '../paths';
+import { drawPolygons } from '../paths';
 import { convertToView, type Viewport } from '../viewport';
 
 export type PlanLayers = Record<'framing' | 'decking' | 'dimensions', boolean>;
@@ -45,101 +42,25 @@ export type PlanOptions = {
 
 export type PlanDrawing = Drawing & { dimensions: EdgeDimension[] };
 
-const TICK_LENGTH = 10;
-const MIN_DIMENSIONED_LENGTH = 28;
-
-function drawDeck(
-  { design, framing, guards }: PlanModel,
-  viewport: Viewport,
-  { theme: { colors }, layers }: PlanOptions,
-): DrawingPath[] {
-  const { members, footings } = layers.framing ? framing : { members: [], footings: [] };
-  const membersByType: Partial<Record<MemberType, FramingMember[]>> = {};
-  for (const member of members) (membersByType[member.type] ??= []).push(member);
-  // The stroke keeps a member visible at a scale where it is less than a point wide.
-  const drawLumber = (color: string, ...types: MemberType[]): DrawingPath =>
-    drawMembers(
-      types.flatMap((type) => membersByType[type] ?? []),
-      viewport,
-      {
-        fill: color,
-        stroke: color,
-        strokeWidth: 0.75,
-      },
-    );
-  const deckingZones = layers.decking ? framing.zones : [];
-  return [
-    drawPolygons([design.vertices], viewport, { fill: colors.deckFill }),
-    drawPolygons(
-      framing.stairFlights.map((flight) => flight.footprint),
-      viewport,
-      { fill: colors.deckFill },
-    ),
-    drawFootings(footings, viewport, {
-      fill: colors.fill,
-      stroke: colors.textMuted,
-      strokeWidth: 1,
-      strokeDasharray: '3 3',
-    }),
-
-    drawTreads(framing.stairFlights, viewport, {
-      stroke: colors.textMuted,
-      strokeWidth: 1,
-    }),
-    drawStairArrows(framing.stairFlights, viewport, { stroke: colors.text, strokeWidth: 1.25 }),
-    drawSegments(membersByType.blocking ?? [], viewport, {
-      stroke: colors.joist,
-      strokeOpacity: 0.6,
-      strokeWidth: FRAMING_THICKNESS_MM * viewport.scale,
-    }),
-    drawLumber(colors.beam, 'beam'),
-    drawLumber(colors.joist, 'joist', 'rim'),
-    { ...drawLumber(colors.ledger, 'ledger'), strokeWidth: 5 },
-    drawLumber(colors.text, 'post', 'stair_post'),
-    drawPolygons(
-      deckingZones.map((zone) => zone.vertices),
-      viewport,
-      { fill: colors.joist, fillOpacity: 0.8 },
-    ),
-    drawDecking(deckingZones, design.properties, viewport, {
-      stroke: colors.beam,
-      strokeOpacity: 0.55,
-      strokeWidth: 0.75,
-    }),
-    drawSegments(guards, viewport, {
-      stroke: colors.textMuted,
-      strokeWidth: 1.5,
-      strokeDasharray: '1.5 3',
-    }),
-  ];
-}
+const TICK_LENGTH_PT = 10;
+const MIN_DIMENSIONED_LENGTH_PT = 28;
 
 function drawCheckMarks(
   { framing }: PlanModel,
   viewport: Viewport,
   { theme: { colors }, weakMemberIds, highlight }: PlanOptions,
 ): DrawingPath[] {
-  const paths = weakMemberIds
-    ? drawMarkedParts(framing, weakMemberIds, viewport, {
-        fill: colors.fail,
-        stroke: colors.fail,
-        strokeWidth: 1,
-      })
-    : [];
-  if (!highlight) return paths;
+  const drawSolidParts = (ids: ReadonlySet<string>, color: string): DrawingPath[] =>
+    drawMarkedParts(framing, ids, viewport, { fill: color, stroke: color, strokeWidth: 1 });
+  const weakPaths = weakMemberIds ? drawSolidParts(weakMemberIds, colors.fail) : [];
+  if (!highlight) return weakPaths;
+
   const color = colors[highlight.severity];
+  const haloPaint = { stroke: color, strokeOpacity: 0.2, strokeWidth: 8 };
   return [
-    ...paths,
-    ...drawMarkedParts(framing, highlight.memberIds, viewport, {
-      stroke: color,
-      strokeOpacity: 0.2,
-      strokeWidth: 8,
-    }),
-    ...drawMarkedParts(framing, highlight.memberIds, viewport, {
-      fill: color,
-      stroke: color,
-      strokeWidth: 1,
-    }),
+    ...weakPaths,
+    ...drawMarkedParts(framing, highlight.memberIds, viewport, haloPaint),
+    ...drawSolidParts(highlight.memberIds, color),
   ];
 }
 
@@ -151,9 +72,9 @@ function placeDimensions(
   const dimensions = layoutEdgeDimensions(model, viewport, layout, {
     units,
     style: theme.labelStyles.plain,
-    gap: DIMENSION_GAP,
+    gap: DIMENSION_GAP_PT,
     // With the layer off, only the selection has dimensions.
-    minEdgeLength: layers.dimensions ? MIN_DIMENSIONED_LENGTH : Infinity,
+    minEdgeLength: layers.dimensions ? MIN_DIMENSIONED_LENGTH_PT : Infinity,
     priorityEdgeIndexes: getPriorityEdgeIndexes(selection, model.edges.length),
   });
   return dimensions.map((dimension) =>
@@ -180,11 +101,11 @@ export function drawPlan(model: PlanModel, viewport: Viewport, options: PlanOpti
   const context = { model, viewport, layout, theme };
 
   // Labels are placed in order of importance.
-  const problemLabels = [
-    rejection && placeProblemLabel(context, rejection.message, rejection.polygon, 'fail'),
-    highlight && placeHighlightLabel(context, highlight),
+  const errorLabels = [
+    rejection ? placeErrorLabel(context, rejection.message, rejection.polygon, 'fail') : null,
+    highlight ? placeHighlightLabel(context, highlight) : null,
     ...model.blockedFlights.map(({ footprint }) =>
-      placeProblemLabel(context, 'Stairs blocked', footprint, 'warn'),
+      placeErrorLabel(context, 'Stairs blocked', footprint, 'warn'),
     ),
   ];
   const dimensions = rejection ? [] : placeDimensions(context, options);
@@ -201,13 +122,13 @@ export function drawPlan(model: PlanModel, viewport: Viewport, options: PlanOpti
       stroke: colors.textMuted,
       strokeWidth: 2.5,
     }),
-    ...drawDeck(model, viewport, options),
-    drawExtensionLines(dimensions, DIMENSION_GAP / 2, {
+    ...drawDeck(model, viewport, colors, layers),
+    drawExtensionLines(dimensions, DIMENSION_GAP_PT / 2, {
       stroke: colors.textMuted,
       strokeOpacity: 0.3,
       strokeWidth: 1,
     }),
-    drawDimensionLines(dimensions, TICK_LENGTH, { stroke: colors.textMuted, strokeWidth: 1 }),
+    drawDimensionLines(dimensions, TICK_LENGTH_PT, { stroke: colors.textMuted, strokeWidth: 1 }),
     drawPolygons([model.design.vertices], viewport, {
       stroke: colors.text,
       strokeWidth: 2,
@@ -217,6 +138,6 @@ export function drawPlan(model: PlanModel, viewport: Viewport, options: PlanOpti
     ...drawCheckMarks(model, viewport, options),
     ...(overlay ? drawEditingOverlay(model, overlay, viewport, colors) : []),
   ];
-  const labels = [...dimensions.map(({ label }) => label), ...noteLabels, ...problemLabels];
-  return { paths, labels: labels.flatMap((label) => label ?? []), dimensions };
+  const labels = [...dimensions.map(({ label }) => label), ...noteLabels, ...errorLabels];
+  return { paths, labels: labels.filter((label) => label !== null), dimensions };
 }

@@ -24,9 +24,9 @@ export type EdgeDimensionOptions = {
   style: LabelStyle;
   /** Distance in points between an edge and the box of its label. */
   gap: number;
-  /** An edge of fewer points has no dimension, unless it has priority. Default: 0. */
+  /** An edge shorter than this many points has no dimension, unless it has priority. Default: 0. */
   minEdgeLength?: number;
-  /** Where labels compete for space, these edges get theirs, in this order. */
+  /** Where labels would overlap, those of these edges take precedence, in this order. */
   priorityEdgeIndexes?: readonly number[];
   /** True when the drawing shows the landings of the stairs, which a dimension then clears. */
   hasLandings?: boolean;
@@ -43,10 +43,12 @@ export function getHalfExtent({ width, height }: Label, axis: Point): number {
 
 function doesLabelCrossBorder(label: Label, borders: { edge: Edge; bounds: Bounds }[]): boolean {
   const { minX, minY, maxX, maxY } = getLabelBounds(label);
+  // The overlap test is inlined: it runs thousands of times per drag step, and Hermes has no JIT.
   for (let index = 0; index < borders.length; index++) {
     const { bounds } = borders[index];
-    if (minX >= bounds.maxX || maxX <= bounds.minX || minY >= bounds.maxY || maxY <= bounds.minY)
+    if (minX >= bounds.maxX || maxX <= bounds.minX || minY >= bounds.maxY || maxY <= bounds.minY) {
       continue;
+    }
     const { edge } = borders[index];
     const distance = getDotProduct(subtractPoints(label.center, edge.start), edge.outwardNormal);
     if (Math.abs(distance) < getHalfExtent(label, edge.outwardNormal)) return true;
@@ -56,7 +58,8 @@ function doesLabelCrossBorder(label: Label, borders: { edge: Edge; bounds: Bound
 
 function getStairRunMm({ framing }: PlanModel, edge: Edge, options: EdgeDimensionOptions): number {
   const flight = framing.stairFlights.find(({ edgeIndex }) => edgeIndex === edge.index);
-  if (!flight || !options.hasLandings) return flight?.totalRunMm ?? 0;
+  if (!flight) return 0;
+  if (!options.hasLandings) return flight.totalRunMm;
   const { start, outwardNormal } = edge;
   return getExtent(flight.landing, outwardNormal).max - getDotProduct(start, outwardNormal);
 }
@@ -78,7 +81,7 @@ export function getDimensionFitItems(model: PlanModel, options: EdgeDimensionOpt
 
 /**
  * Places a dimension outside each edge and its stairs, else inside, else a row further out.
- * A label touches no other label, edge or stair; an edge without room for its label is omitted.
+ * A label touches no other label, edge or stair; an edge without a free position is omitted.
  */
 export function layoutEdgeDimensions(
   model: PlanModel,
@@ -143,6 +146,7 @@ export function layoutEdgeDimensions(
       (edge) => priorityEdges.includes(edge) || edge.lengthMm * viewport.scale >= minEdgeLength,
     )
     .sort((a, b) => Math.round(b.lengthMm - a.lengthMm) || a.index - b.index);
+  // The first pass ignores priority, so that selecting an edge moves no label unless it must.
   let dimensions = placeDimensions(edges);
   const placedIndexes = dimensions.map(({ edgeIndex }) => edgeIndex);
   if (!priorityEdgeIndexes.every((edgeIndex) => placedIndexes.includes(edgeIndex))) {

@@ -1,6 +1,7 @@
 import type { PlanModel } from './plan-model';
-import { HANDLE_RADIUS, type PlanColors } from './plan-theme';
+import { HANDLE_RADIUS_PT, type PlanColors } from './plan-theme';
 import { drawLandings, drawStairArrows, drawTreads } from './stair-layers';
+import { clampValue } from '../../engine/geometry/clamp-value';
 import { getDirection, getDistance, movePoint, type Point } from '../../engine/geometry/point';
 import type { Segment } from '../../engine/geometry/segment';
 import type { StairFlight } from '../../engine/stairs/stair-flight';
@@ -8,18 +9,23 @@ import type { DrawingPath, Paint } from '../drawing';
 import { drawCircles, drawPolygons, drawSegments } from '../paths';
 import type { Viewport } from '../viewport';
 
+type SelectionType = 'vertex' | 'edge' | 'stair';
+
 /** What the Designer draws above the plan. */
 export type EditingOverlay = {
   /** The vertices under the user's control; during an invalid move they differ from the model's. */
   handles: readonly Point[];
-  selection: { type: 'vertex' | 'edge' | 'stair'; index: number } | null;
+  selection: { type: SelectionType; index: number } | null;
   guides: readonly Segment[];
   /** The outline or stair that an invalid move would produce, and the reason that it is invalid. */
   rejection: { polygon: readonly Point[]; message: string } | null;
 };
 
-const HALO_RADIUS = 22;
-const GUIDE_OVERSHOOT = 48;
+/** Handles shrink until the median edge is this many handle radii long. */
+const MIN_EDGE_LENGTH_RADII = 6;
+const SELECTED_HANDLE_RADIUS_PT = HANDLE_RADIUS_PT + 2;
+const HALO_RADIUS_PT = 22;
+const GUIDE_EXTENSION_PT = 48;
 
 export function drawEmphasizedFlights(
   flights: readonly StairFlight[],
@@ -49,7 +55,7 @@ export function drawEditingOverlay(
   colors: PlanColors,
 ): DrawingPath[] {
   const color = rejection ? colors.fail : colors.accent;
-  const filterSelected = <Item>(type: string, items: readonly Item[]): Item[] =>
+  const getSelectedItems = <Item>(type: SelectionType, items: readonly Item[]): Item[] =>
     selection?.type === type ? [items[selection.index]] : [];
   const drawHandles = (centers: readonly Point[], radius: number, paint: Paint): DrawingPath =>
     drawCircles(
@@ -58,12 +64,12 @@ export function drawEditingOverlay(
       paint,
     );
 
-  const selectedEdges = rejection ? [] : filterSelected('edge', model.edges);
-  const selectedFlights = rejection ? [] : filterSelected('stair', model.framing.stairFlights);
-  const selectedHandles = filterSelected('vertex', handles);
+  const selectedEdges = rejection ? [] : getSelectedItems('edge', model.edges);
+  const selectedFlights = rejection ? [] : getSelectedItems('stair', model.framing.stairFlights);
+  const selectedHandles = getSelectedItems('vertex', handles);
   const guideLines = guides
     .filter(({ start, end }) => getDistance(start, end) > 0)
-    .map((guide) => extendSegment(guide, GUIDE_OVERSHOOT / viewport.scale));
+    .map((guide) => extendSegment(guide, GUIDE_EXTENSION_PT / viewport.scale));
   return [
     ...drawEmphasizedFlights(selectedFlights, viewport, colors.accent, colors.accentFill),
     drawPolygons(rejection ? [rejection.polygon] : [], viewport, {
@@ -78,13 +84,13 @@ export function drawEditingOverlay(
       strokeDasharray: '6 4',
     }),
     drawSegments(selectedEdges, viewport, { stroke: colors.accent, strokeWidth: 4 }),
-    drawHandles(selectedHandles, HALO_RADIUS, { fill: color, fillOpacity: 0.18 }),
+    drawHandles(selectedHandles, HALO_RADIUS_PT, { fill: color, fillOpacity: 0.18 }),
     drawHandles(handles, getHandleRadius(model, viewport), {
       fill: colors.surface,
       stroke: color,
       strokeWidth: 2.25,
     }),
-    drawHandles(selectedHandles, HANDLE_RADIUS + 2, {
+    drawHandles(selectedHandles, SELECTED_HANDLE_RADIUS_PT, {
       fill: color,
       stroke: colors.surface,
       strokeWidth: 2,
@@ -95,11 +101,11 @@ export function drawEditingOverlay(
 /** Handles shrink, to at most half their size, where they would cover a typical edge. */
 export function getHandleRadius({ edges }: PlanModel, { scale }: Viewport): number {
   const lengthsMm = edges.map((edge) => edge.lengthMm).sort((a, b) => a - b);
-  const medianLength = lengthsMm[Math.floor(edges.length / 2)] * scale;
-  return Math.min(HANDLE_RADIUS, Math.max(HANDLE_RADIUS / 2, medianLength / 6));
+  const medianLengthPt = lengthsMm[Math.floor(edges.length / 2)] * scale;
+  return clampValue(medianLengthPt / MIN_EDGE_LENGTH_RADII, HANDLE_RADIUS_PT / 2, HANDLE_RADIUS_PT);
 }
 
-/** Returns the edges whose dimensions matter most to `selection`: those that a drag changes. */
+/** Returns the indexes of the edges that a drag of `selection` changes. */
 export function getPriorityEdgeIndexes(
   selection: EditingOverlay['selection'],
   edgeCount: number,

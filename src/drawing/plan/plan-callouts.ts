@@ -1,10 +1,11 @@
 import { findLongestHouseEdge } from './house-layers';
 import { getMarkedSegments, type IssueHighlight } from './issue-layers';
 import type { PlanModel } from './plan-model';
-import { DIMENSION_GAP, type PlanTheme } from './plan-theme';
+import { DIMENSION_GAP_PT, type PlanTheme } from './plan-theme';
 import { formatLumberSize } from '../../engine/design/labels';
 import { isRegularShape } from '../../engine/design/templates';
-import { getBounds, getBoundsCenter } from '../../engine/geometry/bounds';
+import { getBounds, getBoundsCenter, type Bounds } from '../../engine/geometry/bounds';
+import { clampValue } from '../../engine/geometry/clamp-value';
 import { getDistance, interpolatePoints, movePoint, type Point } from '../../engine/geometry/point';
 import { isPointInPolygon } from '../../engine/geometry/polygon';
 import { getAcrossFlatsMm } from '../../engine/geometry/regular-polygon';
@@ -13,6 +14,7 @@ import { LAYOUT_SPACINGS_MM } from '../../engine/members/lumber';
 import { formatExactLength, formatShortLength } from '../../engine/units/format';
 import { TOLERANCE_MM, type Units } from '../../engine/units/units';
 import type { Label, LabelStyle, ViewPoint } from '../drawing';
+import { getBoxCorners } from '../figure-shapes';
 import { createLabel, getLabelBounds, type LabelLayout } from '../labels';
 import {
   convertToPlan,
@@ -56,8 +58,18 @@ function listCalloutCenters(
     [anchor, ...model.design.vertices].map((point) => convertToView(point, viewport)),
   );
   const margin = Math.min(width, maxX - minX) / 2;
-  const x = Math.min(Math.max(center.x, minX + margin), maxX - margin);
+  const x = clampValue(center.x, minX + margin, maxX - margin);
   return ROW_SHIFTS.map((shift) => ({ x, y: center.y + shift * height }));
+}
+
+/** Returns true when the corners of `box`, in plan mm, are on the deck and it covers no post. */
+function isOpenDeckArea({ design, framing }: PlanModel, box: Bounds): boolean {
+  const hasPost = framing.footings.some(
+    ({ center: { x, y } }) => x > box.minX && x < box.maxX && y > box.minY && y < box.maxY,
+  );
+  return (
+    !hasPost && getBoxCorners(box).every((corner) => isPointInPolygon(corner, design.vertices))
+  );
 }
 
 /** Places a note on the deck, or returns null where it would cover a post or the outline. */
@@ -65,23 +77,13 @@ function placeDeckNote(context: CalloutContext, text: string, anchor: Point): La
   const { model, viewport, layout, theme } = context;
   const style = theme.labelStyles.plain;
   const { width, height } = createLabel(text, anchor, style);
-  const isOnDeck = (x: number, y: number): boolean =>
-    isPointInPolygon({ x, y }, model.design.vertices);
   const centers = listCalloutCenters(context, text, anchor, style).filter((center) => {
-    const { minX, minY, maxX, maxY } = getLabelBounds({
+    const box = getLabelBounds({
       center: convertToPlan(center, viewport),
-      width: (width + 2 * DIMENSION_GAP) / viewport.scale,
-      height: (height + 2 * DIMENSION_GAP) / viewport.scale,
+      width: (width + 2 * DIMENSION_GAP_PT) / viewport.scale,
+      height: (height + 2 * DIMENSION_GAP_PT) / viewport.scale,
     });
-    return (
-      !model.framing.footings.some(
-        ({ center: { x, y } }) => x > minX && x < maxX && y > minY && y < maxY,
-      ) &&
-      isOnDeck(minX, minY) &&
-      isOnDeck(maxX, minY) &&
-      isOnDeck(minX, maxY) &&
-      isOnDeck(maxX, maxY)
-    );
+    return isOpenDeckArea(model, box);
   });
   return layout.placeLabel(text, centers, style);
 }
@@ -93,7 +95,7 @@ export function getHouseFitItems(model: PlanModel, theme: PlanTheme): FitItem[] 
   const { outwardNormal } = edge;
   const label = createLabel(HOUSE_TEXT, { x: 0, y: 0 }, theme.labelStyles.house);
   const distance =
-    DIMENSION_GAP +
+    DIMENSION_GAP_PT +
     Math.abs(outwardNormal.x) * label.width * HOUSE_LABEL_DISTANCE.horizontal +
     Math.abs(outwardNormal.y) * label.height * HOUSE_LABEL_DISTANCE.vertical;
   const extent = getLabelBounds({
@@ -146,7 +148,7 @@ export function placeHighlightLabel(
 }
 
 /** Places `text` near the center of `polygon`. */
-export function placeProblemLabel(
+export function placeErrorLabel(
   context: CalloutContext,
   text: string,
   polygon: readonly Point[],

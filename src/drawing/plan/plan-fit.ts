@@ -2,7 +2,7 @@ import { getDimensionFitItems } from './edge-dimensions';
 import { getMarkedSegments, type IssueHighlight } from './issue-layers';
 import { getHouseFitItems } from './plan-callouts';
 import type { PlanModel } from './plan-model';
-import { DIMENSION_GAP, HANDLE_RADIUS, type PlanTheme } from './plan-theme';
+import { DIMENSION_GAP_PT, HANDLE_RADIUS_PT, type PlanTheme } from './plan-theme';
 import { doBoundsOverlap, getBounds } from '../../engine/geometry/bounds';
 import { MM_PER_FOOT, type Units } from '../../engine/units/units';
 import { createFitItems, type FitItem } from '../viewport';
@@ -21,9 +21,13 @@ export function getPlanFitItems(
   const items = [
     ...createFitItems(
       [...design.vertices, ...framing.stairFlights.flatMap((flight) => flight.footprint)],
-      2 * HANDLE_RADIUS,
+      2 * HANDLE_RADIUS_PT,
     ),
-    ...getDimensionFitItems(model, { units, style: theme.labelStyles.plain, gap: DIMENSION_GAP }),
+    ...getDimensionFitItems(model, {
+      units,
+      style: theme.labelStyles.plain,
+      gap: DIMENSION_GAP_PT,
+    }),
     ...getHouseFitItems(model, theme),
   ];
   const markedPoints = highlight

@@ -27,14 +27,14 @@ export type PlanTheme = {
   labelStyles: Record<'plain' | 'selected' | 'warn' | 'fail' | 'house', LabelStyle>;
 };
 
-export const HANDLE_RADIUS = 8;
+export const HANDLE_RADIUS_PT = 8;
 /** Distance between an edge and the box of its label; it clears the handles. */
-export const DIMENSION_GAP = 12;
+export const DIMENSION_GAP_PT = 12;
 
-const FONT_SIZE = 13;
+const FONT_SIZE_PT = 13;
 
 export function createPlanTheme(colors: PlanColors, fontScale: number): PlanTheme {
-  const metrics = { fontSize: FONT_SIZE * fontScale, paddingX: 6, paddingY: 6 };
+  const metrics = { fontSize: FONT_SIZE_PT * fontScale, paddingX: 6, paddingY: 6 };
   return {
     colors,
     labelStyles: {

@@ -9,7 +9,7 @@ import type { DrawingPath, Paint } from '../drawing';
 import { drawPolygons, drawSegments } from '../paths';
 import type { Viewport } from '../viewport';
 
-const MAX_ARROWHEAD_LENGTH = 8;
+const MAX_ARROWHEAD_LENGTH_PT = 8;
 const ARROWHEAD_ASPECT_RATIO = 0.7;
 
 /** Draws the rectangle of each flight and the nosing of each tread. */
@@ -41,7 +41,7 @@ export function drawStairArrows(
     const middleMm = flight.widthMm / 2;
     const marginMm = Math.min(flight.treadRunMm / 2, flight.totalRunMm / 6);
     const tipMm = flight.totalRunMm - marginMm;
-    const headMm = Math.min(MAX_ARROWHEAD_LENGTH / viewport.scale, flight.treadRunMm / 2);
+    const headMm = Math.min(MAX_ARROWHEAD_LENGTH_PT / viewport.scale, flight.treadRunMm / 2);
     const halfWidthMm = headMm * ARROWHEAD_ASPECT_RATIO;
     return [
       getFlightPoint(flight, middleMm, marginMm),

@@ -1,5 +1,5 @@
+import { getNextEdge, getPreviousEdge } from '../../editor/adjacent-edges';
 import type { EditTarget } from '../../editor/hit-test';
-import { getAdjacentEdge } from '../../editor/outline-edits';
 import { getStairEdge } from '../../editor/stair-edits';
 import type { DeckDesign } from '../../engine/design/deck-design';
 import { isRegularShape } from '../../engine/design/templates';
@@ -20,9 +20,12 @@ export function formatDragLengths(design: DeckDesign, target: EditTarget, units:
     );
     return `${formatLengths(offsetMm, remainderMm)} to the corners`;
   }
-  if (isRegularShape(design.shape))
+  if (isRegularShape(design.shape)) {
     return `${formatLengths(getAcrossFlatsMm(design.vertices))} across`;
+  }
   const edges = getEdges(design.vertices);
-  const steps = target.type === 'edge' ? [-1, 1] : [-1, 0];
-  return `Edges ${formatLengths(...steps.map((step) => getAdjacentEdge(edges, edges[target.index], step).lengthMm))}`;
+  const edge = edges[target.index];
+  const incoming = getPreviousEdge(edges, edge);
+  const outgoing = target.type === 'edge' ? getNextEdge(edges, edge) : edge;
+  return `Edges ${formatLengths(incoming.lengthMm, outgoing.lengthMm)}`;
 }
