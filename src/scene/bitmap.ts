@@ -1,4 +1,5 @@
 export const CHANNEL_COUNT = 4;
+export const ALPHA_OFFSET = 3;
 const MAX_CHANNEL_VALUE = 255;
 
 /** RGBA pixels, bottom row first. */
@@ -21,7 +22,7 @@ export function setPixel(
   pixels[offset] = red * MAX_CHANNEL_VALUE;
   pixels[offset + 1] = green * MAX_CHANNEL_VALUE;
   pixels[offset + 2] = blue * MAX_CHANNEL_VALUE;
-  pixels[offset + 3] = MAX_CHANNEL_VALUE;
+  pixels[offset + ALPHA_OFFSET] = MAX_CHANNEL_VALUE;
 }
 
 /** Returns views of the rows in the order of an image file. */

@@ -90,7 +90,7 @@ test('a weak footing is red down to its depth', () => {
   expect(new Box3().setFromObject(mesh).min.y).toBe(-1000);
 });
 
-test('weak members show through the decking', () => {
+test('the weak overlay is drawn without a depth test', () => {
   const content = createTestContent();
   const overlay = getMesh(
     { ...content, weakMemberIds: new Set([content.model.members[0].id]) },

@@ -23,7 +23,7 @@ type Builders = Record<
 >;
 
 /** Wood reflects some light untinted. Without it, redwood resembles the red of a weak member. */
-const WOOD_SHEEN = { color: new Color('#c0c2a4'), weight: 0.16 };
+const WOOD_REFLECTION = { color: new Color('#c0c2a4'), weight: 0.16 };
 const FOOTING_SIDE_COUNT = 16;
 const POST_BASE = { heightMm: 75, thicknessMm: 3, color: new Color('#9aa0a4') };
 /** The shingles lie on the roof planes, and the ceiling is the underside of the sheathing. */
@@ -38,7 +38,7 @@ function isFinishMember({ category, type }: FramingMember): boolean {
 function addMembers(builders: Builders, { model, mode, weakMemberIds }: SceneContent): void {
   const { species, compositeColor } = model.design.properties;
   const colors = {
-    wood: new Color(SPECIES_COLORS[species]).lerp(WOOD_SHEEN.color, WOOD_SHEEN.weight),
+    wood: new Color(SPECIES_COLORS[species]).lerp(WOOD_REFLECTION.color, WOOD_REFLECTION.weight),
     composite: new Color(COMPOSITE_COLOR_VALUES[compositeColor]),
   };
   model.members.forEach((member, index) => {
@@ -95,8 +95,8 @@ function addRoofing(builders: Builders, { roofPlanes, design }: DeckModel): void
 }
 
 /**
- * Returns the weak members, and a translucent copy that shows through whatever covers them. The copy
- * is faint in framing mode, where it would make the sound members in front of it look weak.
+ * Returns the weak members, and a translucent copy without a depth test. The copy has a lower
+ * opacity in framing mode, where it would tint the passing members in front of it red.
  */
 function createWeakMeshes(
   builder: GeometryBuilder,

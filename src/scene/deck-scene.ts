@@ -55,7 +55,7 @@ export function buildDeckScene(
   const houseGroup = new Group();
   let houseDisplay: HouseDisplay | null = null;
 
-  lighting.aimLights(model, layout);
+  lighting.positionLights(model, layout);
   const scene = new Scene().add(
     lighting.group,
     createDeckGroup(content, materials),

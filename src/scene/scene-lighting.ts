@@ -59,7 +59,7 @@ function getShadowCasterPoints(model: DeckModel, layout: SceneLayout): Point3[] 
 }
 
 /** Points `light` from `azimuthRad`, and fits its shadow map to `casterPoints`. */
-function aimLight(
+function positionLight(
   light: DirectionalLight,
   settings: LightSettings,
   azimuthRad: number,
@@ -101,13 +101,13 @@ export class SceneLighting {
   );
 
   /** Positions the sun so that the house does not shade the deck. */
-  aimLights(model: DeckModel, layout: SceneLayout): void {
+  positionLights(model: DeckModel, layout: SceneLayout): void {
     const casterPoints = getShadowCasterPoints(model, layout);
     const convertAzimuth = (azimuthDeg: number): number =>
       layout.frontAzimuthRad + layout.sideSign * MathUtils.degToRad(azimuthDeg);
     const sunAzimuthDeg = layout.hasSideWall ? AZIMUTHS_DEG.sunWithSideWall : AZIMUTHS_DEG.sun;
-    aimLight(this.sun, SUN, convertAzimuth(sunAzimuthDeg), casterPoints);
-    aimLight(this.skyLight, SKY_LIGHT, convertAzimuth(AZIMUTHS_DEG.skyLight), casterPoints);
+    positionLight(this.sun, SUN, convertAzimuth(sunAzimuthDeg), casterPoints);
+    positionLight(this.skyLight, SKY_LIGHT, convertAzimuth(AZIMUTHS_DEG.skyLight), casterPoints);
   }
 
   invalidateShadows(): void {

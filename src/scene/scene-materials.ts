@@ -31,9 +31,9 @@ export type SceneMaterials = Record<MaterialName, Material>;
 const COLORS = {
   weak: '#dc241c',
   /** Keeps a weak member bright red in the shade. */
-  weakGlow: '#6e0a06',
+  weakEmissive: '#6e0a06',
   /** Light that the ground and the deck reflect onto paint. */
-  paintGlow: '#2e2d2b',
+  paintEmissive: '#2e2d2b',
   lawn: '#84a45a',
   mulch: '#7a5f4a',
 };
@@ -82,12 +82,12 @@ export function createSceneMaterials(textures: SceneTextures): SceneMaterials {
     weak: new MeshLambertMaterial({
       map: textures.wood,
       color: COLORS.weak,
-      emissive: COLORS.weakGlow,
+      emissive: COLORS.weakEmissive,
       transparent: true,
     }),
     weakOverlay: createOverlayMaterial(0.45),
     faintWeakOverlay: createOverlayMaterial(0.12),
-    paint: new MeshLambertMaterial({ vertexColors: true, emissive: COLORS.paintGlow }),
+    paint: new MeshLambertMaterial({ vertexColors: true, emissive: COLORS.paintEmissive }),
     glass: new MeshBasicMaterial({ map: textures.glass }),
     translucentWall: new MeshBasicMaterial({
       transparent: true,

@@ -27,7 +27,10 @@ test('one frame covers 17% of a motion', () => {
   const controller = runCommands();
   controller.applyCommand({ type: 'orbit', translation: { x: -100, y: 0 } });
   controller.advanceTime(16);
-  expect((controller.pose.azimuthRad - initialPose.azimuthRad) / 0.6).toBeCloseTo(0.17);
+  const totalRotationRad = 0.6;
+  expect((controller.pose.azimuthRad - initialPose.azimuthRad) / totalRotationRad).toBeCloseTo(
+    0.17,
+  );
 });
 
 test('a motion ends within one second', () => {
@@ -81,7 +84,7 @@ test('an orbit clears the preset', () => {
   expect(runCommands({ type: 'orbit', translation: { x: 10, y: 0 } }).preset).toBeNull();
 });
 
-test('a drag keeps the Top view a plan', () => {
+test('an orbit command keeps the Top view orthographic', () => {
   const { pose } = runCommands(
     { type: 'preset', preset: 'top' },
     { type: 'orbit', translation: { x: 30, y: -30 } },
@@ -89,7 +92,7 @@ test('a drag keeps the Top view a plan', () => {
   expect(isPlanPose(pose)).toBe(true);
 });
 
-test('a preset takes the shorter way around', () => {
+test('a preset rotates by at most 180 degrees', () => {
   const { pose } = runCommands(
     { type: 'orbit', translation: { x: -1000, y: 0 } },
     { type: 'preset', preset: 'front' },
@@ -103,7 +106,7 @@ test('fit undoes a zoom', () => {
   ).toEqual(initialPose);
 });
 
-test('a fitted camera moves back for a larger deck', () => {
+test('a fitted camera increases its distance for a larger deck', () => {
   const controller = runCommands();
   controller.setSubject(largerLayout, TABLET_SIZE);
   controller.advanceTime(Infinity);
@@ -117,14 +120,14 @@ test('a zoomed camera keeps its distance when the deck changes', () => {
   expect(controller.pose.distanceMm).toBe(initialPose.distanceMm / 2);
 });
 
-test('an orbited camera moves back for a larger deck', () => {
+test('an orbited camera increases its distance for a larger deck', () => {
   const controller = runCommands({ type: 'orbit', translation: { x: 10, y: 0 } });
   controller.setSubject(largerLayout, TABLET_SIZE);
   controller.advanceTime(Infinity);
   expect(controller.pose.distanceMm).toBeGreaterThan(initialPose.distanceMm);
 });
 
-test('an orbited camera stays at rest when the subject is unchanged', () => {
+test('an orbited camera does not move when the subject is unchanged', () => {
   const controller = runCommands({ type: 'orbit', translation: { x: 100, y: 0 } });
   controller.setSubject({ ...layout }, { ...TABLET_SIZE });
   expect(controller.isMoving).toBe(false);

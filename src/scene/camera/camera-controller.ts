@@ -62,10 +62,7 @@ export class CameraController {
   }
 
   applyCommand(command: CameraCommand): void {
-    if (command.type === 'preset') this.preset = command.preset;
-    if (command.type === 'orbit' && !isPlanPose(this.destination)) this.preset = null;
-    else this.isFitted = command.type === 'preset' || command.type === 'fit';
-    this.destination = constrainPose(this.getCommandPose(command), this.layout);
+    this.destination = constrainPose(this.runCommand(command), this.layout);
   }
 
   /** An `elapsedMs` of Infinity completes the motion. */
@@ -79,16 +76,28 @@ export class CameraController {
     this.pose = isSettled ? this.destination : constrainPose(pose, this.layout);
   }
 
-  private getCommandPose(command: CameraCommand): OrbitPose {
+  /** Updates `preset` and `isFitted`, and returns the unconstrained destination. */
+  private runCommand(command: CameraCommand): OrbitPose {
     switch (command.type) {
       case 'preset':
+        this.preset = command.preset;
+        return this.runCommand({ type: 'fit' });
       case 'fit':
+        this.isFitted = true;
         return this.getFittedPose();
       case 'orbit':
-        return this.getOrbitedPose(command.translation);
+        // A plan keeps its orientation, so a drag pans it.
+        if (isPlanPose(this.destination)) return this.runCommand({ ...command, type: 'pan' });
+        this.preset = null;
+        return rotatePose(this.destination, {
+          azimuthRad: -command.translation.x * ORBIT_RAD_PER_POINT,
+          elevationRad: command.translation.y * ORBIT_RAD_PER_POINT,
+        });
       case 'pan':
+        this.isFitted = false;
         return panPose(this.destination, command.translation, this.size);
       case 'zoom':
+        this.isFitted = false;
         return this.getZoomedPose(command.scale, command.focalPoint);
     }
   }
@@ -98,18 +107,9 @@ export class CameraController {
       ? getPresetOrientation(this.preset, this.layout)
       : this.destination;
     const pose = fitPose(orientation, this.layout, this.size);
-    // Whole turns are added so that the camera takes the shorter way around.
+    // Whole turns are added so that the camera rotates by at most 180 degrees.
     const turnCount = Math.round((this.pose.azimuthRad - pose.azimuthRad) / FULL_TURN_RAD);
     return { ...pose, azimuthRad: pose.azimuthRad + turnCount * FULL_TURN_RAD };
-  }
-
-  /** A plan keeps its orientation, so a drag pans it. */
-  private getOrbitedPose(translation: Point): OrbitPose {
-    if (isPlanPose(this.destination)) return panPose(this.destination, translation, this.size);
-    return rotatePose(this.destination, {
-      azimuthRad: -translation.x * ORBIT_RAD_PER_POINT,
-      elevationRad: translation.y * ORBIT_RAD_PER_POINT,
-    });
   }
 
   /** The point under `focalPoint`, at the depth of the target, keeps its screen position. */

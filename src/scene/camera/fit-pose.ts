@@ -15,11 +15,11 @@ import type { SceneLayout } from '../scene-layout';
 
 export type CameraPreset = 'corner' | 'front' | 'side' | 'top';
 
-/** `turnDeg` is measured from the front. */
+/** `azimuthOffsetDeg` is measured from the front. */
 const PERSPECTIVE_PRESETS = {
-  corner: { turnDeg: 33, elevationDeg: 20 },
-  front: { turnDeg: 0, elevationDeg: 8 },
-  side: { turnDeg: 86, elevationDeg: 8 },
+  corner: { azimuthOffsetDeg: 33, elevationDeg: 20 },
+  front: { azimuthOffsetDeg: 0, elevationDeg: 8 },
+  side: { azimuthOffsetDeg: 86, elevationDeg: 8 },
 };
 
 /** The part of the viewport that a fitted deck fills. Controls cover the top and the bottom. */
@@ -27,9 +27,9 @@ const FILL_FRACTIONS = { width: 0.9, height: 0.8 };
 
 export function getPresetOrientation(preset: CameraPreset, layout: SceneLayout): Orientation {
   if (preset === 'top') return { azimuthRad: 0, elevationRad: PLAN_ELEVATION_RAD };
-  const { turnDeg, elevationDeg } = PERSPECTIVE_PRESETS[preset];
+  const { azimuthOffsetDeg, elevationDeg } = PERSPECTIVE_PRESETS[preset];
   return {
-    azimuthRad: layout.frontAzimuthRad + layout.sideSign * MathUtils.degToRad(turnDeg),
+    azimuthRad: layout.frontAzimuthRad + layout.sideSign * MathUtils.degToRad(azimuthOffsetDeg),
     elevationRad: MathUtils.degToRad(elevationDeg),
   };
 }
@@ -47,14 +47,15 @@ export function fitPose(
   function fitAxis(axis: Point3, filledLength: number): { shiftMm: number; distanceMm: number } {
     const slope = filledLength / 2 / getFocalLength(size);
     const depthWeight = elevationRad === PLAN_ELEVATION_RAD ? 0 : slope;
-    const [positiveMm, negativeMm] = [1, -1].map((sign) =>
+    const getPlaneOffsetMm = (sign: number): number =>
       Math.max(
         ...offsets.map(
           (offset) =>
             sign * getDotProduct3(offset, axis) + depthWeight * getDotProduct3(offset, back),
         ),
-      ),
-    );
+      );
+    const positiveMm = getPlaneOffsetMm(1);
+    const negativeMm = getPlaneOffsetMm(-1);
     return {
       shiftMm: (positiveMm - negativeMm) / 2,
       distanceMm: (positiveMm + negativeMm) / (2 * slope),

@@ -22,11 +22,11 @@ export type Face = { points: Point3[]; normal: Point3; indexes: readonly number[
 export const QUAD_INDEXES = [0, 1, 2, 0, 2, 3];
 
 const X_AXIS: Point3 = { x: 1, y: 0, z: 0 };
-const MIN_LEVEL_NORMAL_Z = 0.9999;
+const MIN_VERTICAL_NORMAL_Z = 0.9999;
 
 /** Returns a horizontal unit vector that is perpendicular to `normal`. */
-export function getLevelTangent(normal: Point3): Point3 {
-  return Math.abs(normal.z) > MIN_LEVEL_NORMAL_Z
+export function getHorizontalTangent(normal: Point3): Point3 {
+  return Math.abs(normal.z) > MIN_VERTICAL_NORMAL_Z
     ? X_AXIS
     : normalizeVector3(getCrossProduct3(UP, normal));
 }
@@ -47,19 +47,19 @@ function getPolygonNormal(points: Point3[]): Point3 {
 /** Returns the triangles around point 0, or null when one of them would lie outside the polygon. */
 function triangulateFan(points: Point3[], normal: Point3): number[] | null {
   const indexes: number[] = [];
-  let previousSpoke = subtractPoints3(points[1], points[0]);
+  let previousDiagonal = subtractPoints3(points[1], points[0]);
   for (let index = 2; index < points.length; index++) {
-    const spoke = subtractPoints3(points[index], points[0]);
-    if (getDotProduct3(getCrossProduct3(previousSpoke, spoke), normal) < 0) return null;
+    const diagonal = subtractPoints3(points[index], points[0]);
+    if (getDotProduct3(getCrossProduct3(previousDiagonal, diagonal), normal) < 0) return null;
     indexes.push(0, index - 1, index);
-    previousSpoke = spoke;
+    previousDiagonal = diagonal;
   }
   return indexes;
 }
 
 /** Ear clipping, which handles any polygon but is several times slower than a fan. */
 function triangulateConcave(points: Point3[], normal: Point3): number[] {
-  const tangent = getLevelTangent(normal);
+  const tangent = getHorizontalTangent(normal);
   const bitangent = getCrossProduct3(normal, tangent);
   const contour = points.map(
     (point) => new Vector2(getDotProduct3(point, tangent), getDotProduct3(point, bitangent)),

@@ -8,7 +8,7 @@ import {
   type RGB,
 } from 'three';
 
-import { getLevelTangent, getPrismFaces, type Face } from './face';
+import { getHorizontalTangent, getPrismFaces, type Face } from './face';
 import { getCrossProduct3, UP } from './vector3';
 import type { Point3 } from '../../engine/geometry/point';
 import type { Prism } from '../../engine/members/member-prism';
@@ -29,9 +29,9 @@ const INITIAL_VERTEX_CAPACITY = 256;
 /** Saves computing a mapping for a material without a texture. */
 export const UNUSED_MAPPING: TextureMapping = { uAxis: UP, uOffset: 0, vAxis: UP, vOffset: 0 };
 
-/** Maps u to the level distance and v to the distance up the face, both in mm. */
+/** Maps u to the horizontal distance and v to the distance up the face, both in mm. */
 function createSurfaceMapping(normal: Point3): TextureMapping {
-  const uAxis = getLevelTangent(normal);
+  const uAxis = getHorizontalTangent(normal);
   return { uAxis, uOffset: 0, vAxis: getCrossProduct3(normal, uAxis), vOffset: 0 };
 }
 
@@ -101,9 +101,9 @@ export class GeometryBuilder {
   private allocateVertices(count: number): Float32Array {
     this.vertexCount += count;
     if (this.vertexCount * STRIDE > this.vertices.length) {
-      const grown = new Float32Array(2 * this.vertexCount * STRIDE);
-      grown.set(this.vertices);
-      this.vertices = grown;
+      const resized = new Float32Array(2 * this.vertexCount * STRIDE);
+      resized.set(this.vertices);
+      this.vertices = resized;
     }
     return this.vertices;
   }

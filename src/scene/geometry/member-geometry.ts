@@ -1,6 +1,6 @@
 import { MathUtils, type RGB } from 'three';
 
-import { getLevelTangent, getPrismFaces, type Face } from './face';
+import { getHorizontalTangent, getPrismFaces, type Face } from './face';
 import type { GeometryBuilder, TextureMapping } from './geometry-builder';
 import {
   getCrossProduct3,
@@ -26,7 +26,9 @@ const MIN_END_FACE_COSINE = 0.999;
 /** Fits one strip of the texture across `face`, so that its eased edges are on the face's edges. */
 function createGrainMapping({ points, normal }: Face, grain: Grain): TextureMapping {
   const isEndFace = Math.abs(getDotProduct3(normal, grain.direction)) > MIN_END_FACE_COSINE;
-  const across = isEndFace ? getLevelTangent(normal) : getCrossProduct3(normal, grain.direction);
+  const across = isEndFace
+    ? getHorizontalTangent(normal)
+    : getCrossProduct3(normal, grain.direction);
   let min = Infinity;
   let max = -Infinity;
   const { x: acrossX, y: acrossY, z: acrossZ } = across;

@@ -17,7 +17,7 @@ export type HouseDisplay = 'solid' | 'plan' | 'translucent';
 /** The points for which `dot(point, normal) <= offset`. */
 type HalfSpace = { normal: Point3; offset: number };
 
-/** The corners of the deck are tested this far inside, so that a hidden sliver is tolerated. */
+/** Occlusion is tested this far inside each corner, so the house may hide a narrow strip. */
 const SAMPLE_INSET_MM = 450;
 
 /** Returns the convex solid of `wing`: its walls and its hip roof. */

@@ -1,9 +1,10 @@
 import type { RGB } from 'three';
 
 import { HOUSE_COLORS, type HouseLevels } from './house-style';
-import { expandInterval, splitInterval, type WallArea } from './wall-openings';
+import type { WallArea } from './wall-openings';
 import { createCenteredInterval } from '../../engine/geometry/centered-interval';
 import { createEdgeRectangle, getEdgePoint } from '../../engine/geometry/edge-coordinates';
+import { expandInterval, getIntervalCenter, splitInterval } from '../../engine/geometry/interval';
 import { createPoint3 } from '../../engine/geometry/point';
 import type { Edge } from '../../engine/geometry/polygon';
 import { createFace, createVerticalPrism, type Face } from '../geometry/face';
@@ -15,6 +16,7 @@ type WallContext = { wall: Edge; paint: GeometryBuilder; glass: GeometryBuilder 
 
 /** `depthMm` is the distance that a part projects from the wall. */
 type Molding = { widthMm: number; depthMm: number };
+type PaneGrid = { columnCount: number; rowCount: number };
 
 const CASING: Molding = { widthMm: 90, depthMm: 32 };
 const SILL: Molding = { widthMm: 45, depthMm: 65 };
@@ -25,6 +27,8 @@ const MUNTIN: Molding = { widthMm: 16, depthMm: 14 };
 const SHUTTER: Molding = { widthMm: 330, depthMm: 24 };
 const CORNER_BOARD: Molding = { widthMm: 110, depthMm: 22 };
 const FRIEZE: Molding = { widthMm: 160, depthMm: 16 };
+const WINDOW_PANES: PaneGrid = { columnCount: 2, rowCount: 1 };
+const DOOR_PANES: PaneGrid = { columnCount: 2, rowCount: 4 };
 const DOOR_HANDLE = { widthMm: 26, depthMm: 60, heights: { min: 900, max: 1090 } };
 const DOOR_LEAF = { maxWidthMm: 1000, gapMm: 3 };
 const LAMP = { offsetMm: 290, centerHeightMm: 1780, widthMm: 90, heightMm: 170, depthMm: 95 };
@@ -83,8 +87,7 @@ function addFrame(
 function addMuntins(
   context: WallContext,
   { along, heights }: WallArea,
-  columnCount: number,
-  rowCount: number,
+  { columnCount, rowCount }: PaneGrid,
 ): void {
   for (const { min } of splitInterval(along, columnCount).slice(1)) {
     addBox(
@@ -124,11 +127,11 @@ export function addWindow(context: WallContext, area: WallArea): void {
     SILL.depthMm,
   );
   const meetingRailHeights = createCenteredInterval(
-    (area.heights.min + area.heights.max) / 2,
+    getIntervalCenter(area.heights),
     MEETING_RAIL.widthMm,
   );
   addBox(context, { along: area.along, heights: meetingRailHeights }, MEETING_RAIL.depthMm);
-  addMuntins(context, area, 2, 1);
+  addMuntins(context, area, WINDOW_PANES);
   for (const min of [casing.along.min - SHUTTER.widthMm, casing.along.max]) {
     const along = { min, max: min + SHUTTER.widthMm };
     addBox(context, { along, heights: area.heights }, SHUTTER.depthMm, HOUSE_COLORS.shutter);
@@ -145,7 +148,7 @@ function addLamp(context: WallContext, alongMm: number, floorMm: number): void {
   addFrame(context, expandArea(lens, LAMP_FRAME.widthMm), LAMP_FRAME, HOUSE_COLORS.metal);
 }
 
-/** Adds a glazed door with a lamp on each side that has room for one. */
+/** Adds a glazed door and, where the wall is long enough, a lamp on each side. */
 export function addDoor(context: WallContext, area: WallArea): void {
   const floorMm = area.heights.min;
   const casing = expandArea(area, CASING.widthMm);
@@ -165,7 +168,7 @@ export function addDoor(context: WallContext, area: WallArea): void {
   const leafCount = Math.ceil((area.along.max - area.along.min) / DOOR_LEAF.maxWidthMm);
   splitInterval(opening.along, leafCount).forEach((along, leafIndex) => {
     const leaf = expandArea({ along, heights: opening.heights }, -DOOR_LEAF.gapMm);
-    addMuntins(context, addFrame(context, leaf, DOOR_STILE), 2, 4);
+    addMuntins(context, addFrame(context, leaf, DOOR_STILE), DOOR_PANES);
     const handleMm =
       leafIndex === 0 ? along.max - DOOR_STILE.widthMm / 2 : along.min + DOOR_STILE.widthMm / 2;
     const handle = {

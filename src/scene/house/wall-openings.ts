@@ -2,6 +2,7 @@ import { STORY_HEIGHT_MM, type HouseLevels } from './house-style';
 import { createCenteredInterval } from '../../engine/geometry/centered-interval';
 import type { Interval } from '../../engine/geometry/clipping';
 import { projectOntoEdge } from '../../engine/geometry/edge-coordinates';
+import { expandInterval, getIntervalCenter, splitInterval } from '../../engine/geometry/interval';
 import { interpolatePoints } from '../../engine/geometry/point';
 import type { Edge } from '../../engine/geometry/polygon';
 import { getDistanceToSegment } from '../../engine/geometry/segment';
@@ -25,18 +26,6 @@ const END_MARGIN_MM = 250;
 /** The length of wall that a window with shutters needs, and the length that it gets by default. */
 const WINDOW_BAY_MM = { min: 1700, preferred: 2700 };
 
-export function expandInterval({ min, max }: Interval, marginMm: number): Interval {
-  return { min: min - marginMm, max: max + marginMm };
-}
-
-export function splitInterval({ min, max }: Interval, partCount: number): Interval[] {
-  const lengthMm = (max - min) / partCount;
-  return Array.from({ length: partCount }, (_, index) => ({
-    min: min + index * lengthMm,
-    max: min + (index + 1) * lengthMm,
-  }));
-}
-
 function isEdgeOnWall({ start, end }: Edge, wall: Edge): boolean {
   return getDistanceToSegment(interpolatePoints(start, end, 0.5), wall) < TOLERANCE_MM;
 }
@@ -46,9 +35,9 @@ function layoutDoor(wall: Edge, doorEdge: Edge, floorMm: number): WallArea | nul
     (candidateMm) => candidateMm + 2 * END_MARGIN_MM <= doorEdge.lengthMm,
   );
   if (widthMm === undefined || !isEdgeOnWall(doorEdge, wall)) return null;
-  const { min, max } = projectOntoEdge(wall, [doorEdge.start, doorEdge.end]);
+  const centerMm = getIntervalCenter(projectOntoEdge(wall, [doorEdge.start, doorEdge.end]));
   return {
-    along: createCenteredInterval((min + max) / 2, widthMm),
+    along: createCenteredInterval(centerMm, widthMm),
     heights: { min: floorMm, max: floorMm + HEAD_HEIGHT_MM },
   };
 }
@@ -62,7 +51,7 @@ function layoutWindowColumns(wall: Edge, obstacles: Interval[]): Interval[] {
     .flatMap((free) =>
       splitInterval(free, Math.max(1, Math.floor((free.max - free.min) / WINDOW_BAY_MM.preferred))),
     )
-    .map(({ min, max }) => createCenteredInterval((min + max) / 2, WINDOW_WIDTH_MM));
+    .map((bay) => createCenteredInterval(getIntervalCenter(bay), WINDOW_WIDTH_MM));
 }
 
 /** The door is in the middle of `doorEdge`. Each story below the deck has windows too. */

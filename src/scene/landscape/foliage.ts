@@ -2,7 +2,7 @@ import memoize from 'memoize-one';
 import { Color, InstancedMesh, MathUtils, Object3D, type Material } from 'three';
 
 import type { Point3 } from '../../engine/geometry/point';
-import { getLevelTangent, QUAD_INDEXES } from '../geometry/face';
+import { getHorizontalTangent, QUAD_INDEXES } from '../geometry/face';
 import { GeometryBuilder } from '../geometry/geometry-builder';
 import {
   convertToWorld,
@@ -14,7 +14,7 @@ import {
   scaleVector3,
   UP,
 } from '../geometry/vector3';
-import { sampleRange } from '../sample-range';
+import { sampleRange, setRandomSeed } from '../seeded-random';
 
 /** The crown of a tree or a shrub: an ellipsoid of leaves. */
 export type Crown = { center: Point3; radiusMm: number; halfHeightMm: number; color: string };
@@ -26,6 +26,7 @@ const CARD = { countPerLobe: 22, size: 0.46, normalBend: 0.5 };
 const CARD_INDEXES = [...QUAD_INDEXES, ...[...QUAD_INDEXES].reverse()];
 /** Leaves are darker toward the bottom of the crown, where less light reaches. */
 const BRIGHTNESS_RANGE = { min: 0.45, max: 1.25 };
+const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
 
 function createRandomDirection(): Point3 {
   return createDirection3(
@@ -38,7 +39,7 @@ function addCard(builder: GeometryBuilder, lobeCenter: Point3): void {
   const outward = createRandomDirection();
   const center = movePoint3(lobeCenter, outward, LOBE.radius);
   const planeNormal = normalizeVector3(movePoint3(outward, createRandomDirection(), 1));
-  const tangent = getLevelTangent(planeNormal);
+  const tangent = getHorizontalTangent(planeNormal);
   const bitangent = getCrossProduct3(planeNormal, tangent);
   const origin = movePoint3(movePoint3(center, tangent, -CARD.size / 2), bitangent, -CARD.size / 2);
   const adjacent = movePoint3(origin, tangent, CARD.size);
@@ -76,11 +77,11 @@ function addCard(builder: GeometryBuilder, lobeCenter: Point3): void {
 /** Every crown is an instance of this one, whose radius is 1. */
 const getUnitCrown = memoize((): GeometryBuilder => {
   const builder = new GeometryBuilder();
-  MathUtils.seededRandom(1);
+  setRandomSeed(1);
   for (let lobeIndex = 0; lobeIndex < LOBE.count; lobeIndex++) {
     // A Fibonacci spiral spreads the lobes evenly.
     const direction = createDirection3(
-      lobeIndex * Math.PI * (3 - Math.sqrt(5)),
+      lobeIndex * GOLDEN_ANGLE_RAD,
       Math.asin((2 * lobeIndex + 1) / LOBE.count - 1),
     );
     const lobeCenter = scaleVector3(direction, sampleRange(LOBE.distance));

@@ -6,7 +6,7 @@ import { createMesh } from '../geometry/create-mesh';
 import { createFace } from '../geometry/face';
 import { GeometryBuilder } from '../geometry/geometry-builder';
 import { convertToWorld, createDirection3, movePoint3, UP } from '../geometry/vector3';
-import { sampleRange } from '../sample-range';
+import { sampleRange, setRandomSeed } from '../seeded-random';
 import { LAWN_LEVEL_MM, MAX_CAMERA_DISTANCE_RATIO, type SceneLayout } from '../scene-layout';
 import type { SceneMaterials } from '../scene-materials';
 
@@ -14,8 +14,8 @@ const MIN_YARD_RADIUS_MM = 34_000;
 /** The camera's target stays within one deck radius, and the crowns need another. */
 const YARD_RADIUS_RATIO = MAX_CAMERA_DISTANCE_RATIO + 2;
 
-/** All lengths below are multiples of the yard's radius. */
-const SKY_RADIUS = 3;
+/** SKY_RADIUS_RATIO, and the lengths in FOG and TREE_RINGS, are multiples of the yard's radius. */
+const SKY_RADIUS_RATIO = 3;
 const FOG = { color: '#d3e2ea', near: 0.7, far: 5 };
 const TREE_RINGS = [
   { count: 64, distance: 1, crownRadius: 0.075, heightRatio: 0.65, centerHeightRatio: 0.3 },
@@ -32,7 +32,7 @@ function getYardRadiusMm({ radiusMm }: SceneLayout): number {
 
 /** Returns an upper limit for the distance from the camera to the sky. */
 export function getViewDistanceMm(layout: SceneLayout): number {
-  return getYardRadiusMm(layout) * (SKY_RADIUS + 1);
+  return getYardRadiusMm(layout) * (SKY_RADIUS_RATIO + 1);
 }
 
 export function createFog(layout: SceneLayout): Fog {
@@ -41,7 +41,7 @@ export function createFog(layout: SceneLayout): Fog {
 }
 
 function layoutTrees(origin: Point3, yardRadiusMm: number): Crown[] {
-  MathUtils.seededRandom(1);
+  setRandomSeed(1);
   return TREE_RINGS.flatMap(({ count, distance, crownRadius, heightRatio, centerHeightRatio }) =>
     Array.from({ length: count }, (_, index) => {
       const azimuthRad = (2 * Math.PI * (index + MathUtils.seededRandom() / 2)) / count;
@@ -63,11 +63,11 @@ function layoutTrees(origin: Point3, yardRadiusMm: number): Crown[] {
 
 function createLawn(origin: Point3, radiusMm: number, material: Material): Mesh {
   const builder = new GeometryBuilder();
-  const getRimPoint = (index: number): Point3 =>
+  const getPerimeterPoint = (index: number): Point3 =>
     movePoint3(origin, createDirection3((2 * Math.PI * index) / SKY_SEGMENT_COUNT, 0), radiusMm);
   for (let index = 0; index < SKY_SEGMENT_COUNT; index++) {
     builder.addFace(
-      createFace([origin, getRimPoint(index), getRimPoint(index + 1)], UP),
+      createFace([origin, getPerimeterPoint(index), getPerimeterPoint(index + 1)], UP),
       new Color(),
     );
   }
@@ -95,9 +95,9 @@ export function createLandscapeGroup(layout: SceneLayout, materials: SceneMateri
   const origin = createPoint3(layout.center, LAWN_LEVEL_MM);
   const yardRadiusMm = getYardRadiusMm(layout);
   const group = new Group().add(
-    createLawn(origin, SKY_RADIUS * yardRadiusMm, materials.lawn),
+    createLawn(origin, SKY_RADIUS_RATIO * yardRadiusMm, materials.lawn),
     createFoliageMesh('trees', layoutTrees(origin, yardRadiusMm), materials.foliage),
-    createSky(origin, SKY_RADIUS * yardRadiusMm, materials.sky),
+    createSky(origin, SKY_RADIUS_RATIO * yardRadiusMm, materials.sky),
   );
   // Drawn after the deck and the house, so that the depth test skips the pixels that they cover.
   group.renderOrder = 1;

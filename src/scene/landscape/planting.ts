@@ -5,14 +5,14 @@ import type { DeckModel } from '../../engine/deck-model';
 import type { Interval } from '../../engine/geometry/clipping';
 import { doesPolygonOverlapConvex } from '../../engine/geometry/convex';
 import { createEdgeRectangle, getEdgePoint } from '../../engine/geometry/edge-coordinates';
+import { expandInterval, getIntervalCenter, splitInterval } from '../../engine/geometry/interval';
 import { createPoint3, type Point } from '../../engine/geometry/point';
 import type { Edge } from '../../engine/geometry/polygon';
 import { createMesh } from '../geometry/create-mesh';
 import { createFace } from '../geometry/face';
 import { GeometryBuilder } from '../geometry/geometry-builder';
 import { UP } from '../geometry/vector3';
-import { expandInterval, splitInterval } from '../house/wall-openings';
-import { sampleRange } from '../sample-range';
+import { sampleRange } from '../seeded-random';
 import { LAWN_LEVEL_MM } from '../scene-layout';
 import type { SceneMaterials } from '../scene-materials';
 
@@ -24,6 +24,8 @@ const PLOT_SIZE_MM = 1050;
 const CLEARANCE_MM = 120;
 const MULCH_LEVEL_MM = LAWN_LEVEL_MM / 2;
 const SHRUB_RADIUS_RANGE_MM = { min: 420, max: 540 };
+/** A shrub's center is this many radii above grade, so its underside is hidden. */
+const SHRUB_CENTER_HEIGHT_RATIO = 2 / 3;
 const SHRUB_COLORS = ['#5f8a3c', '#7a9c45', '#4c7a40'];
 
 /** The last interval is beyond the end of the wall, where the bed turns the corner. */
@@ -49,7 +51,7 @@ function layoutPlots({ design, stairFlights }: DeckModel, walls: Edge[]): Plot[]
       })
       .map((along) => ({
         outline: createEdgeRectangle(wall, along, { min: 0, max: PLOT_SIZE_MM }),
-        center: getEdgePoint(wall, (along.min + along.max) / 2, PLOT_SIZE_MM / 2),
+        center: getEdgePoint(wall, getIntervalCenter(along), PLOT_SIZE_MM / 2),
       })),
   );
 }
@@ -57,7 +59,7 @@ function layoutPlots({ design, stairFlights }: DeckModel, walls: Edge[]): Plot[]
 function createShrub({ center }: Plot, index: number): Crown {
   const radiusMm = sampleRange(SHRUB_RADIUS_RANGE_MM, index);
   return {
-    center: createPoint3(center, (2 * radiusMm) / 3),
+    center: createPoint3(center, radiusMm * SHRUB_CENTER_HEIGHT_RATIO),
     radiusMm,
     halfHeightMm: radiusMm,
     color: SHRUB_COLORS[index % SHRUB_COLORS.length],

@@ -34,13 +34,23 @@ test('a frame with every mesh and both shadow maps has at most 40 draw calls', (
   expect(gl.countDrawCalls()).toBeLessThanOrEqual(40);
 });
 
-test('a camera move uploads no geometry and renders no shadow map', () => {
-  const { gl, renderer } = createRenderer();
-  const content = createTestContent();
-  renderer.presentFrame(createFrame(content), 'draft');
-  gl.calls.length = 0;
-  renderer.presentFrame(createFrame(content, 'front'), 'draft');
-  expect([gl.countCalls('bufferData'), gl.countDrawCalls()]).toEqual([0, 14]);
+describe('a camera move', () => {
+  function renderCameraMove() {
+    const { gl, renderer } = createRenderer();
+    const content = createTestContent();
+    renderer.presentFrame(createFrame(content), 'draft');
+    gl.calls.length = 0;
+    renderer.presentFrame(createFrame(content, 'front'), 'draft');
+    return gl;
+  }
+
+  test('uploads no geometry', () => {
+    expect(renderCameraMove().countCalls('bufferData')).toBe(0);
+  });
+
+  test('makes 14 draw calls, none of them for a shadow map', () => {
+    expect(renderCameraMove().countDrawCalls()).toBe(14);
+  });
 });
 
 test('new content releases the geometry of the previous content', () => {

@@ -1,7 +1,7 @@
 import { DepthTexture, SRGBColorSpace, WebGLRenderer, WebGLRenderTarget } from 'three';
 
 import { ResolvePass, type SceneImage } from './resolve-pass';
-import { CHANNEL_COUNT, createBitmap, type Bitmap } from '../bitmap';
+import { ALPHA_OFFSET, createBitmap, type Bitmap } from '../bitmap';
 import type { OrbitPose, Size } from '../camera/orbit-pose';
 import { buildDeckScene, createSceneResources, type DeckScene } from '../deck-scene';
 import type { SceneContent } from '../scene-content';
@@ -60,7 +60,7 @@ export class SceneRenderer {
     this.renderer = createWebGlRenderer(context);
   }
 
-  /** expo-gl's own `isContextLost` is always false, but a destroyed context answers no query. */
+  /** expo-gl's own `isContextLost` is always false, but a destroyed context returns no parameter. */
   isContextLost(): boolean {
     return !this.context.getParameter(this.context.VERSION);
   }
@@ -91,7 +91,7 @@ export class SceneRenderer {
     );
     output.dispose();
     // GL does not throw when a read fails. A rendered pixel is opaque, and an unread one is not.
-    if (bitmap.pixels[CHANNEL_COUNT - 1] === 0) {
+    if (bitmap.pixels[ALPHA_OFFSET] === 0) {
       throw new Error(`readPixels returned no image for ${width} x ${height} pixels`);
     }
     return bitmap;

@@ -45,11 +45,15 @@ test('a content change renders one frame', () => {
   expect(countRemainingFrames(gl)).toBe(1);
 });
 
-test('a preset is animated, and rendering then stops', () => {
+test('a preset is animated over more than 20 frames', () => {
   const { viewer, gl } = startViewer();
   viewer.moveCamera({ type: 'preset', preset: 'side' });
+  expect(countRemainingFrames(gl)).toBeGreaterThan(20);
+});
+
+test('rendering stops within one second of a preset', () => {
+  startViewer().viewer.moveCamera({ type: 'preset', preset: 'side' });
   jest.advanceTimersByTime(1000);
-  expect(gl.countCalls('endFrameEXP')).toBeGreaterThan(20);
   expect(jest.getTimerCount()).toBe(0);
 });
 

@@ -10,7 +10,7 @@ import { createSceneLayout } from '../scene-layout';
 
 export type ViewerInputs = {
   content: SceneContent;
-  /** The size of the view in points. expo-gl never updates `drawingBufferWidth`. */
+  /** The size of the view in points, above 0. expo-gl never updates `drawingBufferWidth`. */
   size: Size;
   pixelRatio: number;
   /** Nothing is rendered while false. */
@@ -27,8 +27,8 @@ export type ViewerListeners = {
 /** The final frame follows the last draft after this delay, so a slow drag renders only drafts. */
 const FINAL_FRAME_DELAY_MS = 120;
 const NOMINAL_FRAME_TIME_MS = 16;
-/** The longer side of a snapshot, in pixels. */
-const SNAPSHOT_LENGTH = 1920;
+/** The longer side of a snapshot. */
+const SNAPSHOT_LENGTH_PX = 1920;
 
 /** An interactive view of a deck. It renders only when its inputs or its camera change. */
 export class SceneViewer {
@@ -90,7 +90,7 @@ export class SceneViewer {
     if (!this.renderer || !this.view)
       throw new Error('captureSnapshot requires a GL context and inputs');
     const { content, size } = this.view.inputs;
-    const scale = SNAPSHOT_LENGTH / Math.max(size.width, size.height);
+    const scale = SNAPSHOT_LENGTH_PX / Math.max(size.width, size.height);
     return this.renderer.captureFrame({
       content,
       pose: this.view.camera.pose,

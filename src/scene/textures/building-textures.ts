@@ -10,10 +10,10 @@ const SHINGLES = {
   courseHeight: 8,
   tabWidth: 16,
   tabDarkness: 0.34,
-  gritDarkness: 0.16,
+  granuleDarkness: 0.16,
   jointBrightness: 0.55,
 };
-const SPECKLE = { size: 64, patchDarkness: 0.08, gritDarkness: 0.16 };
+const CONCRETE = { size: 64, patchDarkness: 0.08, granuleDarkness: 0.16 };
 const GLASS = { size: 64, treeColor: new Color('#1f2f33'), skyColor: new Color('#8fb0c9') };
 
 /** Fractions of the pane's height. */
@@ -40,16 +40,17 @@ export function createSidingBitmap(): Bitmap {
 export function createShingleBitmap(): Bitmap {
   const { size, courseHeight, tabWidth } = SHINGLES;
   const bitmap = createBitmap(size, size);
-  const grit = createNoise(bitmap, { columnCount: size / 2, rowCount: size / 2, seed: 6 });
+  const granules = createNoise(bitmap, { columnCount: size / 2, rowCount: size / 2, seed: 6 });
   for (let y = 0; y < size; y++) {
     const courseIndex = Math.floor(y / courseHeight);
-    const joint = (y + 1) % courseHeight === 0 ? SHINGLES.jointBrightness : 1;
+    const rowBrightness = (y + 1) % courseHeight === 0 ? SHINGLES.jointBrightness : 1;
     for (let tabX = 0; tabX < size; tabX += tabWidth) {
       const tabBrightness =
         1 - MathUtils.seededRandom(courseIndex * size + tabX) * SHINGLES.tabDarkness;
       for (let x = tabX; x < tabX + tabWidth; x++) {
         const index = y * size + ((x + (courseIndex * tabWidth) / 2) % size);
-        const brightness = joint * (tabBrightness - grit[index] * SHINGLES.gritDarkness);
+        const brightness =
+          rowBrightness * (tabBrightness - granules[index] * SHINGLES.granuleDarkness);
         setPixel(bitmap, index, brightness, brightness, brightness);
       }
     }
@@ -58,10 +59,10 @@ export function createShingleBitmap(): Bitmap {
 }
 
 export function createConcreteBitmap(): Bitmap {
-  const bitmap = createBitmap(SPECKLE.size, SPECKLE.size);
+  const bitmap = createBitmap(CONCRETE.size, CONCRETE.size);
   createNoise(bitmap, { columnCount: 5, rowCount: 5, seed: 7 }).forEach((patch, index) => {
     const brightness =
-      1 - patch * SPECKLE.patchDarkness - MathUtils.seededRandom() * SPECKLE.gritDarkness;
+      1 - patch * CONCRETE.patchDarkness - MathUtils.seededRandom() * CONCRETE.granuleDarkness;
     setPixel(bitmap, index, brightness, brightness, brightness);
   });
   return bitmap;

@@ -1,9 +1,10 @@
 import { Color, MathUtils } from 'three';
 
 import { createNoise } from './noise';
-import { CHANNEL_COUNT, createBitmap, setPixel, type Bitmap } from '../bitmap';
-import { sampleRange } from '../sample-range';
+import { ALPHA_OFFSET, CHANNEL_COUNT, createBitmap, setPixel, type Bitmap } from '../bitmap';
+import { sampleRange } from '../seeded-random';
 
+/** The sizes and lengths in this file are in pixels. */
 const GRASS = {
   size: 256,
   bladeCount: 9000,
@@ -18,6 +19,7 @@ const LEAVES = {
   count: 75,
   length: 17,
   halfWidth: 4.5,
+  margin: 2,
   backgroundValue: 150,
   brightness: { min: 0.45, max: 1 },
   shadedHalfBrightness: 0.82,
@@ -31,11 +33,11 @@ const SKY = {
   horizonColor: new Color('#dcebf5'),
   zenithColor: new Color('#4f93dc'),
   hazeExponent: 7,
-  wispWeight: 0.28,
+  fineNoiseWeight: 0.28,
   cloudDensity: { min: 0.52, max: 0.85 },
 };
 
-/** Short strokes over a mottled ground. Its color makes it a lawn or bark mulch. */
+/** Short strokes over value noise. The material's color makes it a lawn or bark mulch. */
 export function createGrassBitmap(): Bitmap {
   const { size, bladeCount, bladeLength } = GRASS;
   const bitmap = createBitmap(size, size);
@@ -66,12 +68,12 @@ export function createLeafBitmap(): Bitmap {
   const bitmap = createBitmap(size, size);
   // Filtering blends the color of transparent pixels into the leaves, so it must not be black.
   bitmap.pixels.fill(LEAVES.backgroundValue);
-  for (let offset = CHANNEL_COUNT - 1; offset < bitmap.pixels.length; offset += CHANNEL_COUNT)
+  for (let offset = ALPHA_OFFSET; offset < bitmap.pixels.length; offset += CHANNEL_COUNT)
     bitmap.pixels[offset] = 0;
 
   for (let leafIndex = 0; leafIndex < count; leafIndex++) {
     const bearingRad = MathUtils.seededRandom(leafIndex) * 2 * Math.PI;
-    const distance = Math.sqrt(MathUtils.seededRandom()) * (size / 2 - length - 2);
+    const distance = Math.sqrt(MathUtils.seededRandom()) * (size / 2 - length - LEAVES.margin);
     const stemX = size / 2 + Math.cos(bearingRad) * distance;
     const stemY = size / 2 + Math.sin(bearingRad) * distance;
     const angleRad = bearingRad + sampleRange(LEAVES.twistRad);
@@ -95,15 +97,15 @@ export function createLeafBitmap(): Bitmap {
 export function createSkyBitmap(): Bitmap {
   const { width, height } = SKY;
   const bitmap = createBitmap(width, height);
-  const banks = createNoise(bitmap, { columnCount: 18, rowCount: 17, seed: 11 });
-  const wisps = createNoise(bitmap, { columnCount: 70, rowCount: 48, seed: 12 });
+  const coarseNoise = createNoise(bitmap, { columnCount: 18, rowCount: 17, seed: 11 });
+  const fineNoise = createNoise(bitmap, { columnCount: 70, rowCount: 48, seed: 12 });
   for (let y = 0; y < height; y++) {
     const elevationFraction = y / (height - 1);
     const { r, g, b } = SKY.zenithColor
       .clone()
       .lerp(SKY.horizonColor, (1 - elevationFraction) ** SKY.hazeExponent);
     for (let index = y * width; index < (y + 1) * width; index++) {
-      const density = MathUtils.lerp(banks[index], wisps[index], SKY.wispWeight);
+      const density = MathUtils.lerp(coarseNoise[index], fineNoise[index], SKY.fineNoiseWeight);
       const cloud =
         MathUtils.smoothstep(density, SKY.cloudDensity.min, SKY.cloudDensity.max) *
         (1 - elevationFraction) ** 2;

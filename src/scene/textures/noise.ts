@@ -1,6 +1,7 @@
 import { MathUtils } from 'three';
 
 import type { Bitmap } from '../bitmap';
+import { setRandomSeed } from '../seeded-random';
 
 /** The number of noise cells along each axis of a bitmap. */
 type NoiseGrid = { columnCount: number; rowCount: number; seed: number };
@@ -18,12 +19,12 @@ function createNoiseRow(width: number, columnCount: number): Float32Array {
   return row;
 }
 
-/** Returns tileable value noise from 0 to 1 for each pixel of `bitmap`. */
+/** Returns tileable value noise from 0 to 1 for each pixel. It seeds the random sequence. */
 export function createNoise(
   { width, height }: Bitmap,
   { columnCount, rowCount, seed }: NoiseGrid,
 ): Float32Array {
-  MathUtils.seededRandom(seed);
+  setRandomSeed(seed);
   const rows = Array.from({ length: rowCount }, () => createNoiseRow(width, columnCount));
   const noise = new Float32Array(width * height);
   for (let y = 0; y < height; y++) {
