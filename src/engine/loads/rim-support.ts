@@ -40,6 +40,7 @@ export function isRimSupported(rim: FramingMember, { beams, joists }: LoadPath):
   return (
     beams.some(
       (beam) =>
+        beam.plies[0].type === 'beam' &&
         isNearRimLine(beam.start) &&
         isNearRimLine(beam.end) &&
         getSegmentGap(rim, beam) <= MAX_BEAM_DISTANCE_MM,

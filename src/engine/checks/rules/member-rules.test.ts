@@ -1,4 +1,4 @@
-import { createOutlineDesign } from '../../../../test/fixtures/finish-fixtures';
+import { createOutlineDesign, filterMembers } from '../../../../test/fixtures/finish-fixtures';
 import {
   checkRule,
   convertToMm,
@@ -80,6 +80,13 @@ describe('member_unsupported', () => {
     const rim = { ...joists[0].member, start: { x: 0, y: 0, z: 0 }, end: { x: 40, y: 3048, z: 0 } };
 
     expect(isRimSupported(rim, { ...framing.loadPath, beams: [], joists })).toBe(false);
+  });
+
+  test('a stair header beside a rim does not support that rim', () => {
+    const [rim] = filterMembers(framing.members, 'rim');
+    const headers = framing.loadPath.beams.filter(({ plies }) => plies[0].type === 'stair_header');
+
+    expect(isRimSupported(rim, { ...framing.loadPath, beams: headers, joists: [] })).toBe(false);
   });
 
   test('removing the footing of a post fails', () => {
