@@ -11,8 +11,8 @@ const SORT_PRECISION_MM = 1e-6;
 export function getExtent(points: readonly Point[], axis: Point): Interval {
   let min = Infinity;
   let max = -Infinity;
-  for (const point of points) {
-    const position = point.x * axis.x + point.y * axis.y;
+  for (let index = 0; index < points.length; index++) {
+    const position = points[index].x * axis.x + points[index].y * axis.y;
     if (position < min) min = position;
     if (position > max) max = position;
   }

@@ -1,5 +1,9 @@
 import type { Interval } from './clipping';
 
+export function createInterval(min: number, length: number): Interval {
+  return { min, max: min + length };
+}
+
 /** A negative `margin` shrinks the interval. */
 export function expandInterval({ min, max }: Interval, margin: number): Interval {
   return { min: min - margin, max: max + margin };

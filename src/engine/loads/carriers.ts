@@ -75,6 +75,8 @@ function groupPly(groups: PlyGroup[], member: FramingMember): void {
   for (let index = groups.length - 1; index >= 0; index--) {
     const group = groups[index];
     if (Math.abs(getCrossProduct(direction, group.direction)) > PARALLEL_SINE) continue;
+    const distanceMm = getCrossProduct(group.direction, member.start) - group.plies[0].offsetMm;
+    if (Math.abs(distanceMm) > group.plies.length * (member.widthMm + TOLERANCE_MM)) continue;
     const ply = createPly(member, group.direction);
     if (group.plies.some((other) => doPliesTouch(ply, other))) {
       group.plies.push(ply);
