@@ -1,37 +1,8 @@
+import { createBox, getBoxCorners } from './boxes';
 import type { AreaStyle, DimensionSide, FigureDimension, FigureShape, LineStyle } from './figure';
 import { getBounds, type Bounds } from '../engine/geometry/bounds';
 import type { Interval } from '../engine/geometry/clipping';
 import type { Point } from '../engine/geometry/point';
-
-export function createInterval(min: number, length: number): Interval {
-  return { min, max: min + length };
-}
-
-export function expandInterval({ min, max }: Interval, margin: number): Interval {
-  return { min: min - margin, max: max + margin };
-}
-
-export function getIntervalCenter({ min, max }: Interval): number {
-  return (min + max) / 2;
-}
-
-export function createBox(x: Interval, y: Interval): Bounds {
-  return { minX: x.min, minY: y.min, maxX: x.max, maxY: y.max };
-}
-
-/** A negative `margin` shrinks the box. */
-export function expandBox({ minX, minY, maxX, maxY }: Bounds, margin: number): Bounds {
-  return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
-}
-
-export function getBoxCorners({ minX, minY, maxX, maxY }: Bounds): Point[] {
-  return [
-    { x: minX, y: minY },
-    { x: maxX, y: minY },
-    { x: maxX, y: maxY },
-    { x: minX, y: maxY },
-  ];
-}
 
 export function createBoxShape(style: AreaStyle, ...boxes: Bounds[]): FigureShape {
   return { style, polygons: boxes.map(getBoxCorners) };

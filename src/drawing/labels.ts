@@ -1,8 +1,9 @@
 import type { Label, LabelStyle, ViewPoint } from './drawing';
+import { createTextMeasurer, type CharacterGroup } from './text-width';
 import type { Bounds } from '../engine/geometry/bounds';
 
 /** Advance widths of Inter SemiBold in em, rounded up. */
-const CHARACTER_GROUPS: [characters: string, widthEm: number][] = [
+const CHARACTER_GROUPS: CharacterGroup[] = [
   [' ijlI', 0.28],
   ["'.,:", 0.33],
   ['/frt()', 0.4],
@@ -12,21 +13,13 @@ const CHARACTER_GROUPS: [characters: string, widthEm: number][] = [
   ['mwMW%', 1.02],
 ];
 const DEFAULT_WIDTH_EM = 0.66;
-const WIDTHS_EM = new Map(
-  CHARACTER_GROUPS.flatMap(([characters, widthEm]) =>
-    [...characters].map((character) => [character, widthEm] as const),
-  ),
-);
+const measureWidthEm = createTextMeasurer(CHARACTER_GROUPS, DEFAULT_WIDTH_EM);
 
 /** Minimum distance between a label and an obstacle. */
 const LABEL_CLEARANCE_PT = 2;
 
 export function estimateTextWidth(text: string, fontSize: number): number {
-  let widthEm = 0;
-  for (let index = 0; index < text.length; index++) {
-    widthEm += WIDTHS_EM.get(text[index]) ?? DEFAULT_WIDTH_EM;
-  }
-  return widthEm * fontSize;
+  return measureWidthEm(text) * fontSize;
 }
 
 export function createLabel(text: string, center: ViewPoint, style: LabelStyle): Label {
@@ -52,6 +45,11 @@ export function getLabelBounds({
     maxX: center.x + width / 2,
     maxY: center.y + height / 2,
   };
+}
+
+/** Returns half the size of the box of `label`, measured along the unit vector `axis`. */
+export function getHalfExtent({ width, height }: Label, axis: ViewPoint): number {
+  return (Math.abs(axis.x) * width + Math.abs(axis.y) * height) / 2;
 }
 
 /** Records the occupied boxes of one drawing, so that earlier labels take precedence. */

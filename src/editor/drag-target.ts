@@ -1,4 +1,3 @@
-import { getPreviousEdge } from './adjacent-edges';
 import type { EditResult } from './edit-result';
 import type { EditTarget } from './hit-test';
 import { getOutlineCenter, moveEdge, moveVertex, scaleOutline } from './outline-edits';
@@ -13,6 +12,7 @@ import {
 import { getStairEdge, moveStair } from './stair-edits';
 import type { DeckDesign } from '../engine/design/deck-design';
 import { isRegularShape } from '../engine/design/templates';
+import { getPreviousEdge } from '../engine/geometry/adjacent-edges';
 import { intersectLines } from '../engine/geometry/line';
 import {
   getDotProduct,

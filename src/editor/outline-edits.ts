@@ -1,4 +1,3 @@
-import { getNextEdge, getPreviousEdge } from './adjacent-edges';
 import type { EditError, EditResult } from './edit-result';
 import { fitStairsToEdges, getStairCenterMm } from './stair-edits';
 import type { DeckDesign, Stair } from '../engine/design/deck-design';
@@ -6,6 +5,7 @@ import { MIN_EDGE_LENGTH_MM } from '../engine/design/limits';
 import { isRegularShape } from '../engine/design/templates';
 import { updateProperties } from '../engine/design/update-properties';
 import { validateOutline } from '../engine/design/validate-outline';
+import { getNextEdge, getPreviousEdge } from '../engine/geometry/adjacent-edges';
 import { getBounds, getBoundsCenter } from '../engine/geometry/bounds';
 import { getEdgePoint, projectOntoEdge } from '../engine/geometry/edge-coordinates';
 import {

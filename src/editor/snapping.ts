@@ -1,4 +1,4 @@
-import { getNextEdge, getPreviousEdge } from './adjacent-edges';
+import { getNextEdge, getPreviousEdge } from '../engine/geometry/adjacent-edges';
 import { getEdgePoint } from '../engine/geometry/edge-coordinates';
 import {
   getLinePoint,

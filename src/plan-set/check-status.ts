@@ -13,8 +13,8 @@ const STATUS_ADVICE: Record<CheckStatus, string> = {
   warn: 'Read the check summary before you build.',
   fail: 'This deck failed its structural check. Do not build it as drawn.',
 };
-const BANNER_PADDING = 8;
-const BANNER_BAR_WIDTH = 4;
+const BANNER_PADDING_PT = 8;
+const BANNER_BAR_WIDTH_PT = 4;
 
 export function describeCheckStatus(report: CheckReport | null): StatusDescription {
   if (!report) {
@@ -34,19 +34,19 @@ export function describeCheckStatus(report: CheckReport | null): StatusDescripti
 
 export function createStatusBanner(report: CheckReport | null, width: number): Block {
   const { title, message, color } = describeCheckStatus(report);
-  const textOffset = BANNER_BAR_WIDTH + BANNER_PADDING;
-  const textWidth = width - textOffset - BANNER_PADDING;
+  const textOffset = BANNER_BAR_WIDTH_PT + BANNER_PADDING_PT;
+  const textWidth = width - textOffset - BANNER_PADDING_PT;
   const text = stackBlocks([
     createParagraph(title, { ...TEXT_STYLES.heading, color }, textWidth),
     createParagraph(message, TEXT_STYLES.body, textWidth),
   ]);
-  const height = text.height + 2 * BANNER_PADDING;
+  const height = text.height + 2 * BANNER_PADDING_PT;
   return {
     height,
     draw: (origin) => [
       drawBoxes([createFrame(origin, width, height)], { fill: COLORS.shade }),
-      drawBoxes([createFrame(origin, BANNER_BAR_WIDTH, height)], { fill: color }),
-      ...text.draw({ x: origin.x + textOffset, y: origin.y + BANNER_PADDING }),
+      drawBoxes([createFrame(origin, BANNER_BAR_WIDTH_PT, height)], { fill: color }),
+      ...text.draw({ x: origin.x + textOffset, y: origin.y + BANNER_PADDING_PT }),
     ],
   };
 }

@@ -59,8 +59,9 @@ describe('sheets', () => {
   });
 
   test('every sheet states a check that is not current', () => {
-    for (const { svg } of buildPlanSet({ ...straight.input, report: null }).sheets)
+    for (const { svg } of buildPlanSet({ ...straight.input, report: null }).sheets) {
       expect(readTextLines(svg)).toContain('Check not current');
+    }
   });
 
   test.each([

@@ -57,7 +57,7 @@ test('the sheets of a random design have no layout defect', async () => {
   await fc.assert(
     fc.property(designArbitrary, fc.constantFrom('imperial', 'metric'), (design, units) => {
       const defects = renderAllSvgs(createPlanSetInput(design, { units })).flatMap((svg) => [
-        ...(svg.match(/NaN|Infinity|undefined/) ?? []),
+        ...(svg.match(/NaN|Infinity|undefined|null/) ?? []),
         ...findOverlappingTexts(svg),
         ...findElementsOutside(svg, getBorderFrame(units)),
       ]);

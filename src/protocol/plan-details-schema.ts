@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-const textSchema = z.string().trim().max(120, 'Use 120 characters or fewer');
+const MAX_TEXT_LENGTH = 120;
+
+const textSchema = z
+  .string()
+  .trim()
+  .max(MAX_TEXT_LENGTH, `Use ${MAX_TEXT_LENGTH} characters or fewer`);
 
 /** 2,000 ft, which the smallest standard scale fits on a sheet. */
 export const MAX_LOT_SIZE_MM = 609_600;
@@ -9,9 +14,9 @@ const lotSchema = z.object({
   widthMm: z.number().positive().max(MAX_LOT_SIZE_MM),
   depthMm: z.number().positive().max(MAX_LOT_SIZE_MM),
   /** Distance from the left lot line to the minimum x of the outline. */
-  leftSetbackMm: z.number().min(0),
+  leftSetbackMm: z.number().min(0).max(MAX_LOT_SIZE_MM),
   /** Distance from the maximum y of the outline to the rear lot line. */
-  rearSetbackMm: z.number().min(0),
+  rearSetbackMm: z.number().min(0).max(MAX_LOT_SIZE_MM),
 });
 
 export const planDetailsSchema = z.object({

@@ -11,8 +11,8 @@ import type { SceneMaterials } from './scene-materials';
 import type { DeckModel } from '../engine/deck-model';
 import { COMPOSITE_COLOR_VALUES, SPECIES_COLORS } from '../engine/design/material-colors';
 import type { Footing } from '../engine/framing/framing';
+import { createCirclePoints } from '../engine/geometry/circle-points';
 import { offsetVertices } from '../engine/geometry/edge-coordinates';
-import { movePoint, rotatePoint } from '../engine/geometry/point';
 import type { FramingMember } from '../engine/members/member';
 import { getMemberFootprint, type Prism } from '../engine/members/member-prism';
 import { LANDING_THICKNESS_MM } from '../engine/stairs/stair-dimensions';
@@ -50,10 +50,7 @@ function addMembers(builders: Builders, { model, mode, weakMemberIds }: SceneCon
 }
 
 function createFootingPrism({ center, diameterMm, depthMm, topMm }: Footing): Prism {
-  const outline = Array.from({ length: FOOTING_SIDE_COUNT }, (_, index) => {
-    const direction = rotatePoint({ x: 1, y: 0 }, (2 * Math.PI * index) / FOOTING_SIDE_COUNT);
-    return movePoint(center, direction, diameterMm / 2);
-  });
+  const outline = createCirclePoints(center, diameterMm / 2, FOOTING_SIDE_COUNT);
   return createVerticalPrism(outline, { min: -depthMm, max: topMm });
 }
 

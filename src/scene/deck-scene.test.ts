@@ -24,8 +24,9 @@ test('every design builds without a DOM into finite vertices and a finite camera
       );
       const invalidNames = camera.matrixWorld.elements.includes(NaN) ? ['camera'] : [];
       scene.traverse((object) => {
-        if (object instanceof Mesh && object.geometry.attributes.position.array.includes(NaN))
+        if (object instanceof Mesh && object.geometry.attributes.position.array.includes(NaN)) {
           invalidNames.push(object.name);
+        }
       });
       expect(invalidNames).toEqual([]);
     }),

@@ -3,23 +3,19 @@ import type { DeckModel } from '../../engine/deck-model';
 import type { DeckProperties } from '../../engine/design/deck-design';
 import { getFlushHeights, getJoistTopMm } from '../../engine/framing/levels';
 import type { Bounds } from '../../engine/geometry/bounds';
+import { createCirclePoints } from '../../engine/geometry/circle-points';
 import type { Interval } from '../../engine/geometry/clipping';
-import { movePoint, rotatePoint, type Point } from '../../engine/geometry/point';
+import { createInterval, expandInterval } from '../../engine/geometry/interval';
+import type { Point } from '../../engine/geometry/point';
 import type { DeckLists } from '../../engine/materials/deck-lists';
 import {
   DECKING_GAP_MM,
   DECKING_WIDTH_MM,
   FRAMING_THICKNESS_MM,
 } from '../../engine/members/lumber';
+import { createBox, getBoxCorners } from '../boxes';
 import type { AreaStyle, Callout, FigureShape } from '../figure';
-import {
-  createBox,
-  createBoxShape,
-  createInterval,
-  createPolyline,
-  expandInterval,
-  getBoxCorners,
-} from '../figure-shapes';
+import { createBoxShape, createPolyline } from '../figure-shapes';
 
 export type DetailContext = { model: DeckModel; lists: DeckLists };
 
@@ -47,8 +43,12 @@ export function getBoxAnchor({ minX, minY, maxX, maxY }: Bounds, heightFraction 
 
 /** Returns lumber in cross-section, which drafting convention marks with its diagonals. */
 export function createCutLumber(style: AreaStyle, box: Bounds): FigureShape[] {
-  const [a, b, c, d] = getBoxCorners(box);
-  return [createBoxShape(style, box), createPolyline('thin', a, c), createPolyline('thin', b, d)];
+  const [bottomLeft, bottomRight, topRight, topLeft] = getBoxCorners(box);
+  return [
+    createBoxShape(style, box),
+    createPolyline('thin', bottomLeft, topRight),
+    createPolyline('thin', bottomRight, topLeft),
+  ];
 }
 
 export function createCutBeam(beam: Bounds, plyCount: number): FigureShape[] {
@@ -102,11 +102,8 @@ export function createFastener(head: Point, tipXMm: number): FigureShape[] {
 }
 
 export function createFastenerHeads(centers: readonly Point[]): FigureShape {
-  const directions = Array.from({ length: BOLT_HEAD_SIDE_COUNT }, (_, index) =>
-    rotatePoint({ x: 1, y: 0 }, (2 * Math.PI * index) / BOLT_HEAD_SIDE_COUNT),
-  );
   const polygons = centers.map((center) =>
-    directions.map((direction) => movePoint(center, direction, WASHER_RADIUS_MM)),
+    createCirclePoints(center, WASHER_RADIUS_MM, BOLT_HEAD_SIDE_COUNT),
   );
   return { style: 'steel', polygons };
 }

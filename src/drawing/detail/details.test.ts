@@ -1,6 +1,6 @@
 import { createGuardDetails } from './guard-details';
 import { createLedgerDetails } from './ledger-details';
-import { createPostDetails } from './post-detail';
+import { createPostDetails } from './post-details';
 import { createStairDetails } from './stair-details';
 import { createSizedDesign } from '../../../test/fixtures/plan-set-fixtures';
 import { buildDeckModel } from '../../engine/deck-model';
@@ -73,10 +73,15 @@ test('the stair detail has the rise and run of the deck', () => {
   );
 });
 
-test('a tall post is drawn shortened, with its true dimension', () => {
+test('a tall post is drawn shortened', () => {
   const [figure] = createPostDetails(createContext({ heightMm: 3657.6 }));
   expect(getShapeBounds(figure.shapes).maxY).toBeLessThan(1500);
-  expect(readFigureText([figure])).toContain(`12'-0"`);
+});
+
+test('a shortened post keeps its true dimension', () => {
+  expect(readFigureText(createPostDetails(createContext({ heightMm: 3657.6 })))).toContain(
+    `12'-0"`,
+  );
 });
 
 test.each([

@@ -15,6 +15,7 @@ import { getFlushHeights } from '../../engine/framing/levels';
 import type { Bounds } from '../../engine/geometry/bounds';
 import { createCenteredInterval } from '../../engine/geometry/centered-interval';
 import type { Interval } from '../../engine/geometry/clipping';
+import { createInterval, expandInterval } from '../../engine/geometry/interval';
 import { getGuardHeights } from '../../engine/guards/deck-guards';
 import {
   BALUSTER_WIDTH_MM,
@@ -30,14 +31,9 @@ import {
 import { FRAMING_THICKNESS_MM } from '../../engine/members/lumber';
 import { formatLength, formatShortLength } from '../../engine/units/format';
 import { MM_PER_INCH } from '../../engine/units/units';
+import { createBox } from '../boxes';
 import type { Figure } from '../figure';
-import {
-  createBox,
-  createBoxShape,
-  createDimension,
-  createInterval,
-  expandInterval,
-} from '../figure-shapes';
+import { createBoxShape, createDimension } from '../figure-shapes';
 import { formatMemberSizes, hasGuard } from '../part-descriptions';
 
 type PostBase = Pick<Figure, 'shapes' | 'callouts'>;

@@ -12,22 +12,20 @@ import {
 } from './detail-parts';
 import { createCenteredInterval } from '../../engine/geometry/centered-interval';
 import type { Interval } from '../../engine/geometry/clipping';
+import { createInterval, expandInterval, getIntervalCenter } from '../../engine/geometry/interval';
 import { groupItems } from '../../engine/materials/collections';
 import { HARDWARE_SIZES } from '../../engine/materials/hardware-context';
 import { FRAMING_THICKNESS_MM, LUMBER_SECTIONS } from '../../engine/members/lumber';
 import { getMaxLedgerFastenerSpacingMm } from '../../engine/tables/ledger-limits';
 import { formatLength, formatShortLength } from '../../engine/units/format';
 import { MM_PER_INCH } from '../../engine/units/units';
+import { createBox } from '../boxes';
 import type { Figure, FigureShape } from '../figure';
 import {
-  createBox,
   createBoxShape,
   createDimension,
   createHorizontalLine,
-  createInterval,
   createPolyline,
-  expandInterval,
-  getIntervalCenter,
 } from '../figure-shapes';
 import { describeDecking, describeJoists, formatMemberSizes } from '../part-descriptions';
 

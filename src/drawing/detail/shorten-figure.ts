@@ -1,11 +1,26 @@
+import type { Bounds } from '../../engine/geometry/bounds';
 import { clampValue } from '../../engine/geometry/clamp-value';
 import type { Interval } from '../../engine/geometry/clipping';
+import type { Point } from '../../engine/geometry/point';
 import type { Figure } from '../figure';
 import { createPolyline, getShapeBounds } from '../figure-shapes';
 import { transformFigure } from '../transform-figure';
 
 const ZIGZAG_SIZE_MM = 28;
 const BREAK_GAP_MM = 20;
+/** The break is drawn this far below the cut, at which the leaders into the removed range end. */
+const BREAK_OFFSET_MM = 60;
+
+function createBreakLine({ minX, maxX }: Bounds, y: number): Point[] {
+  return [
+    { x: minX, y },
+    { x: -ZIGZAG_SIZE_MM, y },
+    { x: -ZIGZAG_SIZE_MM / 2, y: y + ZIGZAG_SIZE_MM },
+    { x: ZIGZAG_SIZE_MM / 2, y: y - ZIGZAG_SIZE_MM },
+    { x: ZIGZAG_SIZE_MM, y },
+    { x: maxX, y },
+  ];
+}
 
 /** Removes the middle of `heights` so that `maxLengthMm` remains, and draws a break line there. */
 export function shortenFigure(figure: Figure, heights: Interval, maxLengthMm: number): Figure {
@@ -17,19 +32,9 @@ export function shortenFigure(figure: Figure, heights: Interval, maxLengthMm: nu
     y: y - clampValue(y - breakMm, 0, removedMm),
   }));
 
-  const { minX, maxX } = getShapeBounds(figure.shapes);
-  // The break is drawn below `breakMm`, where the leaders into the removed range end.
-  const [upperLine, lowerLine] = [3, 4].map((gapCount) => {
-    const y = breakMm - gapCount * BREAK_GAP_MM;
-    return [
-      { x: minX, y },
-      { x: -ZIGZAG_SIZE_MM, y },
-      { x: -ZIGZAG_SIZE_MM / 2, y: y + ZIGZAG_SIZE_MM },
-      { x: ZIGZAG_SIZE_MM / 2, y: y - ZIGZAG_SIZE_MM },
-      { x: ZIGZAG_SIZE_MM, y },
-      { x: maxX, y },
-    ];
-  });
+  const bounds = getShapeBounds(figure.shapes);
+  const upperLine = createBreakLine(bounds, breakMm - BREAK_OFFSET_MM);
+  const lowerLine = createBreakLine(bounds, breakMm - BREAK_OFFSET_MM - BREAK_GAP_MM);
   return {
     ...shortened,
     shapes: [

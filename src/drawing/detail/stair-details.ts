@@ -10,6 +10,7 @@ import {
 } from './detail-parts';
 import type { DeckModel } from '../../engine/deck-model';
 import { clipPolygonToConvex } from '../../engine/geometry/convex';
+import { createInterval } from '../../engine/geometry/interval';
 import { getOffset, getStation, type Line } from '../../engine/geometry/line';
 import { interpolatePoints, type Point } from '../../engine/geometry/point';
 import {
@@ -28,6 +29,7 @@ import type { StairFlight } from '../../engine/stairs/stair-flight';
 import { layoutStringers } from '../../engine/stairs/stair-framing';
 import { formatExactLength, formatShortLength } from '../../engine/units/format';
 import { TOLERANCE_MM } from '../../engine/units/units';
+import { createBox, getBoxCorners } from '../boxes';
 import { createFaceCallouts } from '../elevation/face-callouts';
 import {
   mergeFaces,
@@ -37,15 +39,7 @@ import {
   type Face,
 } from '../elevation/projection';
 import type { Figure } from '../figure';
-import {
-  createBox,
-  createBoxShape,
-  createDimension,
-  createGround,
-  createInterval,
-  getBoxCorners,
-  getShapeBounds,
-} from '../figure-shapes';
+import { createBoxShape, createDimension, createGround, getShapeBounds } from '../figure-shapes';
 import { describeLanding, describeSteps, formatMemberSizes } from '../part-descriptions';
 
 const VISIBLE_DECK_RANGE_MM = { min: -2 * DECKING_WIDTH_MM, max: 0 };

@@ -26,7 +26,7 @@ function createPost(y: number): FramingMember {
   };
 }
 
-test('a post that is square to the view projects to its front face', () => {
+test('a post that is aligned with the view projects to its front face', () => {
   const faces = projectMembers([createPost(200)], FRONT_AXIS);
   expect(faces.map(({ polygon, offsetMm }) => ({ ...getBounds(polygon), offsetMm }))).toEqual([
     { minX: 450, maxX: 550, minY: 0, maxY: 1000, offsetMm: 250 },

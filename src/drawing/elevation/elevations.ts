@@ -11,6 +11,7 @@ import {
 import type { DeckModel } from '../../engine/deck-model';
 import { formatBeamSize, formatLumberSize } from '../../engine/design/labels';
 import type { Interval } from '../../engine/geometry/clipping';
+import { expandInterval } from '../../engine/geometry/interval';
 import { getOffset, getStation, type Line } from '../../engine/geometry/line';
 import {
   getDotProduct,
@@ -24,15 +25,9 @@ import { GUARD_HEIGHT_MM } from '../../engine/guards/guard-dimensions';
 import { sumItems } from '../../engine/materials/collections';
 import { formatExactLength } from '../../engine/units/format';
 import type { Units } from '../../engine/units/units';
+import { createBox } from '../boxes';
 import type { Callout, Figure, FigureDimension, FigureShape } from '../figure';
-import {
-  createBox,
-  createBoxShape,
-  createDimension,
-  createGround,
-  expandInterval,
-  getShapeBounds,
-} from '../figure-shapes';
+import { createBoxShape, createDimension, createGround, getShapeBounds } from '../figure-shapes';
 import {
   describeDecking,
   describeGuard,

@@ -1,9 +1,9 @@
 import type { Face, PartType } from './projection';
 import { getBounds, getBoundsCenter } from '../../engine/geometry/bounds';
 import { clipLineToPolygon } from '../../engine/geometry/clipping';
+import { getIntervalCenter } from '../../engine/geometry/interval';
 import type { Point } from '../../engine/geometry/point';
 import type { Callout } from '../figure';
-import { getIntervalCenter } from '../figure-shapes';
 
 /** A leader ends at most this far from the right end of a long face. */
 const MAX_ANCHOR_INSET_MM = 450;

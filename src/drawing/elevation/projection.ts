@@ -3,6 +3,7 @@
  * viewer's right; the viewer is on the side of positive offsets.
  */
 import type { Footing } from '../../engine/framing/framing';
+import { getAreaVector } from '../../engine/geometry/area-vector';
 import { getBounds } from '../../engine/geometry/bounds';
 import { createCenteredInterval } from '../../engine/geometry/centered-interval';
 import { getOffset, getStation, type Line } from '../../engine/geometry/line';
@@ -12,8 +13,8 @@ import { getMemberPrism, type Prism } from '../../engine/members/member-prism';
 import { LANDING_THICKNESS_MM } from '../../engine/stairs/stair-dimensions';
 import type { StairFlight } from '../../engine/stairs/stair-flight';
 import { TOLERANCE_MM } from '../../engine/units/units';
+import { createBox, getBoxCorners } from '../boxes';
 import type { AreaStyle, FigureShape } from '../figure';
-import { createBox, getBoxCorners } from '../figure-shapes';
 
 export type PartType = MemberType | 'footing' | 'landing';
 
@@ -37,18 +38,7 @@ export function projectPoint3(point: Point3, axis: Line): Point3 {
   return { x: getStation(axis, point), y: point.z, z: getOffset(axis, point) };
 }
 
-/** Returns the normal of a planar polygon, with the polygon's area as its length (Newell's method). */
-function getAreaVector(polygon: readonly Point3[]): Point3 {
-  const vector = { x: 0, y: 0, z: 0 };
-  polygon.forEach((a, index) => {
-    const b = polygon[(index + 1) % polygon.length];
-    vector.x += ((a.y - b.y) * (a.z + b.z)) / 2;
-    vector.y += ((a.z - b.z) * (a.x + b.x)) / 2;
-    vector.z += ((a.x - b.x) * (a.y + b.y)) / 2;
-  });
-  return vector;
-}
-
+/** Returns the projected faces of `prism` that point toward the viewer. */
 function getFrontPolygons(prism: Prism, axis: Line): Point3[][] {
   const base = prism.base.map((point) => projectPoint3(point, axis));
   const sweep = projectPoint3(prism.extrusion, {
@@ -126,9 +116,9 @@ export function mergeFaces(sortedFaces: readonly Face[]): FigureShape[] {
   const layers: { style: AreaStyle; polygons: Point[][]; offsetMm: number }[] = [];
   for (const { style, polygon, offsetMm } of sortedFaces) {
     const layer = layers.at(-1);
-    if (layer?.style === style && offsetMm - layer.offsetMm < TOLERANCE_MM)
+    if (layer?.style === style && offsetMm - layer.offsetMm < TOLERANCE_MM) {
       layer.polygons.push(polygon);
-    else layers.push({ style, polygons: [polygon], offsetMm });
+    } else layers.push({ style, polygons: [polygon], offsetMm });
   }
   return layers;
 }

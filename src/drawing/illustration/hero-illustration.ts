@@ -10,6 +10,7 @@ import {
 } from './isometric';
 import { createPlatformLayers } from './platform-layers';
 import { SPECIES_COLORS } from '../../engine/design/material-colors';
+import { createCirclePoints } from '../../engine/geometry/circle-points';
 import {
   createPoint3,
   getDistance,
@@ -49,16 +50,6 @@ const SHRUBS = [
   { x: 7000, y: -300, z: 260, radiusMm: 380 },
   { x: -700, y: 4100, z: 340, radiusMm: 480 },
 ];
-
-function createCircle(center: Point, radiusMm: number): Point[] {
-  return Array.from({ length: CIRCLE_POINT_COUNT }, (_, index) => {
-    const angleRad = (2 * Math.PI * index) / CIRCLE_POINT_COUNT;
-    return {
-      x: center.x + radiusMm * Math.cos(angleRad),
-      y: center.y + radiusMm * Math.sin(angleRad),
-    };
-  });
-}
 
 /** Returns evenly spaced vertical lines from `start` to `end`, both included. */
 function createVerticalLines(start: Point3, end: Point3, maxSpacingMm: number): Point[][] {
@@ -128,11 +119,16 @@ export function createHeroIllustration(colors: HeroColors): Illustration {
   return createIllustration([
     {
       color: colors.lawn,
-      paths: [projectHorizontalPath(createCircle(LAWN.center, LAWN.radiusMm), 0)],
+      paths: [
+        projectHorizontalPath(
+          createCirclePoints(LAWN.center, LAWN.radiusMm, CIRCLE_POINT_COUNT),
+          0,
+        ),
+      ],
     },
     ...SHRUBS.map((shrub, index) => ({
       color: shadeColor(colors.foliage, index % 2 === 0 ? 0.12 : 0),
-      paths: [createCircle(projectPoint(shrub), shrub.radiusMm)],
+      paths: [createCirclePoints(projectPoint(shrub), shrub.radiusMm, CIRCLE_POINT_COUNT)],
     })),
     ...createPlatformLayers({
       vertices: OUTLINE,

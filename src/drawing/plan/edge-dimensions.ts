@@ -14,7 +14,7 @@ import { formatExactLength } from '../../engine/units/format';
 import type { Units } from '../../engine/units/units';
 import type { DimensionLine } from '../dimension-lines';
 import type { Label, LabelStyle } from '../drawing';
-import { createLabel, getLabelBounds, type LabelLayout } from '../labels';
+import { createLabel, getHalfExtent, getLabelBounds, type LabelLayout } from '../labels';
 import { convertToView, type FitItem, type Viewport } from '../viewport';
 
 export type EdgeDimension = DimensionLine & { edgeIndex: number; label: Label };
@@ -35,11 +35,6 @@ export type EdgeDimensionOptions = {
 const ORIGIN: Point = { x: 0, y: 0 };
 /** Positions of a label along its line, in order of preference. */
 const LABEL_FRACTIONS = [0.5, 0.3, 0.7];
-
-/** Returns half the size of the box of `label`, measured along the unit vector `axis`. */
-export function getHalfExtent({ width, height }: Label, axis: Point): number {
-  return (Math.abs(axis.x) * width + Math.abs(axis.y) * height) / 2;
-}
 
 function doesLabelCrossBorder(label: Label, borders: { edge: Edge; bounds: Bounds }[]): boolean {
   const { minX, minY, maxX, maxY } = getLabelBounds(label);

@@ -18,6 +18,10 @@ function getHouseEdges({ design, edges }: PlanModel): Edge[] {
   return design.houseEdgeIndexes.map((edgeIndex) => edges[edgeIndex]);
 }
 
+export function getHouseEdgeEnds(model: PlanModel): Point[] {
+  return getHouseEdges(model).flatMap(({ start, end }) => [start, end]);
+}
+
 export function findLongestHouseEdge(model: PlanModel): Edge | undefined {
   return getHouseEdges(model).sort((a, b) => b.lengthMm - a.lengthMm)[0];
 }

@@ -13,8 +13,8 @@ import type { Segment } from '../../engine/geometry/segment';
 import { LAYOUT_SPACINGS_MM } from '../../engine/members/lumber';
 import { formatExactLength, formatShortLength } from '../../engine/units/format';
 import { TOLERANCE_MM, type Units } from '../../engine/units/units';
+import { getBoxCorners } from '../boxes';
 import type { Label, LabelStyle, ViewPoint } from '../drawing';
-import { getBoxCorners } from '../figure-shapes';
 import { createLabel, getLabelBounds, type LabelLayout } from '../labels';
 import {
   convertToPlan,

@@ -1,8 +1,8 @@
-import { getNextEdge, getPreviousEdge } from '../../editor/adjacent-edges';
 import type { EditTarget } from '../../editor/hit-test';
 import { getStairEdge } from '../../editor/stair-edits';
 import type { DeckDesign } from '../../engine/design/deck-design';
 import { isRegularShape } from '../../engine/design/templates';
+import { getNextEdge, getPreviousEdge } from '../../engine/geometry/adjacent-edges';
 import { getEdges } from '../../engine/geometry/polygon';
 import { getAcrossFlatsMm } from '../../engine/geometry/regular-polygon';
 import { formatExactLength } from '../../engine/units/format';

@@ -1,13 +1,12 @@
+import { expandBox, getWidth } from '../../drawing/boxes';
 import {
   drawDimensionLines,
   drawExtensionLines,
   type DimensionLine,
 } from '../../drawing/dimension-lines';
 import type { Label, LabelStyle, ViewPoint } from '../../drawing/drawing';
-import { expandBox } from '../../drawing/figure-shapes';
-import { createLabel, getLabelBounds, LabelLayout } from '../../drawing/labels';
+import { createLabel, getHalfExtent, getLabelBounds, LabelLayout } from '../../drawing/labels';
 import { drawSegments } from '../../drawing/paths';
-import { getHalfExtent } from '../../drawing/plan/edge-dimensions';
 import { convertToView, IDENTITY_VIEWPORT, type Viewport } from '../../drawing/viewport';
 import { getBounds, getBoundsCenter, type Bounds } from '../../engine/geometry/bounds';
 import {
@@ -19,8 +18,8 @@ import {
   type Point,
 } from '../../engine/geometry/point';
 import type { Segment } from '../../engine/geometry/segment';
-import { drawBoxes, drawText, getWidth, type SheetElement } from '../page/sheet-element';
-import { COLORS, MIN_FONT_SIZE, PAINTS, TEXT_STYLES } from '../page/sheet-theme';
+import { drawBoxes, drawText, type SheetElement } from '../page/sheet-element';
+import { COLORS, MIN_FONT_SIZE_PT, PAINTS, TEXT_STYLES } from '../page/sheet-theme';
 
 type TagOptions = {
   style: LabelStyle;
@@ -40,7 +39,7 @@ export const LABEL_STYLES = {
   edge: { ...PLAIN_LABEL, fontSize: 8.5, fill: COLORS.paper, paddingX: 1.5, paddingY: 1.5 },
   mark: {
     ...PLAIN_LABEL,
-    fontSize: MIN_FONT_SIZE,
+    fontSize: MIN_FONT_SIZE_PT,
     fill: COLORS.paper,
     stroke: COLORS.ink,
     paddingX: 2,
@@ -49,11 +48,11 @@ export const LABEL_STYLES = {
 } satisfies Record<string, LabelStyle>;
 
 /** A layout keeps labels clear of obstacles, so a label that touches the frame needs this margin. */
-const FRAME_ALLOWANCE = 3;
-const TICK_LENGTH = 5;
-const EXTENSION_GAP = 3;
+const FRAME_ALLOWANCE_PT = 3;
+const TICK_LENGTH_PT = 5;
+const EXTENSION_GAP_PT = 3;
 const LINE_FRACTIONS = [0.5, 0.35, 0.65];
-const RING_PITCH = 8;
+const RING_PITCH_PT = 8;
 const DEFAULT_RING_COUNT = 12;
 /** Turns from the preferred direction, in eighths of a circle. */
 const TURN_STEPS = [0, 1, -1, 2, -2, 3, -3, 4];
@@ -79,7 +78,7 @@ export class Annotator {
     readonly viewport: Viewport,
     frame: Bounds,
   ) {
-    this.layout = new LabelLayout(getSurroundingBounds(expandBox(frame, FRAME_ALLOWANCE)));
+    this.layout = new LabelLayout(getSurroundingBounds(expandBox(frame, FRAME_ALLOWANCE_PT)));
   }
 
   /** Keeps later labels off the bounding box of `polygon`, which is in mm. */
@@ -97,7 +96,7 @@ export class Annotator {
 
   /**
    * Dimensions `segment`, in mm, with a line `offset` points along `normal`. The text interrupts
-   * the line at one of `textFractions`, or stands beside it. Without room, nothing is added.
+   * the line at one of `textFractions`, or is beside it. Without a free position, nothing is added.
    */
   addDimension(
     text: string,
@@ -113,7 +112,7 @@ export class Annotator {
     const style = LABEL_STYLES.masked;
     const size = createLabel(text, start, style);
     const direction = getDirection(start, end);
-    const halfLength = getHalfExtent(size, direction) + TICK_LENGTH / 2;
+    const halfLength = getHalfExtent(size, direction) + TICK_LENGTH_PT / 2;
     const inlineCenters = textFractions
       .filter(
         (fraction) => Math.min(fraction, 1 - fraction) * getDistance(start, end) >= halfLength,
@@ -122,7 +121,7 @@ export class Annotator {
     const sideCenter = movePoint(
       interpolatePoints(line.start, line.end, 0.5),
       normal,
-      getHalfExtent(size, normal) + TICK_LENGTH / 2,
+      getHalfExtent(size, normal) + TICK_LENGTH_PT / 2,
     );
     const sideCenters = [0, halfLength, -halfLength].map((shift) =>
       movePoint(sideCenter, direction, shift),
@@ -147,8 +146,9 @@ export class Annotator {
     const bounds = getBounds(polygon);
     const center = getBoundsCenter(bounds);
     const { width } = createLabel(text, center, LABEL_STYLES.plain);
-    if (width <= getWidth(bounds) * this.viewport.scale)
+    if (width <= getWidth(bounds) * this.viewport.scale) {
       this.addNote(text, [center], LABEL_STYLES.plain);
+    }
   }
 
   /** Places `text` at the nearest free position around `anchor`, in mm. A mark gets a leader. */
@@ -164,7 +164,7 @@ export class Annotator {
         movePoint(
           start,
           direction,
-          clearance + ringIndex * RING_PITCH + getHalfExtent(size, direction),
+          clearance + ringIndex * RING_PITCH_PT + getHalfExtent(size, direction),
         ),
       );
       const label = this.layout.placeLabel(text, centers, style);
@@ -179,8 +179,11 @@ export class Annotator {
     const masks = this.labels.filter(({ style }) => style.fill).map(getLabelBounds);
     const outlines = this.labels.filter(({ style }) => style.stroke).map(getLabelBounds);
     return [
-      drawExtensionLines(this.dimensions, EXTENSION_GAP, { ...PAINTS.thin, stroke: COLORS.muted }),
-      drawDimensionLines(this.dimensions, TICK_LENGTH, { stroke: COLORS.ink, strokeWidth: 0.5 }),
+      drawExtensionLines(this.dimensions, EXTENSION_GAP_PT, {
+        ...PAINTS.thin,
+        stroke: COLORS.muted,
+      }),
+      drawDimensionLines(this.dimensions, TICK_LENGTH_PT, { stroke: COLORS.ink, strokeWidth: 0.5 }),
       drawSegments(this.leaders, IDENTITY_VIEWPORT, PAINTS.thin),
       drawBoxes(masks, PAINTS.mask),
       drawBoxes(outlines, PAINTS.thin),

@@ -2,12 +2,12 @@ import { Annotator, LABEL_STYLES } from './annotator';
 import { drawCallouts } from './callouts';
 import { selectScale, type DrawingScale } from './drawing-scale';
 import { drawViewTitle, getDrawingFrame } from './view-title';
+import { getBoxCorners } from '../../drawing/boxes';
 import type { DrawingPath } from '../../drawing/drawing';
 import type { DimensionSide, Figure, FigureDimension } from '../../drawing/figure';
-import { getBoxCorners, getShapeBounds } from '../../drawing/figure-shapes';
-import { createLabel } from '../../drawing/labels';
+import { getShapeBounds } from '../../drawing/figure-shapes';
+import { createLabel, getHalfExtent } from '../../drawing/labels';
 import { drawPolygons, drawSegments } from '../../drawing/paths';
-import { getHalfExtent } from '../../drawing/plan/edge-dimensions';
 import { transformFigure } from '../../drawing/transform-figure';
 import {
   centerViewport,
@@ -32,9 +32,9 @@ const SIDE_NORMALS: Record<DimensionSide, Point> = {
   above: { x: 0, y: -1 },
   below: { x: 0, y: 1 },
 };
-const DIMENSION_GAP = 4;
-const CALLOUT_GAP = 10;
-const CALLOUT_WIDTH = 132;
+const DIMENSION_GAP_PT = 4;
+const CALLOUT_GAP_PT = 10;
+const CALLOUT_WIDTH_PT = 132;
 
 export function orientFigure(figure: Figure): SheetFigure {
   const flipped = transformFigure(figure, ({ x, y }) => ({ x, y: -y }));
@@ -47,20 +47,21 @@ function getLabelHalfSize({ text, side }: FigureDimension): number {
 
 function getFigureFitItems({ bounds, dimensions }: SheetFigure): FitItem[] {
   return [
-    ...createFitItems(getBoxCorners(bounds), DIMENSION_GAP),
+    ...createFitItems(getBoxCorners(bounds), DIMENSION_GAP_PT),
+    // A dimension line is half a label from the figure, and a label beside it adds two more halves.
     ...dimensions.map((dimension) => ({
       anchor: dimension.start,
       extent: getBounds([
         movePoint(
           ORIGIN,
           SIDE_NORMALS[dimension.side],
-          DIMENSION_GAP + 3 * getLabelHalfSize(dimension),
+          DIMENSION_GAP_PT + 3 * getLabelHalfSize(dimension),
         ),
       ]),
     })),
     {
       anchor: { x: bounds.maxX, y: bounds.maxY },
-      extent: getBounds([{ x: CALLOUT_GAP + CALLOUT_WIDTH, y: 0 }]),
+      extent: getBounds([{ x: CALLOUT_GAP_PT + CALLOUT_WIDTH_PT, y: 0 }]),
     },
   ];
 }
@@ -92,10 +93,10 @@ export function drawFigure(
       dimension.text,
       dimension,
       SIDE_NORMALS[dimension.side],
-      DIMENSION_GAP + getLabelHalfSize(dimension),
+      DIMENSION_GAP_PT + getLabelHalfSize(dimension),
     );
   }
-  const minX = convertToView({ x: figure.bounds.maxX, y: 0 }, viewport).x + CALLOUT_GAP;
+  const minX = convertToView({ x: figure.bounds.maxX, y: 0 }, viewport).x + CALLOUT_GAP_PT;
   const callouts = figure.callouts.map(({ anchor, text }) => ({
     anchor: convertToView(anchor, viewport),
     text,
@@ -103,7 +104,7 @@ export function drawFigure(
   return [
     ...drawFigureShapes(figure, viewport),
     ...annotator.drawAnnotations(),
-    ...drawCallouts(callouts, { ...frame, minX, maxX: minX + CALLOUT_WIDTH }),
+    ...drawCallouts(callouts, { ...frame, minX, maxX: minX + CALLOUT_WIDTH_PT }),
     ...drawViewTitle(cell, figure.title, scale, units),
   ];
 }

@@ -3,7 +3,8 @@ import { MM_PER_INCH, type Units } from '../../engine/units/units';
 /** `label` is, for example, `1/4" = 1'-0"` or `1:50`. */
 export type DrawingScale = { label: string; pointsPerMm: number };
 
-const FULL_SIZE_POINTS_PER_MM = 72 / MM_PER_INCH;
+const POINTS_PER_INCH = 72;
+const FULL_SIZE_POINTS_PER_MM = POINTS_PER_INCH / MM_PER_INCH;
 const INCHES_PER_FOOT = 12;
 
 function createScale(label: string, ratio: number): DrawingScale {

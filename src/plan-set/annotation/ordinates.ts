@@ -21,7 +21,7 @@ export type OrdinateAxis = {
   outward: Point;
   /** The positions to dimension; at least one. */
   targets: Point[];
-  /** The labels stand beyond all of these positions. */
+  /** The labels are placed beyond all of these positions. */
   obstacles: Point[];
   units: Units;
 };
@@ -30,15 +30,15 @@ export type OrdinateAxis = {
 type Ordinate = { text: string; valueMm: number; target: Point };
 
 const ZERO = { x: 0, y: 0 };
-const JOG_START = 4;
-const JOG_END = 14;
-const LABEL_START = 17;
+const JOG_START_PT = 4;
+const JOG_END_PT = 14;
+const LABEL_START_PT = 17;
 /** Labels can move this many points beyond the first and the last value. */
-const RANGE_MARGIN = 20;
-/** The largest share of an axis that labels can cover and still be traced to their lines. */
+const RANGE_MARGIN_PT = 20;
+/** The largest fraction of an axis that labels can cover and still be traced to their lines. */
 const MAX_LABEL_DENSITY = 0.7;
 const CENTERLINE_PAINT = { stroke: COLORS.muted, strokeWidth: 0.3, strokeDasharray: '8 2 1.5 2' };
-const LABEL_HEIGHT = getLineHeight(TEXT_STYLES.note);
+const LABEL_HEIGHT_PT = getLineHeight(TEXT_STYLES.note);
 
 function listOrdinates({ origin, along, outward, targets, units }: OrdinateAxis): Ordinate[] {
   const ordinates = [...targets]
@@ -52,7 +52,7 @@ function listOrdinates({ origin, along, outward, targets, units }: OrdinateAxis)
     .sort((a, b) => a.valueMm - b.valueMm);
 }
 
-/** Returns the position of `valueMm` on the line behind which the labels stand. */
+/** Returns the position of `valueMm` on the baseline of the labels. */
 function getBasePoint({ origin, along, outward, obstacles }: OrdinateAxis, valueMm: number): Point {
   const distanceMm = getExtent(obstacles, outward).max - getDotProduct(origin, outward);
   return movePoint(movePoint(origin, along, valueMm), outward, distanceMm);
@@ -62,12 +62,12 @@ export function getOrdinateFitItems(axis: OrdinateAxis): FitItem[] {
   const ordinates = listOrdinates(axis);
   const labelLength = Math.max(...ordinates.map(({ text }) => measureText(text, TEXT_STYLES.note)));
   const labelEnd = movePoint(
-    movePoint(ZERO, axis.outward, LABEL_START),
+    movePoint(ZERO, axis.outward, LABEL_START_PT),
     getTextDirection(axis),
     labelLength,
   );
   const extent = getBounds(
-    [-1, 1].map((sign) => movePoint(labelEnd, axis.along, sign * RANGE_MARGIN)),
+    [-1, 1].map((sign) => movePoint(labelEnd, axis.along, sign * RANGE_MARGIN_PT)),
   );
   return [ordinates[0], ordinates[ordinates.length - 1]].map(({ valueMm }) => ({
     anchor: getBasePoint(axis, valueMm),
@@ -75,7 +75,7 @@ export function getOrdinateFitItems(axis: OrdinateAxis): FitItem[] {
   }));
 }
 
-/** Text is level or vertical. Returns the one of those directions that is nearest to `outward`. */
+/** Text is horizontal or vertical. Returns the one of those directions that is nearest to `outward`. */
 function getTextDirection({ outward: { x, y } }: OrdinateAxis): Point {
   return Math.abs(y) > Math.abs(x) ? { x: 0, y: Math.sign(y) } : { x: Math.sign(x), y: 0 };
 }
@@ -85,11 +85,11 @@ export function drawOrdinates(axis: OrdinateAxis, { viewport, layout }: Annotato
   const { along, outward } = axis;
   const textDirection = getTextDirection(axis);
   const isVertical = textDirection.x === 0;
-  const pitch = LABEL_HEIGHT / getDotProduct(textDirection, outward);
+  const pitch = LABEL_HEIGHT_PT / getDotProduct(textDirection, outward);
   const ordinates = listOrdinates(axis);
   const range = {
-    min: ordinates[0].valueMm * viewport.scale - RANGE_MARGIN,
-    max: ordinates[ordinates.length - 1].valueMm * viewport.scale + RANGE_MARGIN,
+    min: ordinates[0].valueMm * viewport.scale - RANGE_MARGIN_PT,
+    max: ordinates[ordinates.length - 1].valueMm * viewport.scale + RANGE_MARGIN_PT,
   };
   if (ordinates.length * pitch > MAX_LABEL_DENSITY * (range.max - range.min)) return [];
   const starts = spreadPositions(
@@ -107,20 +107,20 @@ export function drawOrdinates(axis: OrdinateAxis, { viewport, layout }: Annotato
       along,
       starts[index] + pitch / 2 - valueMm * viewport.scale,
     );
-    const jogStart = movePoint(base, outward, JOG_START);
-    const labelStart = movePoint(shiftedBase, outward, LABEL_START);
+    const jogStart = movePoint(base, outward, JOG_START_PT);
+    const labelStart = movePoint(shiftedBase, outward, LABEL_START_PT);
     const length = measureText(text, TEXT_STYLES.note);
     layout.reserveBounds(
       getLabelBounds({
         center: movePoint(labelStart, textDirection, length / 2),
-        width: isVertical ? LABEL_HEIGHT : length,
-        height: isVertical ? length : LABEL_HEIGHT,
+        width: isVertical ? LABEL_HEIGHT_PT : length,
+        height: isVertical ? length : LABEL_HEIGHT_PT,
       }),
     );
     const anchor = textDirection.x > 0 || textDirection.y < 0 ? 'start' : 'end';
     return [
       drawPolyline([jogStart, convertToView(target, viewport)], CENTERLINE_PAINT),
-      drawPolyline([jogStart, movePoint(shiftedBase, outward, JOG_END)], PAINTS.thin),
+      drawPolyline([jogStart, movePoint(shiftedBase, outward, JOG_END_PT)], PAINTS.thin),
       { ...drawText(text, labelStart, TEXT_STYLES.note, anchor), isVertical },
     ];
   });

@@ -3,7 +3,7 @@ import type { Interval } from '../../engine/geometry/clipping';
 
 type SpreadItem = { preferredStart: number; size: number };
 
-/** Adjacent items. `startSum` adds the start of the cluster that each of them prefers. */
+/** Adjacent items. `startSum` is the sum of the cluster starts that their preferredStart implies. */
 type Cluster = { sizes: number[]; totalSize: number; startSum: number };
 
 /**

@@ -6,15 +6,15 @@ import { getDirection } from '../../engine/geometry/point';
 import { drawPolyline } from '../page/sheet-element';
 import { PAINTS } from '../page/sheet-theme';
 
-const HEAD_LENGTH = 6;
-const HEAD_HALF_WIDTH = 2;
-const CROSS_HALF_SIZE = 4;
+const HEAD_LENGTH_PT = 6;
+const HEAD_HALF_WIDTH_PT = 2;
+const CROSS_HALF_SIZE_PT = 4;
 
 export function drawCrosses(centers: readonly ViewPoint[], paint: Paint): DrawingPath {
   const segments = centers.flatMap(({ x, y }) =>
-    [-CROSS_HALF_SIZE, CROSS_HALF_SIZE].map((rise) => ({
-      start: { x: x - CROSS_HALF_SIZE, y: y - rise },
-      end: { x: x + CROSS_HALF_SIZE, y: y + rise },
+    [-CROSS_HALF_SIZE_PT, CROSS_HALF_SIZE_PT].map((rise) => ({
+      start: { x: x - CROSS_HALF_SIZE_PT, y: y - rise },
+      end: { x: x + CROSS_HALF_SIZE_PT, y: y + rise },
     })),
   );
   return drawSegments(segments, IDENTITY_VIEWPORT, paint);
@@ -22,11 +22,11 @@ export function drawCrosses(centers: readonly ViewPoint[], paint: Paint): Drawin
 
 export function drawArrow(tail: ViewPoint, tip: ViewPoint): DrawingPath[] {
   const axis = { origin: tip, direction: getDirection(tip, tail) };
-  const corners = [-HEAD_HALF_WIDTH, HEAD_HALF_WIDTH].map((offset) =>
-    getLinePoint(axis, HEAD_LENGTH, offset),
+  const corners = [-HEAD_HALF_WIDTH_PT, HEAD_HALF_WIDTH_PT].map((offset) =>
+    getLinePoint(axis, HEAD_LENGTH_PT, offset),
   );
   return [
-    drawPolyline([tail, getLinePoint(axis, HEAD_LENGTH)], PAINTS.border),
+    drawPolyline([tail, getLinePoint(axis, HEAD_LENGTH_PT)], PAINTS.border),
     drawPolygons([[tip, ...corners]], IDENTITY_VIEWPORT, PAINTS.solid),
   ];
 }

@@ -1,27 +1,27 @@
 import type { DrawingScale } from './drawing-scale';
-import { expandBox } from '../../drawing/figure-shapes';
+import { expandBox, getWidth } from '../../drawing/boxes';
 import type { Bounds } from '../../engine/geometry/bounds';
 import { MM_PER_FOOT, MM_PER_INCH, MM_PER_METER, type Units } from '../../engine/units/units';
-import { divideIntoColumns, PADDING } from '../page/page-layout';
+import { divideIntoColumns, PADDING_PT } from '../page/page-layout';
 import {
   createFrame,
   drawBoxes,
   drawRule,
   drawText,
-  getWidth,
   type SheetElement,
 } from '../page/sheet-element';
 import { PAINTS, TEXT_STYLES } from '../page/sheet-theme';
 
 type BarLength = { count: number; unit: string; lengthMm: number };
 
-const TITLE_HEIGHT = 28;
-const DRAWING_PADDING = 6;
-const MAX_RULE_WIDTH = 170;
-const MAX_BAR_WIDTH = 110;
-const BAR_HEIGHT = 3.5;
+const MM_PER_CENTIMETER = 10;
+const TITLE_HEIGHT_PT = 28;
+const DRAWING_PADDING_PT = 6;
+const MAX_RULE_WIDTH_PT = 170;
+const MAX_BAR_WIDTH_PT = 110;
+const BAR_HEIGHT_PT = 3.5;
 /** Leaves room for the half of the last label that extends beyond the bar. */
-const BAR_END_MARGIN = 10;
+const BAR_END_MARGIN_PT = 10;
 
 function listBarLengths(counts: number[], unit: string, unitMm: number): BarLength[] {
   return counts.map((count) => ({ count, unit, lengthMm: count * unitMm }));
@@ -34,14 +34,14 @@ const BAR_LENGTHS: Record<Units, BarLength[]> = {
     ...listBarLengths([2, 4, 8, 12, 20, 40, 80, 200, 400], 'ft', MM_PER_FOOT),
   ],
   metric: [
-    ...listBarLengths([10, 20, 40, 80], 'cm', 10),
+    ...listBarLengths([10, 20, 40, 80], 'cm', MM_PER_CENTIMETER),
     ...listBarLengths([1, 2, 4, 8, 20, 40, 100], 'm', MM_PER_METER),
   ],
 };
 
 /** Returns the part of `cell` that its title leaves for the drawing. */
 export function getDrawingFrame(cell: Bounds): Bounds {
-  return expandBox({ ...cell, maxY: cell.maxY - TITLE_HEIGHT }, -DRAWING_PADDING);
+  return expandBox({ ...cell, maxY: cell.maxY - TITLE_HEIGHT_PT }, -DRAWING_PADDING_PT);
 }
 
 /** A print dialog can resize the page, and the bar then still gives the true scale. */
@@ -52,10 +52,10 @@ function drawScaleBar(
   units: Units,
 ): SheetElement[] {
   const { count, unit, lengthMm } = BAR_LENGTHS[units].reduce((longest, length) =>
-    length.lengthMm * pointsPerMm <= MAX_BAR_WIDTH ? length : longest,
+    length.lengthMm * pointsPerMm <= MAX_BAR_WIDTH_PT ? length : longest,
   );
   const width = lengthMm * pointsPerMm;
-  const bar = createFrame({ x: maxX - width, y: y - BAR_HEIGHT }, width, BAR_HEIGHT);
+  const bar = createFrame({ x: maxX - width, y: y - BAR_HEIGHT_PT }, width, BAR_HEIGHT_PT);
   const [firstQuarter, , thirdQuarter] = divideIntoColumns(bar, [1, 1, 1, 1]);
   return [
     drawBoxes([firstQuarter, thirdQuarter], PAINTS.solid),
@@ -63,7 +63,7 @@ function drawScaleBar(
     ...['0', `${count / 2}`, `${count} ${unit}`].map((text, index) =>
       drawText(
         text,
-        { x: bar.minX + (index * width) / 2, y: y + TITLE_HEIGHT / 4 },
+        { x: bar.minX + (index * width) / 2, y: y + TITLE_HEIGHT_PT / 4 },
         TEXT_STYLES.caption,
         'middle',
       ),
@@ -78,17 +78,17 @@ export function drawViewTitle(
   scale: DrawingScale,
   units: Units,
 ): SheetElement[] {
-  const x = cell.minX + PADDING;
-  const y = cell.maxY - DRAWING_PADDING / 2 - TITLE_HEIGHT / 2;
+  const x = cell.minX + PADDING_PT;
+  const y = cell.maxY - DRAWING_PADDING_PT / 2 - TITLE_HEIGHT_PT / 2;
 
   return [
-    drawText(title.toUpperCase(), { x, y: y - TITLE_HEIGHT / 4 }, TEXT_STYLES.heading),
+    drawText(title.toUpperCase(), { x, y: y - TITLE_HEIGHT_PT / 4 }, TEXT_STYLES.heading),
     drawRule(
       { x, y },
-      Math.min(MAX_RULE_WIDTH, getWidth(cell) - MAX_BAR_WIDTH - 4 * PADDING),
+      Math.min(MAX_RULE_WIDTH_PT, getWidth(cell) - MAX_BAR_WIDTH_PT - 4 * PADDING_PT),
       PAINTS.border,
     ),
-    drawText(`Scale ${scale.label}`, { x, y: y + TITLE_HEIGHT / 4 }, TEXT_STYLES.note),
-    ...drawScaleBar(cell.maxX - PADDING - BAR_END_MARGIN, y, scale, units),
+    drawText(`Scale ${scale.label}`, { x, y: y + TITLE_HEIGHT_PT / 4 }, TEXT_STYLES.note),
+    ...drawScaleBar(cell.maxX - PADDING_PT - BAR_END_MARGIN_PT, y, scale, units),
   ];
 }

@@ -11,33 +11,33 @@ export const PAGE_SIZES: Record<Units, PageSize> = {
 };
 
 /** Office printers cannot print within 18 pt of the edge. */
-const PAGE_MARGIN = 22;
-const TITLE_BLOCK_HEIGHT = 52;
+const PAGE_MARGIN_PT = 22;
+const TITLE_BLOCK_HEIGHT_PT = 52;
 /** Space between a border and its content. */
-export const PADDING = 12;
+export const PADDING_PT = 12;
 
 /** A sheet as tall as its page can overflow by a rounding error, which adds a blank page. */
-const PAGE_HEIGHT_RESERVE = 4;
+const PAGE_HEIGHT_RESERVE_PT = 4;
 
 export function getSheetSize(units: Units): ViewSize {
   const { width, height } = PAGE_SIZES[units];
-  return { width, height: height - PAGE_HEIGHT_RESERVE };
+  return { width, height: height - PAGE_HEIGHT_RESERVE_PT };
 }
 
 export function getBorderFrame(units: Units): Bounds {
   const { width, height } = PAGE_SIZES[units];
   return {
-    minX: PAGE_MARGIN,
-    minY: PAGE_MARGIN,
-    maxX: width - PAGE_MARGIN,
-    maxY: height - PAGE_MARGIN,
+    minX: PAGE_MARGIN_PT,
+    minY: PAGE_MARGIN_PT,
+    maxX: width - PAGE_MARGIN_PT,
+    maxY: height - PAGE_MARGIN_PT,
   };
 }
 
 /** Returns the part of a sheet inside the border and above the title block. */
 export function getContentFrame(units: Units): Bounds {
   const border = getBorderFrame(units);
-  return { ...border, maxY: border.maxY - TITLE_BLOCK_HEIGHT };
+  return { ...border, maxY: border.maxY - TITLE_BLOCK_HEIGHT_PT };
 }
 
 function divideRange(

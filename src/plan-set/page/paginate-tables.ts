@@ -1,6 +1,7 @@
 import { createSpacer, drawBlock, stackBlocks, type Block } from './blocks';
-import { getHeight, getWidth, type SheetElement } from './sheet-element';
-import { createHeader, createRow, TABLE_GAP, type Table } from './tables';
+import type { SheetElement } from './sheet-element';
+import { createHeader, createRow, TABLE_GAP_PT, type Table } from './tables';
+import { getHeight, getWidth } from '../../drawing/boxes';
 import type { Bounds } from '../../engine/geometry/bounds';
 
 type MeasuredTable = { table: Table; rows: Block[] };
@@ -29,12 +30,12 @@ function fillColumns(tables: readonly MeasuredTable[], width: number, height: nu
     // Below a table with the same columns, the column titles are not repeated.
     const isSameLayout = table.columns === tables[index - 1]?.table.columns;
     const header = stackBlocks([
-      createSpacer(TABLE_GAP),
+      createSpacer(TABLE_GAP_PT),
       createHeader(isSameLayout ? { ...table, columns: [] } : table, width),
     ]);
-    if (stackBlocks([header, ...rows.slice(0, MIN_LEADING_ROW_COUNT)]).height > freeHeight)
+    if (stackBlocks([header, ...rows.slice(0, MIN_LEADING_ROW_COUNT)]).height > freeHeight) {
       startColumn(table);
-    else addBlock(header);
+    } else addBlock(header);
     for (const row of rows) {
       if (row.height > freeHeight) startColumn({ ...table, title: `${table.title} (continued)` });
       addBlock(row);

@@ -1,12 +1,7 @@
 /** Uses only the elements and attributes that both a web view and react-native-svg support. */
-import {
-  getHeight,
-  getWidth,
-  type SheetElement,
-  type SheetImage,
-  type SheetText,
-} from './sheet-element';
+import type { SheetElement, SheetImage, SheetText } from './sheet-element';
 import { COLORS } from './sheet-theme';
+import { getHeight, getWidth } from '../../drawing/boxes';
 import type { DrawingPath } from '../../drawing/drawing';
 import type { ViewSize } from '../../drawing/viewport';
 

@@ -1,6 +1,6 @@
 /** Every position and size of a sheet is in points, from its top left corner. */
+import { getBoxCorners } from '../../drawing/boxes';
 import type { DrawingPath, Paint, ViewPoint } from '../../drawing/drawing';
-import { getBoxCorners } from '../../drawing/figure-shapes';
 import { drawCircles, drawPolygons, drawSegments } from '../../drawing/paths';
 import { IDENTITY_VIEWPORT } from '../../drawing/viewport';
 import type { Bounds } from '../../engine/geometry/bounds';
@@ -21,14 +21,6 @@ export type SheetImage = { dataUri: string; bounds: Bounds };
 
 /** Images are painted first, then paths in their order, then texts. */
 export type SheetElement = DrawingPath | SheetText | SheetImage;
-
-export function getWidth({ minX, maxX }: Bounds): number {
-  return maxX - minX;
-}
-
-export function getHeight({ minY, maxY }: Bounds): number {
-  return maxY - minY;
-}
 
 export function createFrame({ x, y }: ViewPoint, width: number, height: number): Bounds {
   return { minX: x, minY: y, maxX: x + width, maxY: y + height };

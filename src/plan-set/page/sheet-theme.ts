@@ -16,7 +16,7 @@ export const COLORS = {
   fail: '#bf2a1d',
 };
 
-export const MIN_FONT_SIZE = 7;
+export const MIN_FONT_SIZE_PT = 7;
 
 export const TEXT_STYLES = {
   display: { fontSize: 26, color: COLORS.ink, isBold: true },
@@ -25,7 +25,7 @@ export const TEXT_STYLES = {
   strong: { fontSize: 8, color: COLORS.ink, isBold: true },
   body: { fontSize: 8, color: COLORS.ink },
   note: { fontSize: 7.5, color: COLORS.ink },
-  caption: { fontSize: MIN_FONT_SIZE, color: COLORS.muted },
+  caption: { fontSize: MIN_FONT_SIZE_PT, color: COLORS.muted },
 } satisfies Record<string, TextStyle>;
 
 const OUTLINE = { stroke: COLORS.ink, strokeWidth: 0.45 };

@@ -1,14 +1,8 @@
 import { createLinesBlock, createParagraph, createSpacer, stackBlocks, type Block } from './blocks';
 import { divideIntoColumns } from './page-layout';
-import {
-  createFrame,
-  drawRule,
-  drawText,
-  getWidth,
-  type TextAnchor,
-  type TextStyle,
-} from './sheet-element';
+import { createFrame, drawRule, drawText, type TextAnchor, type TextStyle } from './sheet-element';
 import { PAINTS, TEXT_STYLES } from './sheet-theme';
+import { getWidth } from '../../drawing/boxes';
 
 /** A function lays out custom content for the width of its column. */
 export type Cell = string | ((width: number) => Block);
@@ -17,10 +11,10 @@ export type Column = { title?: string; weight: number; anchor?: TextAnchor; styl
 
 export type Table = { title: string; subtitle?: string | null; columns: Column[]; rows: Cell[][] };
 
-export const TABLE_GAP = 12;
-const CELL_GAP = 5;
-const ROW_PADDING = 1.6;
-const HEADING_HEIGHT = 15;
+export const TABLE_GAP_PT = 12;
+const CELL_GAP_PT = 5;
+const ROW_PADDING_PT = 1.6;
+const HEADING_HEIGHT_PT = 15;
 
 export function createRow(
   cells: readonly Cell[],
@@ -28,7 +22,7 @@ export function createRow(
   width: number,
 ): Block {
   const weights = columns.map(({ weight }) => weight);
-  const frames = divideIntoColumns(createFrame({ x: 0, y: 0 }, width, 0), weights, CELL_GAP);
+  const frames = divideIntoColumns(createFrame({ x: 0, y: 0 }, width, 0), weights, CELL_GAP_PT);
   const blocks = cells.map((cell, index) => {
     const { style = TEXT_STYLES.note, anchor } = columns[index];
     const cellWidth = getWidth(frames[index]);
@@ -38,12 +32,12 @@ export function createRow(
       ? createLinesBlock({ lines: [cell], style }, cellWidth, anchor)
       : createParagraph(cell, style, cellWidth, anchor);
   });
-  const height = Math.max(...blocks.map((block) => block.height)) + 2 * ROW_PADDING;
+  const height = Math.max(...blocks.map((block) => block.height)) + 2 * ROW_PADDING_PT;
   return {
     height,
     draw: ({ x, y }) => [
       ...blocks.flatMap((block, index) =>
-        block.draw({ x: x + frames[index].minX, y: y + ROW_PADDING }),
+        block.draw({ x: x + frames[index].minX, y: y + ROW_PADDING_PT }),
       ),
       drawRule({ x, y: y + height }, width, PAINTS.rule),
     ],
@@ -52,15 +46,15 @@ export function createRow(
 
 export function createHeader({ title, subtitle, columns }: Table, width: number): Block {
   const heading: Block = {
-    height: HEADING_HEIGHT,
+    height: HEADING_HEIGHT_PT,
     draw({ x, y }) {
-      const textY = y + HEADING_HEIGHT / 2 - 1;
+      const textY = y + HEADING_HEIGHT_PT / 2 - 1;
       return [
         drawText(title, { x, y: textY }, TEXT_STYLES.heading),
         ...(subtitle
           ? [drawText(subtitle, { x: x + width, y: textY + 1 }, TEXT_STYLES.caption, 'end')]
           : []),
-        drawRule({ x, y: y + HEADING_HEIGHT }, width, PAINTS.border),
+        drawRule({ x, y: y + HEADING_HEIGHT_PT }, width, PAINTS.border),
       ];
     },
   };
@@ -80,7 +74,7 @@ export function stackTables(tables: readonly Table[], width: number): Block {
       ...table.rows.map((row) => createRow(row, table.columns, width)),
     ]),
   );
-  return stackBlocks(blocks, TABLE_GAP);
+  return stackBlocks(blocks, TABLE_GAP_PT);
 }
 
 export function createNotesTable(title: string, notes: readonly string[]): Table {

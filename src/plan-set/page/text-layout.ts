@@ -1,11 +1,12 @@
 /** SVG does not wrap text, so sheets measure and wrap it here. */
 import type { TextStyle } from './sheet-element';
-import { MIN_FONT_SIZE } from './sheet-theme';
+import { MIN_FONT_SIZE_PT } from './sheet-theme';
+import { createTextMeasurer, type CharacterGroup } from '../../drawing/text-width';
 
 export type FittedText = { lines: string[]; style: TextStyle };
 
 /** Advance widths of Arial in em, rounded up. */
-const CHARACTER_GROUPS: [characters: string, widthEm: number][] = [
+const CHARACTER_GROUPS: CharacterGroup[] = [
   ["'’ijl", 0.24],
   [' !,./:;I[\\]ft|·', 0.28],
   ['()-r{}`²³"“”', 0.35],
@@ -19,11 +20,7 @@ const CHARACTER_GROUPS: [characters: string, widthEm: number][] = [
 ];
 /** Covers W, @ and every other script, full-width characters included. */
 const DEFAULT_WIDTH_EM = 1;
-const WIDTHS_EM = new Map(
-  CHARACTER_GROUPS.flatMap(([characters, widthEm]) =>
-    Array.from(characters, (character) => [character, widthEm] as const),
-  ),
-);
+const measureWidthEm = createTextMeasurer(CHARACTER_GROUPS, DEFAULT_WIDTH_EM);
 /** Android substitutes Roboto, which can be slightly wider. */
 const REGULAR_WIDTH_FACTOR = 1.03;
 const BOLD_WIDTH_FACTOR = 1.11;
@@ -37,10 +34,7 @@ export function getLineHeight({ fontSize }: TextStyle): number {
 }
 
 export function measureText(text: string, { fontSize, isBold }: TextStyle): number {
-  let widthEm = 0;
-  for (let index = 0; index < text.length; index++)
-    widthEm += WIDTHS_EM.get(text[index]) ?? DEFAULT_WIDTH_EM;
-  return widthEm * fontSize * (isBold ? BOLD_WIDTH_FACTOR : REGULAR_WIDTH_FACTOR);
+  return measureWidthEm(text) * fontSize * (isBold ? BOLD_WIDTH_FACTOR : REGULAR_WIDTH_FACTOR);
 }
 
 /** Joins `parts` with `separator` into the fewest lines of at most `maxWidth`. */
@@ -75,25 +69,21 @@ export function wrapText(text: string, style: TextStyle, maxWidth: number): stri
   return fillLines(words, ' ', style, maxWidth);
 }
 
-/** Reduces the font size until `text` fits the box. What exceeds it at MIN_FONT_SIZE is elided. */
+/** Reduces the font size until `text` fits the box. What exceeds it at MIN_FONT_SIZE_PT is elided. */
 export function fitText(
   text: string,
-  preferredStyle: TextStyle,
+  style: TextStyle,
   maxWidth: number,
   maxHeight: number,
 ): FittedText {
-  for (let { fontSize } = preferredStyle; ; fontSize = Math.max(MIN_FONT_SIZE, fontSize - 1)) {
-    const style = { ...preferredStyle, fontSize };
-    const lines = wrapText(text, style, maxWidth);
-    const maxLineCount = Math.floor(maxHeight / getLineHeight(style));
-    if (lines.length <= maxLineCount) return { lines, style };
-    if (fontSize === MIN_FONT_SIZE) {
-      const [lastLine] = wrapText(
-        lines[maxLineCount - 1],
-        style,
-        maxWidth - measureText(ELLIPSIS, style),
-      );
-      return { lines: [...lines.slice(0, maxLineCount - 1), lastLine + ELLIPSIS], style };
-    }
+  const lines = wrapText(text, style, maxWidth);
+  const maxLineCount = Math.floor(maxHeight / getLineHeight(style));
+  if (lines.length <= maxLineCount) return { lines, style };
+  if (style.fontSize > MIN_FONT_SIZE_PT) {
+    const fontSize = Math.max(MIN_FONT_SIZE_PT, style.fontSize - 1);
+    return fitText(text, { ...style, fontSize }, maxWidth, maxHeight);
   }
+  const lastLineWidth = maxWidth - measureText(ELLIPSIS, style);
+  const [lastLine] = wrapText(lines[maxLineCount - 1], style, lastLineWidth);
+  return { lines: [...lines.slice(0, maxLineCount - 1), lastLine + ELLIPSIS], style };
 }

@@ -2,16 +2,10 @@ import { format } from 'date-fns/format';
 
 import { createLinesBlock, drawBlock } from './blocks';
 import { divideIntoColumns, getBorderFrame, getContentFrame } from './page-layout';
-import {
-  drawBoxes,
-  drawText,
-  getHeight,
-  getWidth,
-  type SheetElement,
-  type TextStyle,
-} from './sheet-element';
+import { drawBoxes, drawText, type SheetElement, type TextStyle } from './sheet-element';
 import { PAINTS, TEXT_STYLES } from './sheet-theme';
 import { fitText, getLineHeight } from './text-layout';
+import { getHeight, getWidth } from '../../drawing/boxes';
 import { CHECK_DISCLAIMER } from '../../engine/checks/describe-report';
 import type { Bounds } from '../../engine/geometry/bounds';
 import { describeCheckStatus } from '../check-status';
@@ -19,7 +13,7 @@ import type { PlanSetInput } from '../sheet-draft';
 
 type Field = { label: string; value: string; weight: number; style: TextStyle };
 
-const DISCLAIMER_HEIGHT = 14;
+const DISCLAIMER_HEIGHT_PT = 14;
 const FIELD_PADDING = { x: 6, y: 3.5 };
 
 function drawField({ label, value, style }: Field, cell: Bounds): SheetElement[] {
@@ -62,14 +56,14 @@ export function drawTitleBlock(
   const fieldRow = {
     ...border,
     minY: getContentFrame(units).maxY,
-    maxY: border.maxY - DISCLAIMER_HEIGHT,
+    maxY: border.maxY - DISCLAIMER_HEIGHT_PT,
   };
   const cells = divideIntoColumns(
     fieldRow,
     fields.map(({ weight }) => weight),
   );
   const status = describeCheckStatus(report);
-  const y = border.maxY - DISCLAIMER_HEIGHT / 2;
+  const y = border.maxY - DISCLAIMER_HEIGHT_PT / 2;
   return [
     drawBoxes(cells, PAINTS.border),
     drawBoxes([border], PAINTS.outline),

@@ -20,8 +20,8 @@ import { getLineHeight } from '../page/text-layout';
 import type { PlanSetInput, SheetDraft } from '../sheet-draft';
 
 const SEVERITY_LABELS = { fail: 'FAILS', warn: 'Warning' };
-const METER_HEIGHT = 4;
-const BANNER_GAP = 4;
+const METER_HEIGHT_PT = 4;
+const BANNER_GAP_PT = 4;
 const TITLE = 'Check summary';
 
 const COLUMNS: Column[] = [
@@ -48,13 +48,13 @@ function createMeter(utilization: number | null | undefined, color: string): Cel
   return (cellWidth) => ({
     height,
     draw({ x, y }) {
-      const width = cellWidth - 2 * METER_HEIGHT;
-      const origin = { x, y: y + (height - METER_HEIGHT) / 2 };
+      const width = cellWidth - 2 * METER_HEIGHT_PT;
+      const origin = { x, y: y + (height - METER_HEIGHT_PT) / 2 };
       return [
-        drawBoxes([createFrame(origin, width * Math.min(1, utilization), METER_HEIGHT)], {
+        drawBoxes([createFrame(origin, width * Math.min(1, utilization), METER_HEIGHT_PT)], {
           fill: color,
         }),
-        drawBoxes([createFrame(origin, width, METER_HEIGHT)], PAINTS.thin),
+        drawBoxes([createFrame(origin, width, METER_HEIGHT_PT)], PAINTS.thin),
       ];
     },
   });
@@ -113,7 +113,7 @@ export function createCheckSheets(input: PlanSetInput): SheetDraft[] {
         createStatusBanner(report, width),
         createParagraph(exclusions, TEXT_STYLES.note, width),
       ],
-      BANNER_GAP,
+      BANNER_GAP_PT,
     );
   return createTableSheets(
     { kind: 'check', title: TITLE, createHeading, columnCount: 1, tables },

@@ -1,4 +1,4 @@
-import { expandBox, getBoxCorners } from '../../drawing/figure-shapes';
+import { expandBox, getBoxCorners, getHeight, getWidth } from '../../drawing/boxes';
 import { centerViewport, createFitItems, getFitScale } from '../../drawing/viewport';
 import {
   ATTACHMENT_LABELS,
@@ -22,18 +22,18 @@ import {
   stackBlocks,
   type Block,
 } from '../page/blocks';
-import { divideIntoColumns, getContentFrame, PADDING } from '../page/page-layout';
-import { drawBoxes, getHeight, getWidth, type SheetElement } from '../page/sheet-element';
+import { divideIntoColumns, getContentFrame, PADDING_PT } from '../page/page-layout';
+import { drawBoxes, type SheetElement } from '../page/sheet-element';
 import { COLORS, PAINTS, TEXT_STYLES } from '../page/sheet-theme';
 import { createValueTable, stackTables, type Table } from '../page/tables';
 import { fitText } from '../page/text-layout';
 import type { PlanSetInput, SheetDraft } from '../sheet-draft';
 
 export const COVER_TITLE = 'Cover';
-const COVER_PADDING = 18;
-const MAX_NAME_HEIGHT = 48;
+const COVER_PADDING_PT = 18;
+const MAX_NAME_HEIGHT_PT = 48;
 /** Holds 120 of the widest characters at the smallest font size. */
-const MAX_DETAIL_HEIGHT = 90;
+const MAX_DETAIL_HEIGHT_PT = 90;
 const DETAIL_STYLE = { ...TEXT_STYLES.heading, isBold: false };
 
 function createProjectBlock({ projectName, details }: PlanSetInput, width: number): Block {
@@ -43,11 +43,14 @@ function createProjectBlock({ projectName, details }: PlanSetInput, width: numbe
     'Drawn by': details.author,
   }).filter(([, value]) => value !== '');
   const columnPitch = width / entries.length;
-  const columnWidth = columnPitch - PADDING;
+  const columnWidth = columnPitch - PADDING_PT;
   const columns = entries.map(([label, value]) =>
     stackBlocks([
       createParagraph(label, TEXT_STYLES.caption, columnWidth),
-      createLinesBlock(fitText(value, DETAIL_STYLE, columnWidth, MAX_DETAIL_HEIGHT), columnWidth),
+      createLinesBlock(
+        fitText(value, DETAIL_STYLE, columnWidth, MAX_DETAIL_HEIGHT_PT),
+        columnWidth,
+      ),
     ]),
   );
   const detailRow: Block = {
@@ -62,14 +65,14 @@ function createProjectBlock({ projectName, details }: PlanSetInput, width: numbe
         { ...TEXT_STYLES.strong, color: COLORS.muted },
         width,
       ),
-      createLinesBlock(fitText(projectName, TEXT_STYLES.display, width, MAX_NAME_HEIGHT), width),
+      createLinesBlock(fitText(projectName, TEXT_STYLES.display, width, MAX_NAME_HEIGHT_PT), width),
       detailRow,
     ],
-    PADDING / 3,
+    PADDING_PT / 3,
   );
 }
 
-function createFigureTables({ model, units }: PlanSetInput): Table[] {
+function createSummaryTables({ model, units }: PlanSetInput): Table[] {
   const { vertices, attachment, properties } = model.design;
   const bounds = getBounds(vertices);
   const formatSize = (lengthMm: number): string => formatExactLength(lengthMm, units);
@@ -112,40 +115,40 @@ function createSheetIndex(sheetTitles: readonly string[]): Table {
   );
 }
 
-function drawPicture(picture: string | SheetFigure, frame: Bounds): SheetElement[] {
-  if (typeof picture === 'string') return [{ dataUri: picture, bounds: frame }];
-  const items = createFitItems(getBoxCorners(picture.bounds), COVER_PADDING);
+function drawCoverImage(image: string | SheetFigure, frame: Bounds): SheetElement[] {
+  if (typeof image === 'string') return [{ dataUri: image, bounds: frame }];
+  const items = createFitItems(getBoxCorners(image.bounds), COVER_PADDING_PT);
   return [
-    ...drawFigureShapes(picture, centerViewport(items, frame, getFitScale(items, frame))),
+    ...drawFigureShapes(image, centerViewport(items, frame, getFitScale(items, frame))),
     drawBoxes([frame], PAINTS.rule),
   ];
 }
 
-/** `sheetTitles` includes the cover. `picture` is the data URI of the 3D view, or a figure. */
+/** `sheetTitles` includes the cover. `image` is the data URI of the 3D view, or a figure. */
 export function createCoverSheet(
   input: PlanSetInput,
   sheetTitles: readonly string[],
-  picture: string | SheetFigure,
+  image: string | SheetFigure,
 ): SheetDraft {
-  const frame = expandBox(getContentFrame(input.units), -COVER_PADDING);
-  const [main, side] = divideIntoColumns(frame, [5, 2], COVER_PADDING);
+  const frame = expandBox(getContentFrame(input.units), -COVER_PADDING_PT);
+  const [main, side] = divideIntoColumns(frame, [5, 2], COVER_PADDING_PT);
   const project = createProjectBlock(input, getWidth(main));
   const banner = createStatusBanner(input.report, getWidth(main));
   const bannerFrame = { ...main, minY: main.maxY - banner.height };
-  const pictureFrame = {
+  const imageFrame = {
     ...main,
-    minY: main.minY + project.height + PADDING,
-    maxY: bannerFrame.minY - PADDING,
+    minY: main.minY + project.height + PADDING_PT,
+    maxY: bannerFrame.minY - PADDING_PT,
   };
   return {
     kind: 'cover',
     title: COVER_TITLE,
     elements: [
       ...drawBlock(project, main),
-      ...drawPicture(picture, pictureFrame),
+      ...drawCoverImage(image, imageFrame),
       ...drawBlock(banner, bannerFrame),
       ...drawBlock(
-        stackTables([...createFigureTables(input), createSheetIndex(sheetTitles)], getWidth(side)),
+        stackTables([...createSummaryTables(input), createSheetIndex(sheetTitles)], getWidth(side)),
         side,
       ),
     ],

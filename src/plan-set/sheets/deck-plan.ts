@@ -1,10 +1,9 @@
 import { listInteriorPoints } from './interior-points';
-import { createLegend } from './legend';
 import {
   addCornerMarks,
   createEdgeTable,
   createOutlineTable,
-  isOutlineSquare,
+  isOutlineRectilinear,
 } from './outline-table';
 import {
   addEdgeDimensions,
@@ -13,7 +12,6 @@ import {
   drawHouseStrip,
   drawOrigin,
   getDeckFitItems,
-  ORIGIN_PAINT,
   getEdgeDimensionFitItems,
 } from './plan-layers';
 import {
@@ -24,13 +22,6 @@ import {
   type PlanView,
 } from './plan-view';
 import type { DrawingPath } from '../../drawing/drawing';
-import {
-  describeDecking,
-  describeGuard,
-  describeLanding,
-  describeSteps,
-  hasGuard,
-} from '../../drawing/part-descriptions';
 import { drawPolygons } from '../../drawing/paths';
 import type { PlanModel } from '../../drawing/plan/plan-model';
 import { drawLandings, drawStairArrows, drawTreads } from '../../drawing/plan/stair-layers';
@@ -38,31 +29,27 @@ import { drawDecking, drawMembers, filterMembers } from '../../drawing/plan/stru
 import { createFitItems } from '../../drawing/viewport';
 import type { DeckModel } from '../../engine/deck-model';
 import { getDeckingDirection } from '../../engine/decking/generate-decking';
-import { getBounds } from '../../engine/geometry/bounds';
 import { getConvexHull } from '../../engine/geometry/convex';
 import { getEdgePoint, projectOntoEdge } from '../../engine/geometry/edge-coordinates';
-import { getDistance, movePoint, type Point } from '../../engine/geometry/point';
-import { getArea, getEdges } from '../../engine/geometry/polygon';
+import { movePoint, type Point } from '../../engine/geometry/point';
 import { subtractIntervals } from '../../engine/geometry/subtract-intervals';
 import { reverseVector } from '../../engine/geometry/vector';
 import { groupItems } from '../../engine/materials/collections';
 import { getFlightCrossLine, getFlightPoint } from '../../engine/stairs/stair-dimensions';
-import type { StairFlight } from '../../engine/stairs/stair-flight';
-import { formatArea, formatExactLength } from '../../engine/units/format';
+import { formatExactLength } from '../../engine/units/format';
 import type { Units } from '../../engine/units/units';
 import { LABEL_STYLES } from '../annotation/annotator';
 import { drawArrow } from '../annotation/symbols';
 import { describeDatum } from '../datum';
 import { PAINTS, scalePaint } from '../page/sheet-theme';
-import { createNotesTable, type Table } from '../page/tables';
+import type { Table } from '../page/tables';
 import type { PlanSetInput, SheetDraft } from '../sheet-draft';
+import { createDeckTables, DECK_PAINT, GUARD_PAINT } from './deck-plan-tables';
 
-const DECK_PAINT = { ...PAINTS.thin, fill: '#fcf7ec' };
 const SEAM_PAINT = { stroke: '#bfae90', strokeWidth: 0.4 };
-const GUARD_PAINT = PAINTS.beam;
-const STAIR_DIMENSION_OFFSET = 13;
-const MIN_STAIR_DIMENSION_LENGTH = 28;
-const DOWN_LABEL_OFFSET = 12;
+const STAIR_DIMENSION_OFFSET_PT = 13;
+const MIN_STAIR_DIMENSION_LENGTH_PT = 28;
+const DOWN_LABEL_OFFSET_PT = 12;
 const DECKING_ARROW = { halfLength: 16, gap: 9 };
 const DECKING_LABEL_FRACTIONS = [0.42, 0.3, 0.6, 0.2, 0.75];
 
@@ -80,8 +67,8 @@ function addDeckingArrows({ design, framing }: PlanModel, { annotator }: PlanVie
       x: labelCenter.x,
       y: labelCenter.y + gap + halfLength * Math.abs(direction.y),
     };
-    return [direction, reverseVector(direction)].flatMap((way) =>
-      drawArrow(center, movePoint(center, way, halfLength)),
+    return [direction, reverseVector(direction)].flatMap((arrowDirection) =>
+      drawArrow(center, movePoint(center, arrowDirection, halfLength)),
     );
   });
 }
@@ -100,11 +87,11 @@ function addStairDimensions(
         width,
         getFlightCrossLine(flight, flight.totalRunMm),
         flight.direction,
-        STAIR_DIMENSION_OFFSET,
+        STAIR_DIMENSION_OFFSET_PT,
       );
       annotator.addNote(
         'DN',
-        [getFlightPoint(flight, flight.widthMm / 2, -DOWN_LABEL_OFFSET / viewport.scale)],
+        [getFlightPoint(flight, flight.widthMm / 2, -DOWN_LABEL_OFFSET_PT / viewport.scale)],
         LABEL_STYLES.masked,
       );
     }
@@ -112,86 +99,23 @@ function addStairDimensions(
       projectOntoEdge(edge, [opening.start, opening.end]),
     );
     for (const { min, max } of subtractIntervals({ min: 0, max: edge.lengthMm }, openings)) {
-      if ((max - min) * viewport.scale < MIN_STAIR_DIMENSION_LENGTH) continue;
+      if ((max - min) * viewport.scale < MIN_STAIR_DIMENSION_LENGTH_PT) continue;
       const segment = { start: getEdgePoint(edge, min, 0), end: getEdgePoint(edge, max, 0) };
       annotator.addDimension(
         formatExactLength(max - min, units),
         segment,
         edge.outwardNormal,
-        STAIR_DIMENSION_OFFSET,
+        STAIR_DIMENSION_OFFSET_PT,
       );
     }
   }
-}
-
-function describeStairPosition(
-  { edgeIndex, widthMm, opening }: StairFlight,
-  vertices: Point[],
-  units: Units,
-): string {
-  const { start, end } = getEdges(vertices)[edgeIndex];
-  const offsetMm = Math.min(getDistance(start, opening.start), getDistance(end, opening.end));
-  return `Stairs: ${formatExactLength(widthMm, units)} wide, ${formatExactLength(offsetMm, units)} from the nearer corner.`;
-}
-
-function createDeckTables({ model, units }: PlanSetInput, datumNote?: string): Table[] {
-  const { vertices, properties } = model.design;
-  const [flight] = model.stairFlights;
-  const { minX, minY, maxX, maxY } = getBounds(vertices);
-  const angle = properties.deckingAngleDeg === 0 ? 'square' : 'at 45°';
-  const size = [maxX - minX, maxY - minY]
-    .map((lengthMm) => formatExactLength(lengthMm, units))
-    .join(' × ');
-  return [
-    createLegend([
-      {
-        symbol: 'bar',
-        paint: DECK_PAINT,
-        text: `${describeDecking(properties)}, ${angle} to the joists. Boards run with the arrow`,
-      },
-      hasGuard(model) && { symbol: 'bar', paint: GUARD_PAINT, text: describeGuard(units) },
-      model.members.some(({ type }) => type === 'railpost' || type === 'roof_post') && {
-        symbol: 'square',
-        paint: PAINTS.solid,
-        text: 'Post above the decking',
-      },
-      flight !== undefined && {
-        symbol: 'bar',
-        paint: PAINTS.lumber,
-        text: `Stairs: ${describeSteps(flight, units)}`,
-      },
-      flight !== undefined && {
-        symbol: 'bar',
-        paint: PAINTS.concrete,
-        text: describeLanding(units),
-      },
-      model.roofPlanes.length > 0 && { symbol: 'line', paint: PAINTS.hidden, text: 'Roof above' },
-      datumNote !== undefined && {
-        symbol: 'circle',
-        paint: ORIGIN_PAINT,
-        text: 'Origin of X and Y',
-      },
-    ]),
-    createNotesTable('Notes', [
-      `Overall size ${size}, ${formatArea(getArea(vertices), units)}.`,
-      `The top of the decking is ${formatExactLength(properties.heightMm, units)} above grade.`,
-      'Dimensions are to the outer face of the frame.',
-      ...(hasGuard(model) ? [] : ['This deck is drawn without a guard.']),
-      ...new Set(
-        model.stairFlights.map((stairFlight) =>
-          describeStairPosition(stairFlight, vertices, units),
-        ),
-      ),
-      ...(datumNote ? [datumNote] : []),
-    ]),
-  ];
 }
 
 function getEaves({ roofPlanes }: DeckModel): Point[] {
   return roofPlanes.length > 0 ? getConvexHull(roofPlanes.flat()) : [];
 }
 
-/** `hasAllDimensions` is false when an edge had no room for its dimension. */
+/** `hasAllDimensions` is false when an edge has no free position for its dimension. */
 function drawDeckPlan(
   { model, units }: PlanSetInput,
   plan: PlanModel,
@@ -234,7 +158,7 @@ function drawDeckPlan(
 
 /** An outline with angled or undimensioned edges also gets a table of its corners and edges. */
 export function createDeckPlan(input: PlanSetInput, plan: PlanModel): PlanSheet {
-  if (isOutlineSquare(plan)) {
+  if (isOutlineRectilinear(plan)) {
     const { sheet, hasAllDimensions } = drawDeckPlan(input, plan, {
       tables: createDeckTables(input),
       hasCornerMarks: false,

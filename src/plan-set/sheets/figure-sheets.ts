@@ -1,6 +1,7 @@
+import { getWidth } from '../../drawing/boxes';
 import { createGuardDetails } from '../../drawing/detail/guard-details';
 import { createLedgerDetails } from '../../drawing/detail/ledger-details';
-import { createPostDetails } from '../../drawing/detail/post-detail';
+import { createPostDetails } from '../../drawing/detail/post-details';
 import { createStairDetails } from '../../drawing/detail/stair-details';
 import type { Figure } from '../../drawing/figure';
 import type { Bounds } from '../../engine/geometry/bounds';
@@ -13,19 +14,19 @@ import {
 } from '../annotation/draw-figure';
 import type { DrawingScale } from '../annotation/drawing-scale';
 import { divideIntoColumns, divideIntoRows, getContentFrame } from '../page/page-layout';
-import { drawBoxes, getWidth, type SheetElement } from '../page/sheet-element';
+import { drawBoxes, type SheetElement } from '../page/sheet-element';
 import { PAINTS } from '../page/sheet-theme';
 import type { ListSheetInput, SheetDraft } from '../sheet-draft';
 
-/** Related details, one above the other. The weights are relative sizes. */
+/** Related details. `widthWeight` is relative to other columns, and `heightWeights` to each other. */
 type DetailColumn = { figures: Figure[]; widthWeight: number; heightWeights: number[] };
 
 const COLUMNS_PER_SHEET = 2;
-const MIN_DETAIL_WIDTH = 300;
+const MIN_DETAIL_WIDTH_PT = 300;
 /** The elevations share a sheet and a scale, unless that shrinks one by more than this factor. */
 const MAX_SHARING_REDUCTION = 1.6;
 
-function isMuchLarger(scale: DrawingScale, sharedScale: DrawingScale): boolean {
+function isReductionExcessive(scale: DrawingScale, sharedScale: DrawingScale): boolean {
   return scale.pointsPerMm > sharedScale.pointsPerMm * MAX_SHARING_REDUCTION;
 }
 
@@ -43,7 +44,7 @@ export function createElevationSheets(elevations: SheetFigure[], units: Units): 
   );
   const sharedScale = selectCommonScale(elevations, cells[0], units);
   const fullScale = selectCommonScale(elevations, content, units);
-  if (isMuchLarger(fullScale, sharedScale)) {
+  if (isReductionExcessive(fullScale, sharedScale)) {
     return elevations.map((figure) => ({
       kind: 'drawing',
       title: figure.title,
@@ -55,7 +56,7 @@ export function createElevationSheets(elevations: SheetFigure[], units: Units): 
     return drawFigure(
       figure,
       cells[index],
-      isMuchLarger(ownScale, sharedScale) ? ownScale : sharedScale,
+      isReductionExcessive(ownScale, sharedScale) ? ownScale : sharedScale,
       units,
     );
   });
@@ -83,7 +84,7 @@ function drawDetailColumn(
   const columns = divideIntoColumns(frame, heightWeights);
   // A column that has a whole sheet can show its details larger side by side.
   const isSideBySide =
-    columns.every((cell) => getWidth(cell) >= MIN_DETAIL_WIDTH) &&
+    columns.every((cell) => getWidth(cell) >= MIN_DETAIL_WIDTH_PT) &&
     sumScales(columns) > sumScales(rows);
   const cells = isSideBySide ? columns : rows;
   const elements = sheetFigures.flatMap((figure, index) =>

@@ -27,14 +27,14 @@ import type { Table } from '../page/tables';
 export type BeamType = { mark: string; beams: BeamLoad[] };
 
 /** A run of equal joists that is narrower than this many points has no dimension of its own. */
-const MIN_JOIST_RUN_WIDTH = 60;
+const MIN_JOIST_RUN_WIDTH_PT = 60;
 const MIN_JOIST_RUN_COUNT = 3;
 /** A beam whose spans are shorter than this many points is dimensioned only in the schedule. */
-const MIN_BEAM_SPAN_LENGTH = 58;
+const MIN_BEAM_SPAN_LENGTH_PT = 58;
 /** Joists whose supports differ by about this much belong to one run. */
 const RUN_TOLERANCE_MM = 10;
-const BEAM_DIMENSION_OFFSET = 17;
-const BEAM_MARK_CLEARANCE = 5;
+const BEAM_DIMENSION_OFFSET_PT = 17;
+const BEAM_MARK_CLEARANCE_PT = 5;
 /** The middle of a span has blocking. */
 const SPAN_TEXT_FRACTIONS = [0.36, 0.64, 0.5];
 /** The dimensioned joist is off center, which keeps it clear of the labels of the beams. */
@@ -68,7 +68,7 @@ function selectDimensionedJoists(joists: readonly JoistLoad[], pitch: number): J
   return runs
     .filter(
       (run, index) =>
-        index === 0 || run.length >= Math.max(MIN_JOIST_RUN_COUNT, MIN_JOIST_RUN_WIDTH / pitch),
+        index === 0 || run.length >= Math.max(MIN_JOIST_RUN_COUNT, MIN_JOIST_RUN_WIDTH_PT / pitch),
     )
     .map((run) => {
       const cantileverMm = Math.max(...run.map((joist) => joist.cantileverMm));
@@ -147,14 +147,19 @@ export function addBeamAnnotations(
       const spans = posts.slice(1).map((end, index) => ({ start: posts[index], end }));
       for (const span of beam === beams[0] ? spans : []) {
         const lengthMm = getDistance(span.start, span.end);
-        if (lengthMm * viewport.scale < MIN_BEAM_SPAN_LENGTH) continue;
-        annotator.addDimension(formatLength(lengthMm, units), span, inward, BEAM_DIMENSION_OFFSET);
+        if (lengthMm * viewport.scale < MIN_BEAM_SPAN_LENGTH_PT) continue;
+        annotator.addDimension(
+          formatLength(lengthMm, units),
+          span,
+          inward,
+          BEAM_DIMENSION_OFFSET_PT,
+        );
       }
       const { start, end } = spans.at(-1) ?? beam;
       annotator.addTag(mark, interpolatePoints(start, end, 0.5), {
         style: LABEL_STYLES.mark,
         direction: reverseVector(inward),
-        clearance: BEAM_MARK_CLEARANCE,
+        clearance: BEAM_MARK_CLEARANCE_PT,
       });
     }
   }

@@ -6,7 +6,7 @@ import {
 } from './framing-annotations';
 import { listInteriorPoints } from './interior-points';
 import { createLegend } from './legend';
-import { isOutlineSquare } from './outline-table';
+import { isOutlineRectilinear } from './outline-table';
 import {
   addEdgeDimensions,
   addHouseLabel,
@@ -45,7 +45,7 @@ const LEDGER_PAINT = PAINTS.steel;
 const BRACE_PAINT = { ...PAINTS.hidden, strokeDasharray: '1.5 1' };
 /** A cross is off center, which keeps it clear of the blocking. */
 const CROSS_FRACTION = 0.58;
-const BEAM_MARK_MARGIN = 26;
+const BEAM_MARK_MARGIN_PT = 26;
 const JOIST_NOTE_FRACTIONS = [0.14, 0.22, 0.3, 0.42, 0.58, 0.66];
 
 /** The crosses identify weak members on a print without color. */
@@ -138,10 +138,10 @@ export function createFramingPlan(input: PlanSetInput, plan: PlanModel): PlanShe
     units,
   );
   // The dimension of an angled edge would be confused with the span of the beam under it.
-  const hasEdgeDimensions = isOutlineSquare(plan);
+  const hasEdgeDimensions = isOutlineRectilinear(plan);
   const labelItems = hasEdgeDimensions
     ? getEdgeDimensionFitItems(plan, dimensionOptions)
-    : createFitItems(design.vertices, BEAM_MARK_MARGIN);
+    : createFitItems(design.vertices, BEAM_MARK_MARGIN_PT);
   const view = createPlanView([...getDeckFitItems(plan), ...labelItems], tables, units);
   const { viewport, annotator } = view;
 

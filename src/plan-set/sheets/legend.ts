@@ -1,6 +1,7 @@
 import type { Paint } from '../../drawing/drawing';
+import { getLabelBounds } from '../../drawing/labels';
 import { drawCrosses } from '../annotation/symbols';
-import { createFrame, drawBoxes, drawDots, drawRule } from '../page/sheet-element';
+import { drawBoxes, drawDots, drawRule } from '../page/sheet-element';
 import type { Cell, Table } from '../page/tables';
 
 type LegendEntry = {
@@ -9,30 +10,20 @@ type LegendEntry = {
   text: string;
 };
 
-const SYMBOL_HEIGHT = 9;
+const SYMBOL_HEIGHT_PT = 9;
+const BOX_HEIGHT_PT = 6;
 
 function createSymbolCell({ symbol, paint }: LegendEntry): Cell {
   return (width) => ({
-    height: SYMBOL_HEIGHT,
+    height: SYMBOL_HEIGHT_PT,
     draw({ x, y }) {
-      const center = { x: x + width / 2, y: y + SYMBOL_HEIGHT / 2 };
+      const center = { x: x + width / 2, y: y + SYMBOL_HEIGHT_PT / 2 };
       if (symbol === 'line') return [drawRule({ x, y: center.y }, width, paint)];
       if (symbol === 'cross') return [drawCrosses([center], paint)];
-      if (symbol === 'circle') return [drawDots([center], SYMBOL_HEIGHT / 2, paint)];
-      const boxHeight = (2 * SYMBOL_HEIGHT) / 3;
-      const boxWidth = symbol === 'bar' ? width : boxHeight;
-      return [
-        drawBoxes(
-          [
-            createFrame(
-              { x: center.x - boxWidth / 2, y: center.y - boxHeight / 2 },
-              boxWidth,
-              boxHeight,
-            ),
-          ],
-          paint,
-        ),
-      ];
+      if (symbol === 'circle') return [drawDots([center], SYMBOL_HEIGHT_PT / 2, paint)];
+      const boxWidth = symbol === 'bar' ? width : BOX_HEIGHT_PT;
+      const box = getLabelBounds({ center, width: boxWidth, height: BOX_HEIGHT_PT });
+      return [drawBoxes([box], paint)];
     },
   });
 }

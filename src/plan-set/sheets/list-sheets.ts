@@ -13,7 +13,7 @@ import type { SheetDraft } from '../sheet-draft';
 const WARNING_STYLE = { ...TEXT_STYLES.caption, color: COLORS.fail, isBold: true };
 const CUT_LABEL_STYLE = { ...TEXT_STYLES.caption, color: COLORS.ink };
 const WASTE_PAINT = { ...PAINTS.thin, fill: '#a9adb1' };
-const BAR_HEIGHT = 10;
+const BAR_HEIGHT_PT = 10;
 
 const MATERIAL_COLUMNS: Column[] = [
   { title: 'Qty', weight: 27, anchor: 'end', style: TEXT_STYLES.strong },
@@ -61,19 +61,19 @@ function createCutBar(
     ({ label, lengthMm }) => measureText(label, CUT_LABEL_STYLE) + 1 < lengthMm * scale,
   );
   const bar: Block = {
-    height: BAR_HEIGHT,
+    height: BAR_HEIGHT_PT,
     draw: ({ x, y }) => [
-      drawBoxes([createFrame({ x, y }, stockLengthMm * scale, BAR_HEIGHT)], WASTE_PAINT),
+      drawBoxes([createFrame({ x, y }, stockLengthMm * scale, BAR_HEIGHT_PT)], WASTE_PAINT),
       drawBoxes(
         segments.map(({ startMm, lengthMm }) =>
-          createFrame({ x: x + startMm * scale, y }, lengthMm * scale, BAR_HEIGHT),
+          createFrame({ x: x + startMm * scale, y }, lengthMm * scale, BAR_HEIGHT_PT),
         ),
         PAINTS.lumber,
       ),
       ...labeledSegments.map(({ label, startMm, lengthMm }) =>
         drawText(
           label,
-          { x: x + (startMm + lengthMm / 2) * scale, y: y + BAR_HEIGHT / 2 },
+          { x: x + (startMm + lengthMm / 2) * scale, y: y + BAR_HEIGHT_PT / 2 },
           CUT_LABEL_STYLE,
           'middle',
         ),

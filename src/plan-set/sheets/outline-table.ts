@@ -1,6 +1,7 @@
 /** Defines an outline that the dimensions of the drawing alone do not. */
 import type { PlanView } from './plan-view';
 import type { PlanModel } from '../../drawing/plan/plan-model';
+import { getPreviousEdge } from '../../engine/geometry/adjacent-edges';
 import { getCrossProduct, getDirection, getDotProduct } from '../../engine/geometry/point';
 import type { Edge } from '../../engine/geometry/polygon';
 import { reverseVector } from '../../engine/geometry/vector';
@@ -13,7 +14,7 @@ import type { Column, Table } from '../page/tables';
 
 /** I and O are omitted, because they read as digits. */
 const CORNER_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
-const MARK_CLEARANCE = 3;
+const MARK_CLEARANCE_PT = 3;
 
 function getCornerName(vertexIndex: number): string {
   const prefix = vertexIndex < CORNER_LETTERS.length ? '' : 'A';
@@ -28,8 +29,9 @@ function formatEdgeCells({ index, lengthMm }: Edge, edgeCount: number, units: Un
 }
 
 /** True when every edge is parallel or perpendicular to the first. */
-export function isOutlineSquare({ edges }: PlanModel): boolean {
+export function isOutlineRectilinear({ edges }: PlanModel): boolean {
   return edges.every(({ direction, lengthMm }) => {
+    // The product of the cosine and the sine is 0 at every multiple of 90 degrees.
     const skew =
       getDotProduct(direction, edges[0].direction) * getCrossProduct(direction, edges[0].direction);
     return Math.abs(skew) * lengthMm <= TOLERANCE_MM;
@@ -37,13 +39,15 @@ export function isOutlineSquare({ edges }: PlanModel): boolean {
 }
 
 export function addCornerMarks({ edges }: PlanModel, { annotator }: PlanView): void {
-  for (const { index, start, outwardNormal } of edges) {
-    const previousEdge = edges[(index + edges.length - 1) % edges.length];
+  for (const edge of edges) {
+    const { index, start, outwardNormal } = edge;
+    const previousEdge = getPreviousEdge(edges, edge);
+    // The bisector of the two outward normals.
     const direction = getDirection(reverseVector(previousEdge.outwardNormal), outwardNormal);
     annotator.addTag(getCornerName(index), start, {
       style: LABEL_STYLES.mark,
       direction,
-      clearance: MARK_CLEARANCE,
+      clearance: MARK_CLEARANCE_PT,
     });
   }
 }

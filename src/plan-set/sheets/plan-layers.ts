@@ -1,37 +1,39 @@
 /** The layers that the deck plan, the framing plan and the footing plan share. */
 import type { PlanView } from './plan-view';
+import { expandBox, getBoxCorners } from '../../drawing/boxes';
 import type { DrawingPath } from '../../drawing/drawing';
-import { expandBox, getBoxCorners } from '../../drawing/figure-shapes';
 import { drawPolygons, drawSegments } from '../../drawing/paths';
 import {
   getDimensionFitItems,
   layoutEdgeDimensions,
   type EdgeDimensionOptions,
 } from '../../drawing/plan/edge-dimensions';
-import { extendHouseWings, findLongestHouseEdge } from '../../drawing/plan/house-layers';
+import {
+  extendHouseWings,
+  findLongestHouseEdge,
+  getHouseEdgeEnds,
+} from '../../drawing/plan/house-layers';
 import type { PlanModel } from '../../drawing/plan/plan-model';
 import { convertToView, createFitItems, type FitItem, type Viewport } from '../../drawing/viewport';
 import { getBounds, getBoundsCenter } from '../../engine/geometry/bounds';
 import { clipPolygonToConvex } from '../../engine/geometry/convex';
 import { clipEdgeLine, getEdgePoint } from '../../engine/geometry/edge-coordinates';
-import { movePoint, type Point } from '../../engine/geometry/point';
+import { movePoint } from '../../engine/geometry/point';
 import { getEdges } from '../../engine/geometry/polygon';
 import type { Units } from '../../engine/units/units';
 import { LABEL_STYLES } from '../annotation/annotator';
 import { getDatum } from '../datum';
-import { PADDING } from '../page/page-layout';
+import { PADDING_PT } from '../page/page-layout';
 import { drawDots } from '../page/sheet-element';
 import { COLORS, PAINTS } from '../page/sheet-theme';
 
 /** The house is drawn this many points beyond the deck. */
-const HOUSE_MARGIN = 30;
-const HOUSE_LABEL_CLEARANCE = 20;
+const HOUSE_MARGIN_PT = 30;
+const DIMENSION_GAP_PT = 6;
+const MIN_DIMENSIONED_LENGTH_PT = 30;
+const HOUSE_LABEL_CLEARANCE_PT = 20;
 export const ORIGIN_PAINT = { ...PAINTS.heavy, fill: COLORS.paper };
-const ORIGIN_RADIUS = 3;
-
-function getWallEnds({ design, edges }: PlanModel): Point[] {
-  return design.houseEdgeIndexes.flatMap((index) => [edges[index].start, edges[index].end]);
-}
+const ORIGIN_RADIUS_PT = 3;
 
 /** Returns the space that the deck, its stairs and the strip of house need. */
 export function getDeckFitItems(plan: PlanModel): FitItem[] {
@@ -39,9 +41,9 @@ export function getDeckFitItems(plan: PlanModel): FitItem[] {
   return [
     ...createFitItems(
       [...design.vertices, ...framing.stairFlights.flatMap(({ footprint }) => footprint)],
-      PADDING,
+      PADDING_PT,
     ),
-    ...createFitItems(getWallEnds(plan), HOUSE_MARGIN),
+    ...createFitItems(getHouseEdgeEnds(plan), HOUSE_MARGIN_PT),
   ];
 }
 
@@ -49,7 +51,13 @@ export function createEdgeDimensionOptions(
   units: Units,
   hasLandings: boolean,
 ): EdgeDimensionOptions {
-  return { units, style: LABEL_STYLES.edge, gap: 6, minEdgeLength: 30, hasLandings };
+  return {
+    units,
+    style: LABEL_STYLES.edge,
+    gap: DIMENSION_GAP_PT,
+    minEdgeLength: MIN_DIMENSIONED_LENGTH_PT,
+    hasLandings,
+  };
 }
 
 /** Returns the space of the labels, and of the ends of the lines, which an angled edge extends. */
@@ -68,7 +76,7 @@ export function getEdgeDimensionFitItems(
   });
 }
 
-/** Returns the number of edges that had room for a dimension. */
+/** Returns the number of dimensions that were placed. */
 export function addEdgeDimensions(
   plan: PlanModel,
   { viewport, annotator }: PlanView,
@@ -83,11 +91,13 @@ export function addEdgeDimensions(
 export function drawHouseStrip(
   plan: PlanModel,
   viewport: Viewport,
-  margin = HOUSE_MARGIN,
+  margin = HOUSE_MARGIN_PT,
 ): DrawingPath[] {
   if (!plan.house) return [];
 
-  const strip = getBoxCorners(expandBox(getBounds(getWallEnds(plan)), margin / viewport.scale));
+  const strip = getBoxCorners(
+    expandBox(getBounds(getHouseEdgeEnds(plan)), margin / viewport.scale),
+  );
   const wings = extendHouseWings(plan);
   const walls = wings.flatMap(getEdges).flatMap((edge) =>
     clipEdgeLine(edge, 0, strip)
@@ -112,10 +122,10 @@ export function addHouseLabel(plan: PlanModel, { annotator }: PlanView): void {
   annotator.addTag('EXISTING HOUSE', getEdgePoint(wall, wall.lengthMm / 2, 0), {
     style: LABEL_STYLES.plain,
     direction: wall.outwardNormal,
-    clearance: HOUSE_LABEL_CLEARANCE,
+    clearance: HOUSE_LABEL_CLEARANCE_PT,
   });
 }
 
 export function drawOrigin(plan: PlanModel, viewport: Viewport): DrawingPath {
-  return drawDots([convertToView(getDatum(plan).origin, viewport)], ORIGIN_RADIUS, ORIGIN_PAINT);
+  return drawDots([convertToView(getDatum(plan).origin, viewport)], ORIGIN_RADIUS_PT, ORIGIN_PAINT);
 }

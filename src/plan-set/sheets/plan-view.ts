@@ -1,5 +1,5 @@
 /** The layout of a sheet with a plan: the drawing, and a panel of tables beside or below it. */
-import { expandBox } from '../../drawing/figure-shapes';
+import { expandBox, getHeight, getWidth } from '../../drawing/boxes';
 import { centerViewport, getFitScale, type FitItem, type Viewport } from '../../drawing/viewport';
 import type { Bounds } from '../../engine/geometry/bounds';
 import type { Units } from '../../engine/units/units';
@@ -7,8 +7,8 @@ import { Annotator } from '../annotation/annotator';
 import { selectScale, type DrawingScale } from '../annotation/drawing-scale';
 import { drawViewTitle, getDrawingFrame } from '../annotation/view-title';
 import { drawBlock } from '../page/blocks';
-import { divideIntoColumns, getContentFrame, PADDING } from '../page/page-layout';
-import { drawBoxes, getHeight, getWidth, type SheetElement } from '../page/sheet-element';
+import { divideIntoColumns, getContentFrame, PADDING_PT } from '../page/page-layout';
+import { drawBoxes, type SheetElement } from '../page/sheet-element';
 import { PAINTS } from '../page/sheet-theme';
 import { createNotesTable, stackTables, type Table } from '../page/tables';
 import type { SheetDraft } from '../sheet-draft';
@@ -27,22 +27,22 @@ export type PlanView = PanelLayout & {
 export type PlanSheet = { sheet: SheetDraft; overflow: Table[] };
 
 export const SCHEDULES_TITLE = 'Schedules';
-const SIDE_TABLE_WIDTH = 208;
+const SIDE_TABLE_WIDTH_PT = 208;
 const MIN_BOTTOM_COLUMN_COUNT = 3;
 
 function layoutSidePanel(tables: readonly Table[], content: Bounds): PanelLayout {
-  const cell = { ...content, maxX: content.maxX - SIDE_TABLE_WIDTH - 2 * PADDING };
-  const frame = expandBox({ ...content, minX: cell.maxX }, -PADDING);
-  return { cell, panel: drawBlock(stackTables(tables, SIDE_TABLE_WIDTH), frame) };
+  const cell = { ...content, maxX: content.maxX - SIDE_TABLE_WIDTH_PT - 2 * PADDING_PT };
+  const frame = expandBox({ ...content, minX: cell.maxX }, -PADDING_PT);
+  return { cell, panel: drawBlock(stackTables(tables, SIDE_TABLE_WIDTH_PT), frame) };
 }
 
 function layoutBottomPanel(tables: readonly Table[], content: Bounds): PanelLayout {
   const weights = new Array<number>(Math.max(tables.length, MIN_BOTTOM_COLUMN_COUNT)).fill(1);
-  const columns = divideIntoColumns(expandBox(content, -PADDING), weights, 2 * PADDING);
+  const columns = divideIntoColumns(expandBox(content, -PADDING_PT), weights, 2 * PADDING_PT);
   const blocks = tables.map((table) => stackTables([table], getWidth(columns[0])));
-  const minY = content.maxY - PADDING - Math.max(...blocks.map(({ height }) => height));
+  const minY = content.maxY - PADDING_PT - Math.max(...blocks.map(({ height }) => height));
   return {
-    cell: { ...content, maxY: minY - PADDING / 2 },
+    cell: { ...content, maxY: minY - PADDING_PT / 2 },
     panel: blocks.flatMap((block, index) => drawBlock(block, { ...columns[index], minY })),
   };
 }
@@ -72,8 +72,8 @@ export function placeSchedule(
   tables: readonly Table[],
   units: Units,
 ): { tables: Table[]; overflow: Table[] } {
-  const maxHeight = getHeight(getContentFrame(units)) - 2 * PADDING;
-  if (stackTables([schedule, ...tables], SIDE_TABLE_WIDTH).height <= maxHeight) {
+  const maxHeight = getHeight(getContentFrame(units)) - 2 * PADDING_PT;
+  if (stackTables([schedule, ...tables], SIDE_TABLE_WIDTH_PT).height <= maxHeight) {
     return { tables: [schedule, ...tables], overflow: [] };
   }
   const reference = createNotesTable(schedule.title, [`See the ${SCHEDULES_TITLE} sheet.`]);

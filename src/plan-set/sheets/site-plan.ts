@@ -1,6 +1,6 @@
 import { createLegend } from './legend';
 import { createPlanView, drawPlanSheet } from './plan-view';
-import { getBoxCorners } from '../../drawing/figure-shapes';
+import { getBoxCorners } from '../../drawing/boxes';
 import { drawPolygons, drawSegments } from '../../drawing/paths';
 import { drawHouse } from '../../drawing/plan/house-layers';
 import type { PlanModel } from '../../drawing/plan/plan-model';
@@ -25,8 +25,8 @@ const HOUSE_PAINT = { fill: COLORS.shade, stroke: COLORS.muted, strokeWidth: 0.5
 const LOT_LINE_PAINT = { ...PAINTS.outline, strokeDasharray: '10 2 2 2' };
 /** The space in points around the lot for its dimensions and the names of its lines. */
 const LOT_EXTENT = { minX: -70, minY: -34, maxX: 56, maxY: 20 };
-const DIMENSION_OFFSET = 26;
-const LABEL_CLEARANCE = 5;
+const DIMENSION_OFFSET_PT = 26;
+const LABEL_CLEARANCE_PT = 5;
 
 /** Returns the shortest line from the deck to `lotLine`. */
 function measureSetback(vertices: readonly Point[], lotLine: Edge): Segment & { lengthMm: number } {
@@ -49,8 +49,9 @@ function listSetbackRows(
   const deckMm = measureSetback(design.vertices, lotLine).lengthMm;
   const nearestMm = measureSetback([...design.vertices, ...stairCorners], lotLine).lengthMm;
   const rows: [string, string][] = [[name, formatExactLength(deckMm, units)]];
-  if (nearestMm < deckMm - TOLERANCE_MM)
+  if (nearestMm < deckMm - TOLERANCE_MM) {
     rows.push([`${name}, from stairs`, formatExactLength(nearestMm, units)]);
+  }
   return rows;
 }
 
@@ -104,7 +105,7 @@ export function createSitePlan({ units }: PlanSetInput, plan: PlanModel, lot: Lo
       formatExactLength(line.lengthMm, units),
       line,
       line.outwardNormal,
-      DIMENSION_OFFSET,
+      DIMENSION_OFFSET_PT,
     );
   }
   setbacks.forEach((setback, index) => {
@@ -123,7 +124,7 @@ export function createSitePlan({ units }: PlanSetInput, plan: PlanModel, lot: Lo
       {
         style: LABEL_STYLES.plain,
         direction: line.outwardNormal,
-        clearance: LABEL_CLEARANCE,
+        clearance: LABEL_CLEARANCE_PT,
       },
     );
   }

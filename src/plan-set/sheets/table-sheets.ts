@@ -1,10 +1,10 @@
-import { expandBox } from '../../drawing/figure-shapes';
+import { expandBox, getWidth } from '../../drawing/boxes';
 import type { ListTotal } from '../../engine/materials/list-section';
 import type { Units } from '../../engine/units/units';
 import { drawBlock, type Block } from '../page/blocks';
-import { divideIntoColumns, getContentFrame, PADDING } from '../page/page-layout';
+import { divideIntoColumns, getContentFrame, PADDING_PT } from '../page/page-layout';
 import { paginateTables } from '../page/paginate-tables';
-import { drawText, getWidth } from '../page/sheet-element';
+import { drawText } from '../page/sheet-element';
 import { TEXT_STYLES } from '../page/sheet-theme';
 import type { Table } from '../page/tables';
 import type { SheetDraft } from '../sheet-draft';
@@ -16,10 +16,10 @@ type TableSheetOptions = Pick<SheetDraft, 'kind' | 'title'> & {
   tables: Table[];
 };
 
-const COLUMN_GAP = 20;
-const HEADING_GAP = 8;
-const HEADING_HEIGHT = 22;
-const TOTAL_WIDTH = 80;
+const COLUMN_GAP_PT = 20;
+const HEADING_GAP_PT = 8;
+const HEADING_HEIGHT_PT = 22;
+const TOTAL_WIDTH_PT = 80;
 
 export function createListHeading(
   title: string,
@@ -27,17 +27,17 @@ export function createListHeading(
   width: number,
 ): Block {
   return {
-    height: HEADING_HEIGHT,
+    height: HEADING_HEIGHT_PT,
     draw: ({ x, y }) => [
-      drawText(title, { x, y: y + HEADING_HEIGHT / 2 }, TEXT_STYLES.title),
+      drawText(title, { x, y: y + HEADING_HEIGHT_PT / 2 }, TEXT_STYLES.title),
       ...totals.flatMap(({ label, value, unit }, index) => {
-        const endX = x + width - (totals.length - 1 - index) * TOTAL_WIDTH;
+        const endX = x + width - (totals.length - 1 - index) * TOTAL_WIDTH_PT;
         const amount = unit === '%' ? value + unit : `${value} ${unit}`.trim();
         return [
-          drawText(label, { x: endX, y: y + HEADING_HEIGHT / 5 }, TEXT_STYLES.caption, 'end'),
+          drawText(label, { x: endX, y: y + HEADING_HEIGHT_PT / 5 }, TEXT_STYLES.caption, 'end'),
           drawText(
             amount,
-            { x: endX, y: y + (3 * HEADING_HEIGHT) / 4 },
+            { x: endX, y: y + (3 * HEADING_HEIGHT_PT) / 4 },
             TEXT_STYLES.heading,
             'end',
           ),
@@ -52,10 +52,14 @@ export function createTableSheets(
   { kind, title, createHeading, columnCount, tables }: TableSheetOptions,
   units: Units,
 ): SheetDraft[] {
-  const frame = expandBox(getContentFrame(units), -PADDING);
+  const frame = expandBox(getContentFrame(units), -PADDING_PT);
   const heading = createHeading(getWidth(frame));
-  const body = { ...frame, minY: frame.minY + heading.height + HEADING_GAP };
-  const columnFrames = divideIntoColumns(body, new Array<number>(columnCount).fill(1), COLUMN_GAP);
+  const body = { ...frame, minY: frame.minY + heading.height + HEADING_GAP_PT };
+  const columnFrames = divideIntoColumns(
+    body,
+    new Array<number>(columnCount).fill(1),
+    COLUMN_GAP_PT,
+  );
   return paginateTables(tables, columnFrames).map((elements) => ({
     kind,
     title,

@@ -9,6 +9,7 @@ import {
   subtractPoints3,
   UP,
 } from './vector3';
+import { getAreaVector } from '../../engine/geometry/area-vector';
 import type { Interval } from '../../engine/geometry/clipping';
 import { createPoint3, type Point, type Point3 } from '../../engine/geometry/point';
 import type { Prism } from '../../engine/members/member-prism';
@@ -29,19 +30,6 @@ export function getHorizontalTangent(normal: Point3): Point3 {
   return Math.abs(normal.z) > MIN_VERTICAL_NORMAL_Z
     ? X_AXIS
     : normalizeVector3(getCrossProduct3(UP, normal));
-}
-
-/** Newell's method, which is also correct for a concave polygon. */
-function getPolygonNormal(points: Point3[]): Point3 {
-  const sum = { x: 0, y: 0, z: 0 };
-  let previous = points[points.length - 1];
-  for (const point of points) {
-    sum.x += (previous.y - point.y) * (previous.z + point.z);
-    sum.y += (previous.z - point.z) * (previous.x + point.x);
-    sum.z += (previous.x - point.x) * (previous.y + point.y);
-    previous = point;
-  }
-  return normalizeVector3(sum);
 }
 
 /** Returns the triangles around point 0, or null when one of them would lie outside the polygon. */
@@ -69,7 +57,7 @@ function triangulateConcave(points: Point3[], normal: Point3): number[] {
 
 /** Returns the side of `polygon`, of either winding, that is visible from the direction `facing`. */
 export function createFace(polygon: Point3[], facing: Point3): Face {
-  const windingNormal = getPolygonNormal(polygon);
+  const windingNormal = normalizeVector3(getAreaVector(polygon));
   const isReversed = getDotProduct3(windingNormal, facing) < 0;
   const points = isReversed ? polygon.slice().reverse() : polygon;
   const normal = isReversed ? scaleVector3(windingNormal, -1) : windingNormal;

@@ -57,8 +57,9 @@ function buildRoof(wings: Point[][], wallTopMm: number, overhangMm: number): Geo
       wallTopMm + FASCIA_HEIGHT_MM,
       HOUSE_ROOF_PITCH,
     );
-    for (const plane of planes.filter((points) => points.length >= 3))
+    for (const plane of planes.filter((points) => points.length >= 3)) {
       builder.addFace(createFace(plane, UP), HOUSE_COLORS.shingles);
+    }
   }
   return builder;
 }

@@ -180,8 +180,9 @@ export function addDoor(context: WallContext, area: WallArea): void {
 
   const lampMarginMm = CORNER_BOARD.widthMm + LAMP.widthMm;
   for (const alongMm of [area.along.min - LAMP.offsetMm, area.along.max + LAMP.offsetMm]) {
-    if (alongMm > lampMarginMm && alongMm < context.wall.lengthMm - lampMarginMm)
+    if (alongMm > lampMarginMm && alongMm < context.wall.lengthMm - lampMarginMm) {
       addLamp(context, alongMm, floorMm);
+    }
   }
 }
 

@@ -85,8 +85,9 @@ const getUnitCrown = memoize((): GeometryBuilder => {
       Math.asin((2 * lobeIndex + 1) / LOBE.count - 1),
     );
     const lobeCenter = scaleVector3(direction, sampleRange(LOBE.distance));
-    for (let cardIndex = 0; cardIndex < CARD.countPerLobe; cardIndex++)
+    for (let cardIndex = 0; cardIndex < CARD.countPerLobe; cardIndex++) {
       addCard(builder, lobeCenter);
+    }
   }
   return builder;
 });

@@ -6,9 +6,9 @@ import { createMesh } from '../geometry/create-mesh';
 import { createFace } from '../geometry/face';
 import { GeometryBuilder } from '../geometry/geometry-builder';
 import { convertToWorld, createDirection3, movePoint3, UP } from '../geometry/vector3';
-import { sampleRange, setRandomSeed } from '../seeded-random';
 import { LAWN_LEVEL_MM, MAX_CAMERA_DISTANCE_RATIO, type SceneLayout } from '../scene-layout';
 import type { SceneMaterials } from '../scene-materials';
+import { sampleRange, setRandomSeed } from '../seeded-random';
 
 const MIN_YARD_RADIUS_MM = 34_000;
 /** The camera's target stays within one deck radius, and the crowns need another. */

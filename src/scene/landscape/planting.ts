@@ -12,9 +12,9 @@ import { createMesh } from '../geometry/create-mesh';
 import { createFace } from '../geometry/face';
 import { GeometryBuilder } from '../geometry/geometry-builder';
 import { UP } from '../geometry/vector3';
-import { sampleRange } from '../seeded-random';
 import { LAWN_LEVEL_MM } from '../scene-layout';
 import type { SceneMaterials } from '../scene-materials';
+import { sampleRange } from '../seeded-random';
 
 /** A rectangle of mulch beside the house, with a shrub at `center`. */
 type Plot = { outline: Point[]; center: Point };

@@ -87,8 +87,9 @@ export class SceneViewer {
 
   /** Returns the current view, without the controls that cover it. */
   captureSnapshot(): Bitmap {
-    if (!this.renderer || !this.view)
+    if (!this.renderer || !this.view) {
       throw new Error('captureSnapshot requires a GL context and inputs');
+    }
     const { content, size } = this.view.inputs;
     const scale = SNAPSHOT_LENGTH_PX / Math.max(size.width, size.height);
     return this.renderer.captureFrame({
@@ -123,8 +124,9 @@ export class SceneViewer {
     this.isDraftRequired = false;
 
     if (camera.isMoving) this.requestFrame();
-    else if (isDraft)
+    else if (isDraft) {
       this.finalFrameTimeout = setTimeout(() => this.presentFrame('final'), FINAL_FRAME_DELAY_MS);
+    }
     this.presentFrame(isDraft ? 'draft' : 'final');
   }
 

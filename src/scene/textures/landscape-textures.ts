@@ -68,8 +68,9 @@ export function createLeafBitmap(): Bitmap {
   const bitmap = createBitmap(size, size);
   // Filtering blends the color of transparent pixels into the leaves, so it must not be black.
   bitmap.pixels.fill(LEAVES.backgroundValue);
-  for (let offset = ALPHA_OFFSET; offset < bitmap.pixels.length; offset += CHANNEL_COUNT)
+  for (let offset = ALPHA_OFFSET; offset < bitmap.pixels.length; offset += CHANNEL_COUNT) {
     bitmap.pixels[offset] = 0;
+  }
 
   for (let leafIndex = 0; leafIndex < count; leafIndex++) {
     const bearingRad = MathUtils.seededRandom(leafIndex) * 2 * Math.PI;

@@ -33,8 +33,9 @@ export function createNoise(
     const weight = MathUtils.smoothstep(position, rowIndex, rowIndex + 1);
     const lower = rows[rowIndex];
     const upper = rows[(rowIndex + 1) % rowCount];
-    for (let x = 0; x < width; x++)
+    for (let x = 0; x < width; x++) {
       noise[y * width + x] = lower[x] + (upper[x] - lower[x]) * weight;
+    }
   }
   return noise;
 }

@@ -16,18 +16,13 @@ import type { Footing, Framing } from '../../engine/framing/framing';
 import { getDroppedBeamHeights, getFlushHeights } from '../../engine/framing/levels';
 import type { Bounds } from '../../engine/geometry/bounds';
 import { createCenteredInterval } from '../../engine/geometry/centered-interval';
+import { createInterval } from '../../engine/geometry/interval';
 import { FRAMING_THICKNESS_MM, LUMBER_SECTIONS } from '../../engine/members/lumber';
 import { formatExactLength, formatShortLength } from '../../engine/units/format';
 import { TOLERANCE_MM } from '../../engine/units/units';
+import { createBox } from '../boxes';
 import type { Figure } from '../figure';
-import {
-  createBox,
-  createBoxShape,
-  createDimension,
-  createGround,
-  createInterval,
-  createPolyline,
-} from '../figure-shapes';
+import { createBoxShape, createDimension, createGround, createPolyline } from '../figure-shapes';
 import { describeDecking, describeJoists } from '../part-descriptions';
 
 type FigurePart = Omit<Figure, 'title'>;
@@ -53,8 +48,8 @@ function findLargestDeckFooting({ footings, members }: Framing): Footing | undef
 function createFloorPart({ model, lists }: DetailContext, beam: Bounds): FigurePart {
   const { properties } = model.design;
   const isFlush = model.framing.beamStyle === 'flush';
-  const deckingX = { ...VISIBLE_RANGE_MM, ...(isFlush && { min: beam.minX }) };
-  const joistX = { ...VISIBLE_RANGE_MM, ...(isFlush && { min: beam.maxX }) };
+  const deckingX = isFlush ? { ...VISIBLE_RANGE_MM, min: beam.minX } : VISIBLE_RANGE_MM;
+  const joistX = isFlush ? { ...VISIBLE_RANGE_MM, min: beam.maxX } : VISIBLE_RANGE_MM;
   const joist = createBox(joistX, getJoistHeights(properties));
   const boards = layoutDeckBoards(properties, deckingX);
   const connector = isFlush
@@ -65,12 +60,11 @@ function createFloorPart({ model, lists }: DetailContext, beam: Bounds): FigureP
       );
 
   const beamAnchor = getBoxAnchor(beam, isFlush ? 0.9 : 0.55);
+  const nailCallouts =
+    properties.beamPlies > 1 ? createHardwareCallouts(lists, { 'Beam nails': beamAnchor }) : [];
   const beamTexts = [
     `${formatBeamSize(properties)} beam, spliced only over a support`,
-    ...(properties.beamPlies > 1
-      ? createHardwareCallouts(lists, { 'Beam nails': beamAnchor })
-      : []
-    ).map(({ text }) => text),
+    ...nailCallouts.map(({ text }) => text),
   ];
   return {
     shapes: [
