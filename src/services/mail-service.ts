@@ -1,6 +1,6 @@
 import type { PdfFile } from './print-service';
 
-export type MailDraft = { subject: string; body: string; attachment: PdfFile };
+type MailDraft = { subject: string; body: string; attachment: PdfFile };
 
 export type MailService = {
   canSendMail: () => Promise<boolean>;

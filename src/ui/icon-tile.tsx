@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { TONE_COLORS, useColors, type Tone } from './theme';
 
+const CORNER_RADIUS_RATIO = 0.28;
+
 type IconTileProps = { icon: LucideIcon; tone: Tone; size?: number };
 
 /** An icon on a tinted, rounded square. */
@@ -18,7 +20,7 @@ export function IconTile({ icon, tone, size = 44 }: IconTileProps): ReactElement
         {
           width: size,
           height: size,
-          borderRadius: size * 0.28,
+          borderRadius: size * CORNER_RADIUS_RATIO,
           backgroundColor: colors[background],
         },
       ]}

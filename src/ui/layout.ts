@@ -33,9 +33,18 @@ export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale > REGULAR_TEXT_MAX_FONT_SCALE;
 }
 
+function usePageMargin(): number {
+  return useIsTabletLayout() ? SPACING.xxxl : SPACING.lg;
+}
+
+/** Returns the padding above the header of a page, the safe area inset included. */
+export function usePageTopPadding(): number {
+  return usePageMargin() + useSafeAreaInsets().top;
+}
+
 /** Returns the horizontal padding of a full-width page, safe area insets included. */
 export function usePagePadding(): { paddingLeft: number; paddingRight: number } {
   const insets = useSafeAreaInsets();
-  const margin = useIsTabletLayout() ? SPACING.xxxl : SPACING.lg;
+  const margin = usePageMargin();
   return { paddingLeft: margin + insets.left, paddingRight: margin + insets.right };
 }

@@ -31,14 +31,13 @@ export function OptionGrid<Value extends string | number>({
   optionStyle,
 }: OptionGridProps<Value> & LayoutProps<Value>): ReactElement {
   const styles = useStyles();
+  // Rounded down to 0.1%, so that a rounding error cannot wrap the last column.
+  const cellWidthPercent = Math.floor(1000 / columnCount) / 10;
   return (
     <Field label={label}>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {values.map((value) => (
-          <View
-            key={value}
-            style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
-          >
+          <View key={value} style={[styles.cell, { width: `${cellWidthPercent}%` }]}>
             <Touchable
               role="radio"
               label={labels[value]}

@@ -18,6 +18,8 @@ export type SegmentedControlProps<Value> = {
   /** 'tab' switches between views; 'radio' selects a value. */
   role?: 'radio' | 'tab';
   isDisabled?: boolean;
+  /** Set it beside other views in a row: Yoga, unlike CSS, gives growing segments the whole row. */
+  hasContentWidth?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -30,6 +32,7 @@ export function SegmentedControl<Value>({
   onChange,
   role = 'radio',
   isDisabled,
+  hasContentWidth = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -53,7 +56,7 @@ export function SegmentedControl<Value>({
             onPress={() => {
               if (!isSelected) onChange(option.value);
             }}
-            style={styles.target}
+            style={[styles.target, !hasContentWidth && styles.growingTarget]}
           >
             <View style={[styles.segment, isTabList && styles.tab, isSelected && styles.selected]}>
               {option.icon && <Icon icon={option.icon} color={color} size={18} />}
@@ -76,7 +79,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.fill,
   },
-  target: { flexGrow: 1, paddingVertical: TRACK_INSET },
+  target: { paddingVertical: TRACK_INSET },
+  growingTarget: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

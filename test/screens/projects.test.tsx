@@ -53,7 +53,7 @@ test('Delete removes the project after confirmation', async () => {
   expect(await screen.findByText('No decks yet')).toBeOnTheScreen();
 });
 
-test('cancelling Delete keeps the project', async () => {
+test('canceling Delete keeps the project', async () => {
   await selectMenuItem('Delete');
   await pressButton('Cancel');
   expect(screen.getByRole('button', { name: 'Open Kitchen deck' })).toBeOnTheScreen();

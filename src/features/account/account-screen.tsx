@@ -11,7 +11,7 @@ import { LegalLinkRow } from '../../project/legal-link-row';
 import { SubscriptionSection } from '../../project/premium/subscription-section';
 import { useSessionState } from '../../session/session-context';
 import { IconButton } from '../../ui/icon-button';
-import { useIsTabletLayout, useIsWideLayout, usePagePadding } from '../../ui/layout';
+import { useIsWideLayout, usePagePadding, usePageTopPadding } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useCloseScreen } from '../../ui/use-close-screen';
@@ -38,12 +38,12 @@ function AccountCards(): ReactElement {
 export function AccountScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const padding = usePagePadding();
-  const topMargin = useIsTabletLayout() ? SPACING.xxxl : SPACING.lg;
+  const paddingTop = usePageTopPadding();
   const closeScreen = useCloseScreen();
 
   return (
     <>
-      <View style={[styles.header, padding, { paddingTop: insets.top + topMargin }]}>
+      <View style={[styles.header, padding, { paddingTop }]}>
         <IconButton
           icon={ChevronLeft}
           label="Back to Projects"

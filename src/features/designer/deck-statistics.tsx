@@ -7,6 +7,7 @@ import { getArea, getPerimeter } from '../../engine/geometry/polygon';
 import { formatArea, formatAreaQuantity, formatLength } from '../../engine/units/format';
 import { MM_PER_INCH } from '../../engine/units/units';
 import { useProjectState } from '../../project/project-context';
+import { useHasLargeText } from '../../ui/layout';
 import { Statistic } from '../../ui/statistic';
 import { SPACING } from '../../ui/theme';
 
@@ -20,14 +21,15 @@ export function DeckStatistics({ isCompact = false }: { isCompact?: boolean }): 
     ? { value: formatArea(areaMm2, units) }
     : formatAreaQuantity(areaMm2, units);
   const variant = isCompact ? 'subheading' : 'title';
+  const style = [styles.statistic, !useHasLargeText() && styles.column];
   return (
     <View style={styles.row}>
-      <Statistic label="Area" {...area} variant={variant} style={styles.statistic} />
+      <Statistic label="Area" {...area} variant={variant} style={style} />
       <Statistic
         label="Perimeter"
         value={formatLength(perimeterMm, units)}
         variant={variant}
-        style={styles.statistic}
+        style={style}
       />
     </View>
   );
@@ -41,6 +43,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
   },
-  // minWidth keeps the columns still while their values change.
-  statistic: { flexGrow: 1, minWidth: '45%' },
+  statistic: { flexGrow: 1 },
+  // Equal columns do not move while their values change.
+  column: { flexBasis: '45%' },
 });

@@ -12,7 +12,7 @@ import { useProjectActions, useProjectState } from '../../project/project-contex
 import { closeProject } from '../../project/project-tabs';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
-import { useIsShortLayout, useIsWideLayout } from '../../ui/layout';
+import { useHasLargeText, useIsShortLayout, useIsWideLayout } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
@@ -70,12 +70,14 @@ function PropertiesButton(): ReactElement {
   const styles = useStyles();
   const { setPropertiesOpen } = useProjectActions();
   const isOpen = useProjectState((state) => state.isPropertiesOpen);
+  const hasLargeText = useHasLargeText();
+  const hasLabel = useIsWideLayout() && !hasLargeText;
   const props = {
     icon: SlidersHorizontal,
     label: 'Properties',
     onPress: () => setPropertiesOpen(!isOpen),
   };
-  return useIsWideLayout() ? (
+  return hasLabel ? (
     <Button {...props} variant={isOpen ? 'tonal' : 'secondary'} style={styles.propertiesButton} />
   ) : (
     <IconButton {...props} variant={isOpen ? 'filled' : 'plain'} />
@@ -95,7 +97,13 @@ export function Toolbar(): ReactElement {
           <ProjectTitle />
         </View>
         {isWideLayout && (
-          <SegmentedControl role="tab" label="Views" {...tabs} style={styles.tabs} />
+          <SegmentedControl
+            role="tab"
+            label="Views"
+            {...tabs}
+            hasContentWidth
+            style={styles.tabs}
+          />
         )}
         <View style={[styles.trailing, isWideLayout && styles.wideTrailing]}>
           <HistoryButtons />

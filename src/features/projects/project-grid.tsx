@@ -11,6 +11,7 @@ import { SPACING } from '../../ui/theme';
 const MIN_CARD_WIDTH = 280;
 const CARD_GAP = SPACING.xxl;
 const INITIAL_ROW_COUNT = 3;
+const RENDERED_SCREEN_COUNT = 5;
 
 type ProjectGridProps = {
   projects: Project[];
@@ -34,7 +35,7 @@ export function ProjectGrid({ projects, header, onOpenMenu }: ProjectGridProps):
       numColumns={columnCount}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={INITIAL_ROW_COUNT}
-      windowSize={5}
+      windowSize={RENDERED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}

@@ -5,14 +5,13 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatCount } from '../../engine/units/format';
 import { useSyncLabel } from '../../session/use-sync-label';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
-import { usePagePadding } from '../../ui/layout';
+import { usePagePadding, usePageTopPadding } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { Input } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
@@ -33,7 +32,7 @@ export function ProjectsHeader({
   onNewProject,
 }: ProjectsHeaderProps): ReactElement {
   const padding = usePagePadding();
-  const insets = useSafeAreaInsets();
+  const paddingTop = usePageTopPadding();
   const syncLabel = useSyncLabel();
   const { width, fontScale } = useWindowDimensions();
   const isSearchInline = width >= INLINE_SEARCH_MIN_WIDTH * fontScale;
@@ -70,13 +69,7 @@ export function ProjectsHeader({
   );
 
   return (
-    <View
-      style={[
-        styles.header,
-        padding,
-        { paddingTop: insets.top + padding.paddingLeft - insets.left },
-      ]}
-    >
+    <View style={[styles.header, padding, { paddingTop }]}>
       <View style={styles.row}>
         <View style={styles.title}>
           <Text variant="display" role="heading">
@@ -105,6 +98,6 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   controls: { flexDirection: 'row', gap: SPACING.md },
   search: { flex: 1 },
-  inlineSearch: { width: 260 },
+  inlineSearch: { width: 224 },
   searchIcon: { marginLeft: SPACING.lg, marginRight: -SPACING.xs },
 });

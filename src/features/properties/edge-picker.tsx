@@ -10,6 +10,7 @@ import { OptionGrid } from '../../ui/option-grid';
 import { SPACING } from '../../ui/theme';
 
 const MAX_SINGLE_ROW_COUNT = 5;
+const GRID_COLUMN_COUNT = 4;
 
 type EdgePickerProps = {
   label: string;
@@ -42,7 +43,9 @@ export function EdgePicker({
       labels={edges.map((edge) => `Edge ${edge.index + 1}, ${formatLength(edge.lengthMm, units)}`)}
       value={edgeIndex}
       onChange={onChange}
-      columnCount={offeredEdges.length <= MAX_SINGLE_ROW_COUNT ? offeredEdges.length : 4}
+      columnCount={
+        offeredEdges.length <= MAX_SINGLE_ROW_COUNT ? offeredEdges.length : GRID_COLUMN_COUNT
+      }
       optionStyle={styles.option}
       renderOption={(index) => (
         <OutlineIcon

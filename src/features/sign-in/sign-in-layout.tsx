@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SignInArtwork } from './sign-in-artwork';
 import { IconButton } from '../../ui/icon-button';
+import { useIsShortLayout } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { useBackHandler } from '../../ui/use-back-handler';
@@ -35,10 +36,17 @@ export function SignInLayout({
   const styles = useStyles();
   const scrollProps = useFocusedInputScroll();
   const { width, height } = useWindowDimensions();
+  const isShortLayout = useIsShortLayout();
   const isLandscape = width > height;
 
   const artwork = (
-    <View style={isLandscape ? styles.sideArtwork : styles.topArtwork}>
+    <View
+      style={
+        isLandscape
+          ? [styles.sideArtwork, isShortLayout && styles.narrowArtwork]
+          : styles.topArtwork
+      }
+    >
       <SignInArtwork />
       {onBack && <BackButton onBack={onBack} />}
     </View>
@@ -54,7 +62,7 @@ export function SignInLayout({
           contentContainerStyle={styles.scrollContent}
         >
           {!isLandscape && artwork}
-          <View style={styles.form}>
+          <View style={[styles.form, isShortLayout && styles.shortForm]}>
             <View style={styles.heading}>
               <Text variant="display" role="heading">
                 {title}
@@ -85,6 +93,9 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: FORM_MAX_WIDTH,
     paddingHorizontal: SPACING.sm,
   },
+  // A wider and denser form keeps Skip in view on a phone in landscape.
+  narrowArtwork: { flex: 0.7 },
+  shortForm: { gap: SPACING.sm },
   heading: { gap: SPACING.sm, marginBottom: SPACING.xs },
   backButton: {
     position: 'absolute',

@@ -19,6 +19,7 @@ import { useIsTabletLayout } from '../../ui/layout';
 import { LoadingState } from '../../ui/loading-state';
 import { SegmentedControl, type SegmentOption } from '../../ui/segmented-control';
 import { SPACING } from '../../ui/theme';
+import { waitForPaint } from '../../ui/wait-for-paint';
 
 const MODE_OPTIONS: SegmentOption<ViewMode>[] = [
   { value: 'finished', label: 'Finished' },
@@ -43,8 +44,7 @@ export function DeckViewer({ content, onModeChange }: DeckViewerProps): ReactEle
   const hasControls = isReady && (isTabletLayout || !isPropertiesOpen);
 
   async function createSnapshotPng(): Promise<Uint8Array> {
-    // The capture blocks the JavaScript thread, so the busy indicator gets a frame first.
-    await new Promise((resolve) => requestAnimationFrame(resolve));
+    await waitForPaint();
     return encodePng(viewer.captureSnapshot());
   }
 

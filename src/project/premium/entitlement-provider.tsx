@@ -23,8 +23,10 @@ export function EntitlementProvider({ children }: { children: ReactNode }): Reac
   }, [services]);
 
   useEffect(() => {
-    const refreshing = controller?.startRefreshing(merge(foreground$, services.network.reconnect$));
-    return () => refreshing?.unsubscribe();
+    const subscription = controller?.startRefreshing(
+      merge(foreground$, services.network.reconnect$),
+    );
+    return () => subscription?.unsubscribe();
   }, [controller, services]);
 
   return controller && <EntitlementContext value={controller}>{children}</EntitlementContext>;
