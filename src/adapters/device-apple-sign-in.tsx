@@ -2,16 +2,13 @@ import * as Apple from 'expo-apple-authentication';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 
+import { getNativeErrorCode } from './native-error';
 import { MAX_DISPLAY_NAME_LENGTH } from '../protocol/auth-schema';
 import type {
   AppleButtonProps,
   AppleCredential,
   AppleSignInService,
 } from '../services/apple-sign-in-service';
-
-function isCancellation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED';
-}
 
 function formatDisplayName(name: Apple.AppleAuthenticationFullName | null): string | null {
   const displayName = [name?.givenName, name?.familyName].filter(Boolean).join(' ');
@@ -35,7 +32,7 @@ async function requestCredential(): Promise<AppleCredential | null> {
     const displayName = formatDisplayName(fullName);
     return { appleUserId: user, identityToken, authorizationCode, rawNonce, displayName };
   } catch (error) {
-    if (isCancellation(error)) return null;
+    if (getNativeErrorCode(error) === 'ERR_REQUEST_CANCELED') return null;
     throw error;
   }
 }

@@ -1,16 +1,13 @@
 import { File, Paths } from 'expo-file-system';
 import { Orientation, printAsync, printToFileAsync } from 'expo-print';
 
+import { getNativeErrorCode } from './native-error';
 import type { PrintService } from '../services/print-service';
 
 /** iOS rejects with this code when the user dismisses the print dialog. Android resolves. */
 const DISMISSAL_ERROR_CODE = 'ERR_PRINT_INCOMPLETE';
 /** Without it, Android's web view enlarges the text of a sheet by the system font scale. */
 const TEXT_ZOOM_PERCENT = 100;
-
-function isDismissal(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === DISMISSAL_ERROR_CODE;
-}
 
 export const devicePrintService: PrintService = {
   async createPdf({ html, fileName, pageWidthPt, pageHeightPt }) {
@@ -29,7 +26,7 @@ export const devicePrintService: PrintService = {
     try {
       await printAsync({ uri, orientation: Orientation.landscape });
     } catch (error) {
-      if (!isDismissal(error)) throw error;
+      if (getNativeErrorCode(error) !== DISMISSAL_ERROR_CODE) throw error;
     }
   },
 };

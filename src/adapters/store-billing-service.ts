@@ -3,6 +3,7 @@ import * as Iap from 'expo-iap';
 import { Platform } from 'react-native';
 import { defer, filter, firstValueFrom, merge, mergeMap, Observable } from 'rxjs';
 
+import { getNativeErrorCode } from './native-error';
 import {
   convertAppleSubscription,
   convertPurchase,
@@ -35,10 +36,6 @@ const purchaseError$ = new Observable<never>((subscriber) => {
 /** Precedes every request, since Google Play can disconnect at any time. It is idempotent. */
 async function connectToStore(): Promise<void> {
   if (!(await Iap.initConnection())) throw new Error('initConnection returned false');
-}
-
-function getErrorCode(error: unknown): unknown {
-  return typeof error === 'object' && error !== null && 'code' in error ? error.code : undefined;
 }
 
 async function fetchOffer(productId: ProductId): Promise<StoreOffer> {
@@ -121,7 +118,7 @@ async function purchaseSubscription(
   try {
     return await requestTransaction(productId);
   } catch (error) {
-    switch (getErrorCode(error)) {
+    switch (getNativeErrorCode(error)) {
       case Iap.ErrorCode.UserCancelled:
         return 'user_canceled';
       case Iap.ErrorCode.AlreadyOwned:
@@ -143,7 +140,7 @@ async function restorePurchases(): Promise<'completed' | 'user_canceled'> {
     await Iap.restorePurchases();
     return 'completed';
   } catch (error) {
-    if (getErrorCode(error) === Iap.ErrorCode.UserCancelled) return 'user_canceled';
+    if (getNativeErrorCode(error) === Iap.ErrorCode.UserCancelled) return 'user_canceled';
     throw error;
   }
 }

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonVariant } from './button';
 import { Text } from './text';
 import { BACKDROP_COLOR, createThemedStyles, RADII, SHADOWS, SPACING } from './theme';
 import { useFocusedInputScroll } from './use-focused-input-scroll';
+import { WindowModal } from './window-modal';
 
 type DialogProps = {
   title: string;
@@ -16,13 +17,11 @@ type DialogProps = {
   isBusy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
-  /** Called once the dialog is on screen, which is when an input in it can take the focus. */
-  onShow?: () => void;
   children?: ReactNode;
 };
 
-/** A modal question with two answers. It is visible while it is mounted. */
-export function Dialog({
+/** A dialog that covers its parent, for use inside a `WindowModal`. */
+export function DialogOverlay({
   title,
   message,
   confirmLabel,
@@ -31,57 +30,58 @@ export function Dialog({
   isBusy,
   onConfirm,
   onCancel,
-  onShow,
   children,
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const scrollProps = useFocusedInputScroll();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
-      onRequestClose={onCancel}
-      onShow={onShow}
+    <KeyboardAvoidingView
+      behavior="padding"
+      onAccessibilityEscape={onCancel}
+      style={styles.backdrop}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <ScrollView {...scrollProps} contentContainerStyle={styles.viewport}>
-          <View style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-            <View style={styles.text}>
-              <Text variant="heading" role="heading">
-                {title}
-              </Text>
-              {message !== undefined && <Text color="textMuted">{message}</Text>}
-            </View>
-            {children}
-            <View style={styles.actions}>
-              <Button
-                variant="secondary"
-                label={cancelLabel}
-                onPress={onCancel}
-                style={styles.action}
-              />
-              <Button
-                variant={confirmVariant}
-                label={confirmLabel}
-                isBusy={isBusy}
-                onPress={onConfirm}
-                style={styles.action}
-              />
-            </View>
+      <ScrollView {...scrollProps} contentContainerStyle={styles.viewport}>
+        <View style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+          <View style={styles.text}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            {message !== undefined && <Text color="textMuted">{message}</Text>}
           </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </Modal>
+          {children}
+          <View style={styles.actions}>
+            <Button
+              variant="secondary"
+              label={cancelLabel}
+              onPress={onCancel}
+              style={styles.action}
+            />
+            <Button
+              variant={confirmVariant}
+              label={confirmLabel}
+              isBusy={isBusy}
+              onPress={onConfirm}
+              style={styles.action}
+            />
+          </View>
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A modal question with two answers. It is visible while it is mounted. */
+export function Dialog({ onShow, ...props }: DialogProps & { onShow?: () => void }): ReactElement {
+  return (
+    <WindowModal label={props.title} onRequestClose={props.onCancel} onShow={onShow}>
+      <DialogOverlay {...props} />
+    </WindowModal>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  backdrop: { flex: 1, backgroundColor: BACKDROP_COLOR },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: BACKDROP_COLOR },
   viewport: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
   dialog: {
     width: '100%',

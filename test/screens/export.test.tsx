@@ -264,6 +264,15 @@ describe('plan details', () => {
     expect(screen.getByLabelText('Client')).toHaveDisplayValue('Example client');
   });
 
+  test('the discard confirmation opens no second native modal', async () => {
+    await renderExport();
+    await pressButton('Plan details');
+    await fillField('Client', 'Example client');
+    await pressButton('Cancel');
+    await screen.findByText('Discard your changes?');
+    expect(screen.container.queryAll((element) => element.type === 'Modal')).toHaveLength(1);
+  });
+
   test('a deck that has outgrown its lot shows a warning', async () => {
     await renderExport(
       createTestProject({

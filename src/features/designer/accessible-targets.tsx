@@ -38,7 +38,6 @@ function describeTargets({ design, units }: Project): TargetDescription[] {
     const houseSuffix = design.houseEdgeIndexes.includes(edge.index) ? ', against the house' : '';
     return {
       target: { type: 'edge', index: edge.index },
-
       label: `Edge ${edge.index + 1}, ${getSideName(edge)}, ${formatExactLength(edge.lengthMm, units)}${houseSuffix}`,
     };
   });

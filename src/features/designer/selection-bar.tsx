@@ -83,7 +83,6 @@ export function SelectionBar({ selection, isCompact }: SelectionBarProps): React
 const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
-
     justifyContent: 'center',
     alignSelf: 'center',
     maxWidth: '100%',

@@ -33,7 +33,7 @@ export function ExportScreen(): ReactElement {
   );
   const actions = (
     <ExportActions
-      layout={isWideLayout && !isShortLayout ? 'panel' : 'bar'}
+      layout={isWideLayout ? 'panel' : 'bar'}
       pdfExport={pdfExport}
       planImage={planImage}
     />

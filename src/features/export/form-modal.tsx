@@ -13,13 +13,21 @@ type FormModalProps = {
   title: string;
   onCancel: () => void;
   onSave: () => void;
+  /** A `DialogOverlay` above the form. */
+  dialog: ReactElement | null;
   children: ReactNode;
 };
 
 const CARD_WIDTH = 520;
 
 /** A scrolling form whose actions stay above the keyboard. It fills a phone, and floats on a tablet. */
-export function FormModal({ title, onCancel, onSave, children }: FormModalProps): ReactElement {
+export function FormModal({
+  title,
+  onCancel,
+  onSave,
+  dialog,
+  children,
+}: FormModalProps): ReactElement {
   const styles = useStyles();
   const scrollProps = useFocusedInputScroll();
   const isTablet = useIsTabletLayout();
@@ -33,7 +41,7 @@ export function FormModal({ title, onCancel, onSave, children }: FormModalProps)
   return (
     <WindowModal label={title} onRequestClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <View style={formStyle}>
+        <View aria-hidden={dialog !== null} style={formStyle}>
           <View style={styles.header}>
             <Text variant="heading" role="heading" style={styles.title}>
               {title}
@@ -46,6 +54,7 @@ export function FormModal({ title, onCancel, onSave, children }: FormModalProps)
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      {dialog}
     </WindowModal>
   );
 }

@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useFormState, useWatch, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { FormModal } from './form-modal';
 import { createFormSchema, getFormValues, type PlanDetailsFormValues } from './plan-details-form';
 import type { Units } from '../../engine/units/units';
 import { useProject, useProjectActions } from '../../project/project-context';
 import type { PlanDetails } from '../../protocol/plan-details-schema';
-import { Dialog } from '../../ui/dialog';
+import { DialogOverlay } from '../../ui/dialog';
 import { LengthField } from '../../ui/length-field';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
@@ -77,11 +77,31 @@ export function PlanDetailsDialog({ onClose }: { onClose: () => void }): ReactEl
     onClose();
   });
 
+  /** Android's back button also calls this while the confirmation is visible, and then closes it. */
+  function cancelEditing(): void {
+    Keyboard.dismiss();
+    if (isDirty) setIsConfirmingDiscard(!isConfirmingDiscard);
+    else onClose();
+  }
+
+  const discardDialog = (
+    <DialogOverlay
+      title="Discard your changes?"
+      message="What you typed in Plan details has not been saved."
+      confirmLabel="Discard"
+      confirmVariant="destructive"
+      cancelLabel="Keep editing"
+      onConfirm={onClose}
+      onCancel={() => setIsConfirmingDiscard(false)}
+    />
+  );
+
   return (
     <FormModal
       title="Plan details"
       onSave={saveDetails}
-      onCancel={() => (isDirty ? setIsConfirmingDiscard(true) : onClose())}
+      onCancel={cancelEditing}
+      dialog={isConfirmingDiscard ? discardDialog : null}
     >
       <Text color="textMuted">Optional. They appear on every sheet.</Text>
       {TEXT_FIELDS.map(({ name, ...labels }) => (
@@ -109,17 +129,6 @@ export function PlanDetailsDialog({ onClose }: { onClose: () => void }): ReactEl
         onChange={(value) => setValue('hasLot', value, { shouldDirty: true })}
       />
       {hasLot && <LotFields control={control} units={units} />}
-      {isConfirmingDiscard && (
-        <Dialog
-          title="Discard your changes?"
-          message="What you typed in Plan details has not been saved."
-          confirmLabel="Discard"
-          confirmVariant="destructive"
-          cancelLabel="Keep editing"
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
     </FormModal>
   );
 }
