@@ -28,26 +28,27 @@ async function readPrintedPages(browser: Browser, html: Buffer) {
   return text.map((pageText) => pageText.replace(/\s+/g, ' '));
 }
 
-test('acceptance 9: Share gives a PDF with the plan, both lists and the disclaimer', async ({
-  app,
-  browser,
-}) => {
-  await app.openProject(createCheckedProject(), 'plan', { billing: 'premium' });
-  await app.selectTab('Export');
-  const { content } = await downloadWithButton(app, 'Share');
-  const pages = await readPrintedPages(browser, content);
+test(
+  'Share gives a PDF with the plan, both lists and the disclaimer',
+  { tag: '@acceptance-9' },
+  async ({ app, browser }) => {
+    await app.openProject(createCheckedProject(), 'plan', { billing: 'premium' });
+    await app.selectTab('Export');
+    const { content } = await downloadWithButton(app, 'Share');
+    const pages = await readPrintedPages(browser, content);
 
-  expect(pages[1]).toMatch(/16'-0".*DECK PLAN/);
-  expect(pages[1]).toMatch(/12'-0".*DECK PLAN/);
-  expect(pages).toContainEqual(
-    expect.stringMatching(/^Material list.*13 boards 2×8 × 12 ft Joist/),
-  );
-  expect(pages).toContainEqual(expect.stringMatching(/^Cut list.*13 12 ft Joist 11'-9"/));
-  pages.forEach((pageText, index) => {
-    expect(pageText).toContain(`${index + 1} of ${pages.length}`);
-    expect(pageText).toContain(CHECK_DISCLAIMER);
-  });
-});
+    expect(pages[1]).toMatch(/16'-0".*DECK PLAN/);
+    expect(pages[1]).toMatch(/12'-0".*DECK PLAN/);
+    expect(pages).toContainEqual(
+      expect.stringMatching(/^Material list.*13 boards 2×8 × 12 ft Joist/),
+    );
+    expect(pages).toContainEqual(expect.stringMatching(/^Cut list.*13 12 ft Joist 11'-9"/));
+    pages.forEach((pageText, index) => {
+      expect(pageText).toContain(`${index + 1} of ${pages.length}`);
+      expect(pageText).toContain(CHECK_DISCLAIMER);
+    });
+  },
+);
 
 test('markup in user text stays text in an A4 PDF', async ({ app, browser }) => {
   const client = ']]></text></svg><hr>';
