@@ -11,8 +11,8 @@ test('createLengthSchema accepts a limit as it is displayed', () => {
 });
 
 test.each([
-  ['9 in', `Enter 0'-10" to 20'-0"`],
-  ['21', `Enter 0'-10" to 20'-0"`],
+  ['9 in', 'Enter 10 in to 20 ft'],
+  ['21', 'Enter 10 in to 20 ft'],
   ['', 'Enter a length, like 12 ft 6 in'],
   ['-4', 'A length cannot be negative'],
 ])('createLengthSchema rejects %j with %j', (text, expectedMessage) => {

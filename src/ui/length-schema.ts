@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { InputRange } from '../engine/design/limits';
-import { formatLength } from '../engine/units/format';
+import { formatInputLength, formatLength } from '../engine/units/format';
 import { readLength, type LengthError } from '../engine/units/parse-length';
 import type { Units } from '../engine/units/units';
 
@@ -34,7 +34,7 @@ export function createLengthSchema(units: Units, range: InputRange): z.ZodType<n
     const clampedMm = Math.min(range.max, Math.max(range.min, result.lengthMm));
     if (formatLength(clampedMm, units) !== formatLength(result.lengthMm, units)) {
       context.addIssue(
-        `Enter ${formatLength(range.min, units)} to ${formatLength(range.max, units)}`,
+        `Enter ${formatInputLength(range.min, units)} to ${formatInputLength(range.max, units)}`,
       );
       return z.NEVER;
     }

@@ -23,12 +23,18 @@ test('a committed height updates the stair risers', async () => {
 
 test('a height out of range shows its limits', async () => {
   await commitHeight('25');
-  expect(screen.getByText(`Enter 0'-10" to 20'-0"`)).toBeOnTheScreen();
+  expect(screen.getByText('Enter 10 in to 20 ft')).toBeOnTheScreen();
 });
 
 test('a height out of range records no edit', async () => {
   await commitHeight('25');
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+});
+
+test('closing the sheet reports a discarded height', async () => {
+  await fillField('Deck height', '25');
+  await pressButton('Properties');
+  expect(await screen.findByText('Deck height wasn’t changed')).toBeOnTheScreen();
 });
 
 test('Undo restores the text of a field', async () => {

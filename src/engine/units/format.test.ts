@@ -2,6 +2,7 @@ import {
   formatArea,
   formatCount,
   formatExactLength,
+  formatInputLength,
   formatLength,
   formatShortLength,
 } from './format';
@@ -18,6 +19,14 @@ test.each([
 
 test('formatLength rounds a metric length to centimeters', () => {
   expect(formatLength(3619.5, 'metric')).toBe('3.62 m');
+});
+
+test.each([
+  [254, '10 in'],
+  [6096, '20 ft'],
+  [2400, '7 ft 10 1/2 in'],
+])('formatInputLength formats %d mm as %s', (lengthMm, expected) => {
+  expect(formatInputLength(lengthMm, 'imperial')).toBe(expected);
 });
 
 test('formatExactLength keeps nonzero millimeters', () => {

@@ -52,6 +52,16 @@ export function formatShortLength(lengthMm: number, units: Units): string {
   return `${formatSixteenths(countSixteenths(lengthMm)).replace(/^0 /, '')} in`;
 }
 
+/** Formats a nonnegative length as a user would type it: `10 in`, `7 ft 6 in` or `3.62 m`. */
+export function formatInputLength(lengthMm: number, units: Units): string {
+  if (units === 'metric') return formatLength(lengthMm, units);
+  const sixteenthCount = countSixteenths(lengthMm);
+  const feet = Math.floor(sixteenthCount / SIXTEENTHS_PER_FOOT);
+  if (feet === 0) return formatShortLength(lengthMm, units);
+  const remainder = sixteenthCount % SIXTEENTHS_PER_FOOT;
+  return remainder === 0 ? `${feet} ft` : `${feet} ft ${formatSixteenths(remainder)} in`;
+}
+
 /** Rounds `value` to an integer and groups its digits: `1,250`. */
 export function formatInteger(value: number): string {
   return Math.round(value)

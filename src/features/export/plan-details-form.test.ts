@@ -21,7 +21,7 @@ test.each([
   ['depthMm', '40', `The deck would cross the front lot line by 7'-0"`],
   ['rearSetbackMm', '6', `The stairs and their landing would cross the rear lot line by 2'-1"`],
   ['widthMm', '', 'Enter a length, like 12 ft 6 in'],
-  ['depthMm', '2001', `Enter 0'-0" to 2000'-0"`],
+  ['depthMm', '2001', 'Enter 0 in to 2000 ft'],
 ])('%s of "%s" is refused', (field, text, message) => {
   expect(parseLot({ [field]: text }).error?.issues).toMatchObject([
     { path: ['lot', field], message },

@@ -26,7 +26,12 @@ function LengthDraftField({
     () => createLengthSchema(units, range).transform(Math.round),
     [units, range],
   );
-  const draft = useTextDraft({ value, onChange }, formatExactLength(value, units), schema);
+  const draft = useTextDraft(
+    props.label,
+    { value, onChange },
+    formatExactLength(value, units),
+    schema,
+  );
   return <LengthField {...props} {...draft} units={units} />;
 }
 

@@ -10,7 +10,7 @@ import { TextField } from '../../ui/text-field';
 
 export function LoadsSection(): ReactElement {
   const deadLoad = useProperty('deadLoadPsf');
-  const deadLoadDraft = useTextDraft(deadLoad, String(deadLoad.value), deadLoadSchema);
+  const deadLoadDraft = useTextDraft('Dead load', deadLoad, String(deadLoad.value), deadLoadSchema);
   return (
     <Section title="Loads">
       <PropertyChoice

@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useDeferredValue, useLayoutEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 
 import { AdvancedSection } from './advanced-section';
@@ -14,6 +14,8 @@ import { Sheet, SheetBody } from '../../ui/sheet';
 
 function PropertiesForm(): ReactElement {
   const { commitPendingEdit } = useProjectActions();
+  // Sections that start outside the viewport mount in a second render, so the sheet opens sooner.
+  const hasRendered = useDeferredValue(true, false);
 
   // Neither leaving the app nor the remount after a rotation blurs the focused input.
   useLayoutEffect(() => {
@@ -28,11 +30,15 @@ function PropertiesForm(): ReactElement {
     <SheetBody>
       <BasicFields />
       <BeamsSection />
-      <DeckingSection />
-      <StairsSection />
-      <LoadsSection />
-      <ProjectSection />
-      <AdvancedSection />
+      {hasRendered && (
+        <>
+          <DeckingSection />
+          <StairsSection />
+          <LoadsSection />
+          <ProjectSection />
+          <AdvancedSection />
+        </>
+      )}
     </SheetBody>
   );
 }

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 
@@ -14,26 +14,37 @@ import {
   removeStair,
   setStairWidth,
 } from '../../editor/stair-edits';
-import type { DeckDesign, Stair } from '../../engine/design/deck-design';
+import type { DeckDesign } from '../../engine/design/deck-design';
 import { STAIR_WIDTH_RANGE_MM } from '../../engine/design/limits';
 import { getRiserCount } from '../../engine/stairs/layout-stairs';
 import { formatCount, formatShortLength } from '../../engine/units/format';
-import { useProject, useProjectActions } from '../../project/project-context';
+import { useProjectActions, useProjectState } from '../../project/project-context';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 
-export function StairEditor({
-  stair,
+type StairEditorProps = { design: DeckDesign; stairIndex: number };
+
+/** Compares only what the editor displays, so that other property changes do not render it. */
+function arePropsEqual(previous: StairEditorProps, next: StairEditorProps): boolean {
+  return (
+    previous.stairIndex === next.stairIndex &&
+    previous.design.vertices === next.design.vertices &&
+    previous.design.houseEdgeIndexes === next.design.houseEdgeIndexes &&
+    previous.design.properties.stairs === next.design.properties.stairs &&
+    previous.design.properties.heightMm === next.design.properties.heightMm
+  );
+}
+
+export const StairEditor = memo(function StairEditor({
+  design,
   stairIndex,
-}: {
-  stair: Stair;
-  stairIndex: number;
-}): ReactElement {
-  const { design, units } = useProject();
+}: StairEditorProps): ReactElement {
+  const units = useProjectState((state) => state.project.units);
   const { updateDesign } = useProjectActions();
   const { heightMm, stairs } = design.properties;
+  const stair = stairs[stairIndex];
   const title = stairs.length > 1 ? `Stairs ${stairIndex + 1}` : 'Stairs';
   const riserCount = getRiserCount(heightMm);
   const edgeLengthMm = getStairEdge(design, stairIndex).lengthMm;
@@ -90,7 +101,7 @@ export function StairEditor({
       />
     </Card>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.md },

@@ -9,32 +9,40 @@ import { getEditErrorMessage } from '../../editor/edit-result';
 import { MAX_STAIR_COUNT } from '../../engine/design/limits';
 import { updateProperties } from '../../engine/design/update-properties';
 import { findBestStair } from '../../engine/stairs/stair-placement';
-import { useProjectActions, useProjectState } from '../../project/project-context';
+import { useProject, useProjectActions } from '../../project/project-context';
 import { Button } from '../../ui/button';
 import { SwitchRow } from '../../ui/switch-row';
 
 export function StairsSection(): ReactElement {
   const { updateDesign } = useProjectActions();
-  const units = useProjectState((state) => state.project.units);
-  const stairs = useProperty('stairs').value;
+  const { design, units } = useProject();
+  const { stairs } = design.properties;
 
   function addStair(): void {
-    updateDesign((design) => {
-      const stair = findBestStair(design);
-      if (stair) return updateProperties(design, { stairs: [...design.properties.stairs, stair] });
+    updateDesign((latestDesign) => {
+      const stair = findBestStair(latestDesign);
+      if (stair) {
+        return updateProperties(latestDesign, {
+          stairs: [...latestDesign.properties.stairs, stair],
+        });
+      }
 
       if (stairs.length < MAX_STAIR_COUNT) toast.error('No edge has room for more stairs');
       else toast.error(getEditErrorMessage('too_many_stairs', units));
-      return design;
+      return latestDesign;
     });
   }
 
   return (
     <Section title="Railing and stairs">
       <SwitchRow label="Railing" hint="Required above 30 in (76 cm)" {...useProperty('railing')} />
-      {stairs.map((stair, stairIndex) => (
+      {stairs.map((_, stairIndex) => (
         // A removal shifts the indexes, and a field must not keep the text of another stair.
-        <StairEditor key={`${stairIndex}/${stairs.length}`} stair={stair} stairIndex={stairIndex} />
+        <StairEditor
+          key={`${stairIndex}/${stairs.length}`}
+          design={design}
+          stairIndex={stairIndex}
+        />
       ))}
       <Button variant="tonal" icon={Plus} label="Add stairs" onPress={addStair} />
     </Section>

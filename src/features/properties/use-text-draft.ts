@@ -1,4 +1,5 @@
-import { useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { toast } from 'sonner-native';
 import type { z } from 'zod';
 
 import type { PropertyBinding } from './use-property';
@@ -24,6 +25,7 @@ type TextFieldBinding = {
  * blur an input on a device, so the blur is only one of the events that commit the text.
  */
 export function useTextDraft(
+  label: string,
   { value, onChange }: PropertyBinding<number>,
   formattedValue: string,
   schema: z.ZodType<number, string>,
@@ -49,6 +51,13 @@ export function useTextDraft(
     setPendingEdit(() => commitDraft());
     return () => setPendingEdit(null);
   }, [draft, setPendingEdit]);
+
+  // Closing the sheet discards invalid text, possibly before its error was visible.
+  const reportDiscardedText = useEffectEvent(() => {
+    const error = draft && schema.safeParse(draft.text).error;
+    if (error) toast.error(`${label} wasn’t changed`, { description: error.issues[0].message });
+  });
+  useEffect(() => () => reportDiscardedText(), []);
 
   return {
     value: draft?.text ?? formattedValue,
