@@ -9,10 +9,8 @@ test('findBestStair centers a 4 ft stair on the edge opposite the house', () => 
   });
 });
 
-test('findBestStair selects another edge when the outer edge is full', () => {
-  const design = createShapeDesign('straight', {
-    stairs: [{ edgeIndex: 2, widthMm: 4800, offsetMm: 0 }],
-  });
+test('findBestStair prefers an edge without a stair', () => {
+  const design = createShapeDesign('straight', { stairs: [FRONT_STAIR] });
   expect(findBestStair(design)?.edgeIndex).toBe(1);
 });
 

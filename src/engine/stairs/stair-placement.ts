@@ -69,13 +69,20 @@ function getFrontDirection({ houseEdgeIndexes }: DeckDesign, edges: Edge[]): Poi
 
 /**
  * Returns a new stair on the free edge with the greatest projected length toward the front, or
- * null.
+ * null. Edges that already have a stair come last.
  */
 export function findBestStair(design: DeckDesign): Stair | null {
   const edges = getEdges(design.vertices);
   const frontDirection = getFrontDirection(design, edges);
   const getFrontageMm = (edge: Edge): number =>
     Math.round(edge.lengthMm * getDotProduct(edge.outwardNormal, frontDirection));
-  edges.sort((a, b) => getFrontageMm(b) - getFrontageMm(a) || b.lengthMm - a.lengthMm);
+  const countStairs = (edge: Edge): number =>
+    design.properties.stairs.filter((stair) => stair.edgeIndex === edge.index).length;
+  edges.sort(
+    (a, b) =>
+      countStairs(a) - countStairs(b) ||
+      getFrontageMm(b) - getFrontageMm(a) ||
+      b.lengthMm - a.lengthMm,
+  );
   return findFreeStair(design, edges);
 }
