@@ -21,6 +21,8 @@ const LIGHT_COLORS = {
   joist: '#e0c08e',
   beam: '#96602f',
   ledger: '#55697a',
+  /** A failing member on the plan. In the dark scheme, `fail` is too close to `beam`. */
+  weakMember: '#bf2a1d',
   deckFill: '#fdf9f0',
   house: '#e3e2dd',
   grid: '#e9e6de',
@@ -52,6 +54,7 @@ const DARK_COLORS: Colors = {
   joist: '#9c8158',
   beam: '#d79a5c',
   ledger: '#93a9bc',
+  weakMember: '#ff453a',
   deckFill: '#24231f',
   house: '#272c31',
   grid: '#1f2428',

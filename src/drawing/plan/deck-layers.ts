@@ -49,7 +49,7 @@ export function drawDeck(
       strokeOpacity: 0.6,
       strokeWidth: FRAMING_THICKNESS_MM * viewport.scale,
     }),
-    drawLumber(colors.beam, 'beam'),
+    drawLumber(colors.beam, 'beam', 'stair_header'),
     drawLumber(colors.joist, 'joist', 'rim'),
     { ...drawLumber(colors.ledger, 'ledger'), strokeWidth: 5 },
     drawLumber(colors.text, 'post', 'stair_post'),

@@ -178,7 +178,7 @@ test.each([
 test('weak members and footings are drawn in the fail color', () => {
   const { members, footings } = straightModel.framing;
   const weakMemberIds = new Set([members[0].id, members[1].id, footings[0].id]);
-  expect(countShapes(drawFittedPlan(straightModel, { weakMemberIds }), 'fail')).toBe(3);
+  expect(countShapes(drawFittedPlan(straightModel, { weakMemberIds }), 'weakMember')).toBe(3);
 });
 
 test('a highlight is labeled in the color of its severity', () => {

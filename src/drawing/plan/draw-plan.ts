@@ -52,10 +52,10 @@ function drawCheckMarks(
 ): DrawingPath[] {
   const drawSolidParts = (ids: ReadonlySet<string>, color: string): DrawingPath[] =>
     drawMarkedParts(framing, ids, viewport, { fill: color, stroke: color, strokeWidth: 1 });
-  const weakPaths = weakMemberIds ? drawSolidParts(weakMemberIds, colors.fail) : [];
+  const weakPaths = weakMemberIds ? drawSolidParts(weakMemberIds, colors.weakMember) : [];
   if (!highlight) return weakPaths;
 
-  const color = colors[highlight.severity];
+  const color = highlight.severity === 'fail' ? colors.weakMember : colors.warn;
   const haloPaint = { stroke: color, strokeOpacity: 0.2, strokeWidth: 8 };
   return [
     ...weakPaths,
@@ -134,7 +134,7 @@ export function drawPlan(model: PlanModel, viewport: Viewport, options: PlanOpti
       strokeWidth: 2,
       strokeOpacity: rejection ? 0.25 : 1,
     }),
-    ...drawEmphasizedFlights(model.blockedFlights, viewport, colors.warn, colors.warnFill),
+    ...drawEmphasizedFlights(model.blockedFlights, viewport, colors.warn),
     ...drawCheckMarks(model, viewport, options),
     ...(overlay ? drawEditingOverlay(model, overlay, viewport, colors) : []),
   ];

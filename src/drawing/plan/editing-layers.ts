@@ -26,16 +26,22 @@ const MIN_EDGE_LENGTH_RADII = 6;
 const SELECTED_HANDLE_RADIUS_PT = HANDLE_RADIUS_PT + 2;
 const HALO_RADIUS_PT = 22;
 const GUIDE_EXTENSION_PT = 48;
+/** The posts and the header under an emphasized flight stay visible. */
+const FLIGHT_FILL_OPACITY = 0.14;
 
 export function drawEmphasizedFlights(
   flights: readonly StairFlight[],
   viewport: Viewport,
   stroke: string,
-  fill: string,
 ): DrawingPath[] {
   return [
     drawLandings(flights, viewport, { stroke, strokeWidth: 1, strokeDasharray: '4 4' }),
-    drawTreads(flights, viewport, { fill, stroke, strokeWidth: 1.5 }),
+    drawTreads(flights, viewport, {
+      fill: stroke,
+      fillOpacity: FLIGHT_FILL_OPACITY,
+      stroke,
+      strokeWidth: 1.5,
+    }),
     drawStairArrows(flights, viewport, { stroke, strokeWidth: 1.5 }),
   ];
 }
@@ -71,7 +77,7 @@ export function drawEditingOverlay(
     .filter(({ start, end }) => getDistance(start, end) > 0)
     .map((guide) => extendSegment(guide, GUIDE_EXTENSION_PT / viewport.scale));
   return [
-    ...drawEmphasizedFlights(selectedFlights, viewport, colors.accent, colors.accentFill),
+    ...drawEmphasizedFlights(selectedFlights, viewport, colors.accent),
     drawPolygons(rejection ? [rejection.polygon] : [], viewport, {
       fill: colors.failFill,
       fillOpacity: 0.75,

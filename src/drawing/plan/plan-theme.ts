@@ -7,7 +7,6 @@ export type PlanColors = Record<
   | 'text'
   | 'textMuted'
   | 'accent'
-  | 'accentFill'
   | 'onAccent'
   | 'warn'
   | 'warnFill'
@@ -16,6 +15,7 @@ export type PlanColors = Record<
   | 'joist'
   | 'beam'
   | 'ledger'
+  | 'weakMember'
   | 'deckFill'
   | 'house',
   string
