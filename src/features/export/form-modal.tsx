@@ -67,7 +67,9 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: 'center',
     width: CARD_WIDTH,
     overflow: 'hidden',
+    borderWidth: 1,
     borderRadius: RADII.sheet,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   header: {
