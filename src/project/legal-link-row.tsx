@@ -7,9 +7,7 @@ import { TextLink } from '../ui/text-link';
 import { SPACING } from '../ui/theme';
 
 function openWebPage(url: string): void {
-  Linking.openURL(url).catch(() =>
-    toast.error('The page could not be opened', { description: url }),
-  );
+  Linking.openURL(url).catch(() => toast.error('Couldn’t open the page', { description: url }));
 }
 
 /** `children` are further links, which precede Terms of Use and Privacy Policy. */

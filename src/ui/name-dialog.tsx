@@ -36,7 +36,7 @@ export function NameDialog({
       await onSave(name);
       onClose();
     }),
-    () => setError('name', { message: `The name could not be saved. ${WRITE_FAILURE_HINT}` }),
+    () => setError('name', { message: `Couldn’t save the name. ${WRITE_FAILURE_HINT}` }),
   );
 
   return (

@@ -43,7 +43,7 @@ function UserProfile({ user }: { user: User }): ReactElement {
         </Text>
       </View>
       <View style={styles.text}>
-        <Text variant="subheading">{user.displayName ?? 'Signed in'}</Text>
+        <Text variant="subheading">{user.displayName ?? 'Your account'}</Text>
         <Text color="textMuted">{identity}</Text>
       </View>
       <IconButton icon={Pencil} label="Edit your name" onPress={() => setIsEditing(true)} />

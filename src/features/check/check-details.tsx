@@ -59,7 +59,7 @@ export function CheckDetails({
       applyFix(result.design);
       if (result.report.status === 'fail') toast.error(UNRESOLVED_FAILURE_MESSAGE);
     },
-    () => toast.error('The deck could not be fixed automatically'),
+    () => toast.error('Couldn’t fix the deck automatically'),
   );
 
   return (

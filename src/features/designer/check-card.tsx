@@ -14,9 +14,9 @@ import { SPACING } from '../../ui/theme';
 const MESSAGES: Record<CheckState, string> = {
   unchecked: 'See whether the joists, beams, posts and footings are strong enough.',
   stale: 'You changed the deck after the last check.',
-  pass: 'Every member is within the limits of the code tables.',
+  pass: 'Every checked part is within its limits.',
   warn: 'Nothing fails. Read the warnings before you build.',
-  fail: 'The members in red need reinforcement.',
+  fail: 'The parts in red need reinforcement.',
 };
 
 export function CheckCard(): ReactElement {

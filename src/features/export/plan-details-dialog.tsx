@@ -103,7 +103,7 @@ export function PlanDetailsDialog({ onClose }: { onClose: () => void }): ReactEl
       onCancel={cancelEditing}
       dialog={isConfirmingDiscard ? discardDialog : null}
     >
-      <Text color="textMuted">Optional. They appear on every sheet.</Text>
+      <Text color="textMuted">These optional details appear on every sheet.</Text>
       {TEXT_FIELDS.map(({ name, ...labels }) => (
         <Controller
           key={name}

@@ -11,7 +11,7 @@ export function NotFoundScreen(): ReactElement {
     <EmptyState
       illustration={<IconTile icon={Signpost} tone="accent" size={72} />}
       title="Page not found"
-      message="That link does not lead anywhere in this app."
+      message="That link doesn’t lead anywhere in this app."
     >
       <Button label="Go to Projects" onPress={() => router.dismissTo('/')} />
     </EmptyState>

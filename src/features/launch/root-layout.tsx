@@ -33,7 +33,7 @@ export function RootLayout(): ReactElement | null {
       <StatusBar style="auto" />
       <EntitlementProvider>
         <SessionProvider
-          renderLoading={() => <LoadingState label="Opening your decks" />}
+          renderLoading={() => <LoadingState label="Opening your decks…" />}
           renderStorageError={(retry) => <StorageErrorScreen onRetry={retry} />}
         >
           <RootStack />

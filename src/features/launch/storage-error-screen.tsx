@@ -9,7 +9,7 @@ export function StorageErrorScreen({ onRetry }: { onRetry: () => void }): ReactE
   return (
     <EmptyState
       illustration={<IconTile icon={HardDrive} tone="warn" size={72} />}
-      title="Your decks could not be opened"
+      title="Couldn’t open your decks"
       message="Nothing was deleted. Make sure this device has free storage, then try again."
     >
       <Button label="Try again" onPress={onRetry} />

@@ -28,7 +28,7 @@ export function ProjectLoader({ projectId, children }: ProjectLoaderProps): Reac
     if (typeof store === 'object') return store.getState().actions.startObserving();
   }, [store]);
 
-  if (store === 'loading') return <LoadingState label="Opening your deck" />;
+  if (store === 'loading') return <LoadingState label="Opening your deck…" />;
   if (store === 'missing') {
     return (
       <MissingProjectScreen

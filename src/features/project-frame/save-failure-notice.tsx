@@ -36,7 +36,7 @@ export function SaveFailureNotice(): ReactElement | null {
       {blockedNavigation && !isDiscarding && (
         <Dialog
           title="Leave without saving?"
-          message="Your last changes could not be saved. If you leave now, they are lost."
+          message="Your last changes couldn’t be saved. If you leave now, you’ll lose them."
           cancelLabel="Stay"
           confirmLabel="Discard changes"
           confirmVariant="destructive"

@@ -13,13 +13,13 @@ export function DeleteDialog({ project, onClose }: DeleteDialogProps): ReactElem
   const repository = useProjectRepository();
   const { runAction: deleteProject, isRunning } = useAsyncAction(
     () => repository.deleteProject(project.id).finally(onClose),
-    () => toast.error('The deck could not be deleted', { description: WRITE_FAILURE_HINT }),
+    () => toast.error('Couldn’t delete the deck', { description: WRITE_FAILURE_HINT }),
   );
   const scope = project.ownerId === null ? 'this device' : 'all your devices';
   return (
     <Dialog
       title="Delete this deck?"
-      message={`“${project.name}” will be removed from ${scope}. This cannot be undone.`}
+      message={`“${project.name}” will be removed from ${scope}. This can’t be undone.`}
       confirmLabel="Delete"
       confirmVariant="destructive"
       isBusy={isRunning}

@@ -24,7 +24,7 @@ export function ProjectNotices({
         <Banner
           tone="warn"
           icon={TriangleAlert}
-          title={`${formatCount(unreadableCount, 'deck')} could not be opened`}
+          title={`Couldn’t open ${formatCount(unreadableCount, 'deck')}`}
           message="Nothing was deleted. Update the app and try again."
         />
       )}
@@ -34,7 +34,7 @@ export function ProjectNotices({
           icon={Sparkles}
           title={`Free plan: ${FREE_PROJECT_LIMIT} decks`}
           message="Keep editing these, or go Premium to add more."
-          action={{ label: 'See plans', onPress: () => runWhenUnlocked() }}
+          action={{ label: 'Upgrade', onPress: () => runWhenUnlocked() }}
         />
       )}
       {/* This empty child adds a gap below the last notice, and none when there is no notice. */}

@@ -60,11 +60,11 @@ function ProjectBrowser(): ReactElement {
   }, []);
 
   const { runAction: duplicateProject } = useAsyncAction(repository.duplicateProject, () =>
-    toast.error('The deck could not be duplicated', { description: WRITE_FAILURE_HINT }),
+    toast.error('Couldn’t duplicate the deck', { description: WRITE_FAILURE_HINT }),
   );
 
   function renderContent(): ReactElement {
-    if (!projectList) return <LoadingState label="Opening your decks" />;
+    if (!projectList) return <LoadingState label="Opening your decks…" />;
     const notices = (
       <ProjectNotices projectCount={projects.length} unreadableCount={unreadableCount} />
     );
@@ -75,7 +75,7 @@ function ProjectBrowser(): ReactElement {
           <EmptyState
             illustration={!isShortLayout && <HeroIllustration style={styles.illustration} />}
             title="No decks yet"
-            message="Pick a shape and a size. You get the framing, a safety check and a shopping list."
+            message="Pick a shape and a size. You get the framing, a structural check and a shopping list."
           >
             <Button icon={Plus} label="New project" onPress={startNewProject} />
           </EmptyState>

@@ -24,7 +24,7 @@ export function describeEntitlement(entitlement: Entitlement): EntitlementDescri
     case 'free':
       return {
         title,
-        message: `${FREE_PROJECT_LIMIT} decks, with the safety check and the material list.`,
+        message: `${FREE_PROJECT_LIMIT} decks, with the structural check and the material list.`,
       };
     case 'renewing':
       return { title, message: date ? `Renews on ${date}.` : 'Renews automatically.' };

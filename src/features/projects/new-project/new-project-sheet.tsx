@@ -46,7 +46,7 @@ export function NewProjectSheet({ onClose }: { onClose: () => void }): ReactElem
       Keyboard.dismiss();
       return createProject();
     },
-    () => toast.error('The deck could not be saved', { description: WRITE_FAILURE_HINT }),
+    () => toast.error('Couldn’t save the deck', { description: WRITE_FAILURE_HINT }),
   );
 
   const renderSizeField = (name: 'width' | 'depth', label: string): ReactElement => (
