@@ -23,11 +23,15 @@ const NATIVE_PACKAGES = [
   'lucide-react-native',
 ];
 
+// The CommonJS entry of three is deprecated, and Metro does not use it.
+const THREE_MODULE_MAPPING = { '^three$': '<rootDir>/node_modules/three/build/three.module.js' };
+
 function createNodeProject(displayName, testMatch) {
   return {
     displayName,
     testMatch,
     testPathIgnorePatterns: ['<rootDir>/src/adapters/'],
+    moduleNameMapper: THREE_MODULE_MAPPING,
     transform: { '\\.m?[jt]s$': '@swc/jest' },
     transformIgnorePatterns: [createTransformIgnorePattern(ES_MODULE_PACKAGES)],
   };
@@ -41,8 +45,9 @@ function createNativeProject(platform) {
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
-    // Metro resolves this package to its source through the "react-native" field.
     moduleNameMapper: {
+      ...THREE_MODULE_MAPPING,
+      // Metro resolves this package to its source through the "react-native" field.
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     },
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },

@@ -49,7 +49,7 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `expo export dev --platform web --output-dir build && serve dev/build --single --no-clipboard --listen tcp://localhost:${PREVIEW_PORT}`,
+        command: `expo export --output-dir build --platform web dev && serve dev/build --single --no-clipboard --no-request-logging --listen tcp://localhost:${PREVIEW_PORT}`,
         env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NO_UPDATE_CHECK: '1' },
         port: PREVIEW_PORT,
         timeout: 900_000,
