@@ -24,10 +24,12 @@ export function createBrowserDocumentServices(
     print: {
       async createPdf({ html, fileName }) {
         conversionCount++;
-        if (params.get('pdf') === 'failing' && conversionCount === 1)
+        if (params.get('pdf') === 'failing' && conversionCount === 1) {
           throw new Error('simulated createPdf failure');
-        if (params.get('pdf') === 'slow')
+        }
+        if (params.get('pdf') === 'slow') {
           await new Promise((resolve) => setTimeout(resolve, SLOW_CONVERSION_MS));
+        }
         return { uri: URL.createObjectURL(new Blob([html], { type: 'text/html' })), fileName };
       },
       async printPdf({ uri }) {

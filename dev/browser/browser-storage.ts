@@ -38,8 +38,9 @@ export function createBrowserStorage(fault: string | null): StorageService {
       if (fault === 'read-only') {
         const writeRows = instance.bulkWrite.bind(instance);
         instance.bulkWrite = async (rows, context) => {
-          if (rows.some((row) => row.previous))
+          if (rows.some((row) => row.previous)) {
             throw new Error('storage=read-only rejects updates');
+          }
           return writeRows(rows, context);
         };
       }

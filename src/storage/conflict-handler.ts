@@ -16,8 +16,9 @@ export function createConflictHandler(
       // The server stored an earlier push whose response was lost, so local descends from remote.
       if (revisions.isLocalRevision(remote.revisionId)) return local;
 
-      if (remote._deleted)
+      if (remote._deleted) {
         return !local._deleted && hasAuthoredChange(base, local) ? local : remote;
+      }
       if (local._deleted) return hasAuthoredChange(base, remote) ? remote : local;
 
       const [earlier, later] =

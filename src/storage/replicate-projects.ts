@@ -37,8 +37,9 @@ async function resetFutureCheckpoint(
   if (!state || replication.isStopped()) return;
 
   const checkpoint = await getLastCheckpointDoc<Project, RxStorageDefaultCheckpoint>(state, 'up');
-  if (checkpoint && checkpoint.lwt > Date.now())
+  if (checkpoint && checkpoint.lwt > Date.now()) {
     await setCheckpoint(state, 'up', { id: '', lwt: 0 });
+  }
 }
 
 /**

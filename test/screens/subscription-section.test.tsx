@@ -20,8 +20,9 @@ async function openAccount(options?: FakeBillingOptions) {
 
 async function enterForeground() {
   await act(async () => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
       listener('active');
+    }
   });
 }
 

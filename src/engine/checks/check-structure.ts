@@ -62,8 +62,9 @@ function addIssueGroup(
   const worst = findWorstMeasurement(rule, measurements);
   const issuesByMemberId = new Map<string, Issue>();
   for (const measurement of [...measurements, worst]) {
-    for (const { id } of measurement.members)
+    for (const { id } of measurement.members) {
       issuesByMemberId.set(id, createIssue(measurement, id));
+    }
   }
   report.issues.push(...issuesByMemberId.values());
   report.issueGroups.push({

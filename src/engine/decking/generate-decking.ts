@@ -137,8 +137,9 @@ export function generateDecking(properties: DeckProperties, framing: Framing): D
   for (const zone of framing.zones) {
     const direction = getDeckingDirection(zone, properties);
     const layout = layoutZoneBoards(zone, direction, joists);
-    for (const footprint of layout.footprints)
+    for (const footprint of layout.footprints) {
       builder.addFootprint(kind, footprint, direction, heights);
+    }
     crossingCount += layout.crossingCount;
   }
   return { boards: builder.members, crossingCount };

@@ -40,8 +40,9 @@ export function validateOutline(vertices: readonly Point[]): OutlineError | null
 
   const edges = getEdges(vertices);
   if (hasSelfIntersection(edges)) return 'edges_cross';
-  if (edges.some((edge) => edge.lengthMm < MIN_EDGE_LENGTH_MM - TOLERANCE_MM))
+  if (edges.some((edge) => edge.lengthMm < MIN_EDGE_LENGTH_MM - TOLERANCE_MM)) {
     return 'edge_too_short';
+  }
 
   const { minX, minY, maxX, maxY } = getBounds(vertices);
   return Math.max(maxX - minX, maxY - minY) > MAX_DECK_SIZE_MM + TOLERANCE_MM ? 'too_large' : null;

@@ -42,8 +42,9 @@ function findHostCrossing(
   const centerline = getCenterline(host);
   const centerlineStationMm = getCrossingStation(ray, centerline);
   const maxGapMm = beamWidthMm / Math.abs(sine);
-  if (centerlineStationMm < -beamWidthMm || centerlineStationMm > maxExtensionMm + maxGapMm)
+  if (centerlineStationMm < -beamWidthMm || centerlineStationMm > maxExtensionMm + maxGapMm) {
     return null;
+  }
 
   const hostStationMm = getStation(centerline, getLinePoint(ray, centerlineStationMm));
   const missDistanceMm = Math.max(0, -hostStationMm, hostStationMm - getBoardLengthMm(host));

@@ -23,8 +23,9 @@ function findCornerPostCenter(
   if (neighbor.isHouse || neighbor.isShared || !isConvex || edge.isSquare) return null;
 
   const centerline = { origin: endPoint, direction: edge.direction };
-  if (isSideIntersectionTooFar(edge, neighbor, isConvex))
+  if (isSideIntersectionTooFar(edge, neighbor, isConvex)) {
     return projectPoint(centerline, first.end);
+  }
   const center = intersectLines(centerline, offsetLine(neighbor, settings.beamInsetMm));
   return getDistance(center, endPoint) <= MAX_CORNER_OVERHANG_MM ? center : null;
 }

@@ -92,8 +92,9 @@ function createSeatEnd(corner: BeamCorner, centerline: Line, trimLine: Line): En
 /** At an inside corner the beam stops at the face of the end joist, which runs on past it. */
 function findEndAtInsideCorner(corner: BeamCorner, centerline: Line): EndPosition {
   const { edge, neighbor, first } = corner;
-  if (isSideIntersectionTooFar(edge, neighbor, false))
+  if (isSideIntersectionTooFar(edge, neighbor, false)) {
     return createSeatEnd(corner, centerline, neighbor);
+  }
   const facePoint = intersectLines(centerline, neighbor);
   if (!edge.isSteep) return { point: facePoint, cutLine: neighbor };
   const cornerPoint = projectPoint(centerline, first.end);
@@ -104,8 +105,9 @@ function findEndAtInsideCorner(corner: BeamCorner, centerline: Line): EndPositio
 /** At an outside corner the beam runs under the end joist and is trimmed to the outline. */
 function findEndAtOutsideCorner(corner: BeamCorner, centerline: Line): EndPosition {
   const { edge, neighbor } = corner;
-  if (isSideIntersectionTooFar(edge, neighbor, true))
+  if (isSideIntersectionTooFar(edge, neighbor, true)) {
     return createSeatEnd(corner, centerline, neighbor);
+  }
   if (Math.abs(edge.direction.y) < MAX_FULL_CUT_SINE) {
     return { point: intersectLines(centerline, neighbor), cutLine: neighbor };
   }

@@ -40,10 +40,12 @@ export function generateFraming(design: DeckDesign): Framing {
   if (settings.hasPosts) {
     const kind = createMemberKind(settings, 'post', properties.postSize);
     const heights = { min: FOOTING_TOP_MM, max: settings.beamHeights.min };
-    for (const post of posts)
+    for (const post of posts) {
       builder.addVerticalBox(kind, post.center, heights, post.widthDirection);
-    if (isBracingRequired(design, builder.members))
+    }
+    if (isBracingRequired(design, builder.members)) {
       addBraces(builder, supportedBeams, outline, settings);
+    }
   }
   const piers = settings.hasPosts
     ? []

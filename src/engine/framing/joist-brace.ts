@@ -110,8 +110,9 @@ export function addJoistBrace(
     if (
       !blockBay ||
       Math.abs(blockBay.min - bay.min) + Math.abs(blockBay.max - bay.max) > TOLERANCE_MM
-    )
+    ) {
       return;
+    }
     const block = {
       start: getLinePoint(axis, blockMm, bay.min),
       end: getLinePoint(axis, blockMm, bay.max),

@@ -126,8 +126,9 @@ export function layoutPerimeter(edges: readonly ZoneEdge[], settings: FrameSetti
     const endCorners = innerCorners[index];
     const isLedger = edge.role === 'ledger';
     faces.push({ start: startCorners[startCorners.length - 1], end: endCorners[0], isLedger });
-    if (endCorners.length > 1)
+    if (endCorners.length > 1) {
       faces.push({ start: endCorners[0], end: endCorners[1], isLedger: false });
+    }
     if (edge.role === 'side') return;
 
     const start = createBoardEnd(strip, edge.start, getCyclicItem(joints, index - 1));

@@ -30,8 +30,9 @@ function findEdgeLimits(
     const { start, outwardNormal: normal } = outline[index];
     const depthMm = (start.x - x) * normal.x + (start.y - y) * normal.y;
     if (depthMm < 0 || depthMm > widthMm) continue;
-    if (getDistanceToSegment(center, outline[index]) > widthMm * Math.SQRT1_2 + TOLERANCE_MM)
+    if (getDistanceToSegment(center, outline[index]) > widthMm * Math.SQRT1_2 + TOLERANCE_MM) {
       continue;
+    }
     const extentMm =
       Math.abs(getDotProduct(widthDirection, normal)) * widthMm +
       Math.abs(getCrossProduct(widthDirection, normal)) * thicknessMm;

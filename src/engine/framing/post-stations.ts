@@ -38,8 +38,9 @@ function selectOverhangStations(
 ): number[] {
   const maxSpacingMm = settings.properties.maxPostSpacingMm;
   const maxCantileverMm = Math.min(MAX_SHARED_POST_OVERHANG_MM, backSpanMm * MAX_CANTILEVER_RATIO);
-  if (lengthMm <= Math.max(getMaxCapOverhangMm(settings.postSection.widthMm), maxCantileverMm))
+  if (lengthMm <= Math.max(getMaxCapOverhangMm(settings.postSection.widthMm), maxCantileverMm)) {
     return [];
+  }
   const lastPostMm = Math.max(
     settings.minPostDistanceMm,
     lengthMm - getCantileverMm(lengthMm, 1, maxSpacingMm),

@@ -30,8 +30,11 @@ function createCenterline(edge: Edge): Line {
 function joinLines(line: InsetLine, next: InsetLine): void {
   const centerline = createCenterline(line.edge);
   const nextCenterline = createCenterline(next.edge);
-  if (Math.abs(getCrossProduct(centerline.direction, nextCenterline.direction)) < PARALLEL_EPSILON)
+  if (
+    Math.abs(getCrossProduct(centerline.direction, nextCenterline.direction)) < PARALLEL_EPSILON
+  ) {
     return;
+  }
   const endMm = getCrossingStation(centerline, nextCenterline);
   const startMm = getCrossingStation(nextCenterline, centerline);
   if (endMm > line.along.max + MITER_LIMIT_MM || startMm < next.along.min - MITER_LIMIT_MM) return;

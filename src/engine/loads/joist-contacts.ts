@@ -83,8 +83,9 @@ export function findContacts(axis: JoistAxis, carriers: readonly Carrier[]): Con
   // The bounds test runs for every joist and carrier, so it is inlined: Hermes has no JIT.
   for (let index = 0; index < carriers.length; index++) {
     const { bounds } = carriers[index];
-    if (bounds.minX > maxX || bounds.maxX < minX || bounds.minY > maxY || bounds.maxY < minY)
+    if (bounds.minX > maxX || bounds.maxX < minX || bounds.minY > maxY || bounds.maxY < minY) {
       continue;
+    }
     const contact = findContact(axis, carriers[index]);
     if (contact) contacts.push(contact);
   }

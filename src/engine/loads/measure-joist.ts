@@ -73,8 +73,9 @@ function getSpanMm(contacts: Contact[]): number {
 function getBackSpanMm(contacts: Contact[], spanMm: number): number {
   let backSpanMm = spanMm;
   for (const { seat } of contacts) {
-    if (seat)
+    if (seat) {
       backSpanMm = Math.max(backSpanMm, Math.min(seat.max - seat.min, MAX_SEATED_BACK_SPAN_MM));
+    }
   }
   return backSpanMm;
 }

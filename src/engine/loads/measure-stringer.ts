@@ -39,8 +39,9 @@ export function measureStringer(member: FramingMember, headers: readonly Carrier
       header,
     }));
   for (const point of profile) {
-    if (point.z <= TOLERANCE_MM)
+    if (point.z <= TOLERANCE_MM) {
       seats.push({ runMm: getDotProduct(point, direction), header: null });
+    }
   }
   if (seats.length < 2) return { member, isSupported: false, spanMm: 0 };
   seats.sort((a, b) => a.runMm - b.runMm);

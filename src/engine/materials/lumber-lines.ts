@@ -35,8 +35,9 @@ function isBoardNearGround({ category, cuts }: StockBoard, properties: DeckPrope
 
 function describeMaterial(boards: StockBoard[], properties: DeckProperties): string {
   const { material } = boards[0];
-  if (material === 'composite')
+  if (material === 'composite') {
     return `${COMPOSITE_COLOR_LABELS[properties.compositeColor]} composite`;
+  }
   if (DURABLE_SPECIES.includes(material)) return SPECIES_LABELS[material];
 
   const isGroundContact = boards.some((board) => isBoardNearGround(board, properties));

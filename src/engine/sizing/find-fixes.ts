@@ -68,8 +68,9 @@ function describeEffect(current: Evaluation, group: IssueGroup, result: Evaluati
 /** Returns the first verified candidate that leaves no warning, or else the first verified one. */
 function selectFix(current: Evaluation, group: IssueGroup, candidates: FixCandidate[]): Fix | null {
   const largestChange = candidates.at(-1);
-  if (!largestChange || hasIssueGroup(evaluateCandidate(current, largestChange), group))
+  if (!largestChange || hasIssueGroup(evaluateCandidate(current, largestChange), group)) {
     return null;
+  }
 
   let fixWithWarning: Fix | null = null;
   for (const candidate of candidates) {

@@ -27,8 +27,9 @@ export function fixAllIssues(design: DeckDesign): Evaluation {
     const repairedDesign = best.design;
     best = selectBetterEvaluation(best, reinforceStructure(repairedDesign));
     // A low deck can need shallower members than it has.
-    if (getPenalty(best) > 0)
+    if (getPenalty(best) > 0) {
       best = selectBetterEvaluation(best, evaluateDesign(sizeStructure(repairedDesign)));
+    }
   }
   return best;
 }

@@ -31,8 +31,9 @@ function formatSixteenths(sixteenthCount: number): string {
 
 /** Formats a length as `11'-10 1/2"`, to the nearest 1/16 in, or as `3.62 m`. */
 export function formatLength(lengthMm: number, units: Units): string {
-  if (units === 'metric')
+  if (units === 'metric') {
     return `${((Math.round(lengthMm / 10) * 10) / MM_PER_METER).toFixed(2)} m`;
+  }
   const sixteenthCount = countSixteenths(lengthMm);
   const sign = lengthMm < 0 && sixteenthCount > 0 ? '-' : '';
   const feet = Math.floor(sixteenthCount / SIXTEENTHS_PER_FOOT);

@@ -23,8 +23,9 @@ function createOverlay(
   preview: DragResult | null,
   units: Units,
 ): EditingOverlay {
-  if (!preview?.error)
+  if (!preview?.error) {
     return { handles: design.vertices, selection, guides: preview?.guides ?? [], rejection: null };
+  }
   const { vertices } = preview.design;
   const polygon =
     selection?.type === 'stair'

@@ -80,8 +80,9 @@ export function createDesignerStore(
     // An edit in progress is based on the previous design, and would overwrite an undo or a sync.
     function startObserving(): () => void {
       return projectStore.subscribe(({ project: { design }, isPropertiesOpen }, previous) => {
-        if (design === previous.project.design && isPropertiesOpen === previous.isPropertiesOpen)
+        if (design === previous.project.design && isPropertiesOpen === previous.isPropertiesOpen) {
           return;
+        }
         const isSelectionKept =
           !isPropertiesOpen && haveSameTargets(design, previous.project.design);
         set({

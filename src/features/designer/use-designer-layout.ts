@@ -58,9 +58,10 @@ export function useDesignerLayout(): DesignerLayout {
     const hasTools = !isEnteringLength && !isPropertiesOpen;
     if (isEnteringLength && !isShort) canvasInsets.top += LENGTH_ENTRY_HEIGHT * controlScale;
     if (hasTools && isShort) canvasInsets.right += TOOLS_SIZE;
-    if (hasTools && !isShort)
+    if (hasTools && !isShort) {
       canvasInsets.bottom +=
         (hasOneControlRow ? 0 : TOOLS_SIZE) + CONTEXT_CARD_HEIGHT * controlScale;
+    }
     if (hasTools && !hasSidePanel) canvasInsets.bottom += SUMMARY_BAR_HEIGHT * controlScale;
 
     const padding = isCompact ? SPACING.md : SPACING.xl;

@@ -23,8 +23,9 @@ export function ProjectFrame({ propertiesSheet, children }: ProjectFrameProps): 
   const remoteChangeCount = useProjectState((state) => state.remoteChangeCount);
 
   useEffect(() => {
-    if (remoteChangeCount > 0)
+    if (remoteChangeCount > 0) {
       toast.info('This deck was changed on another device', { id: 'remote-change' });
+    }
   }, [remoteChangeCount]);
 
   if (isDeletedRemotely) {

@@ -15,7 +15,7 @@ const BUTTON_SIZE = 54;
 export function SnapshotButton({ isCompact, isBusy, onPress }: SnapshotButtonProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
-  if (!isCompact)
+  if (!isCompact) {
     return (
       <Button
         icon={Camera}
@@ -25,6 +25,7 @@ export function SnapshotButton({ isCompact, isBusy, onPress }: SnapshotButtonPro
         style={styles.button}
       />
     );
+  }
   return (
     <Touchable
       label="Snapshot"

@@ -52,8 +52,9 @@ export function useSceneViewer(
   }, [context, isActive, showBoundary]);
 
   useEffect(() => {
-    if (width > 0 && height > 0)
+    if (width > 0 && height > 0) {
       viewer.setInputs({ content, size: { width, height }, pixelRatio, isActive, isMotionReduced });
+    }
   }, [viewer, content, width, height, pixelRatio, isActive, isMotionReduced]);
 
   return { viewer, isReady, preset };

@@ -43,8 +43,9 @@ export function PlanCanvas({
         collapsable={false}
         onLayout={({ nativeEvent: { layout } }) => {
           // A screen that another screen covers can report an empty layout.
-          if (layout.width > 0 && layout.height > 0)
+          if (layout.width > 0 && layout.height > 0) {
             setSize({ width: layout.width, height: layout.height });
+          }
         }}
         style={styles.canvas}
       >

@@ -23,8 +23,9 @@ async function renderDeckImage(design: DeckDesign): Promise<string> {
  * when graphics are unavailable. The image of the latest design is cached, and a failure is not.
  */
 export async function captureDeckImage(design: DeckDesign): Promise<string> {
-  if (latestCapture?.design !== design)
+  if (latestCapture?.design !== design) {
     latestCapture = { design, dataUri: renderDeckImage(design) };
+  }
   try {
     return await latestCapture.dataUri;
   } catch (error) {

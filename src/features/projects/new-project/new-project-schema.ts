@@ -26,8 +26,9 @@ export const newProjectSchema = z
       schema: z.ZodType<Output>,
     ): Output | undefined {
       const { data, error } = schema.safeParse(values[field]);
-      if (error)
+      if (error) {
         context.addIssue({ code: 'custom', path: [field], message: error.issues[0].message });
+      }
       return data;
     }
 
