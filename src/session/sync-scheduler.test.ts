@@ -88,9 +88,9 @@ test('does not retry after the session has expired', async () => {
   expect(runSync).toHaveBeenCalledTimes(1);
 });
 
-test('reports no status after stop', async () => {
+test('reports no status after stopSync', async () => {
   const { scheduler, statuses } = await startScheduler(runSlowSync);
-  scheduler.stop();
+  scheduler.stopSync();
   await jest.advanceTimersByTimeAsync(60_000);
   expect(statuses).toEqual([]);
 });

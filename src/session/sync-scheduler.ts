@@ -20,7 +20,7 @@ type SyncSchedulerOptions = {
 export type SyncScheduler = {
   /** Resolves when a run that started after the call has ended. Never rejects. */
   requestSync: () => Promise<void>;
-  stop: () => void;
+  stopSync: () => void;
 };
 
 export function isSyncInterrupted(status: SyncStatus): boolean {
@@ -48,7 +48,7 @@ export function startSyncScheduler(options: SyncSchedulerOptions): SyncScheduler
     scheduleSync(EDIT_DEBOUNCE_MS);
   });
 
-  function stop(): void {
+  function stopSync(): void {
     subscription.unsubscribe();
     clearTimeout(timer);
   }
@@ -68,7 +68,7 @@ export function startSyncScheduler(options: SyncSchedulerOptions): SyncScheduler
     onStatusChange(status);
     scheduleSync(Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
     failureCount += 1;
-    if (status === 'expired') stop();
+    if (status === 'expired') stopSync();
   }
 
   function requestSync(): Promise<void> {
@@ -85,5 +85,5 @@ export function startSyncScheduler(options: SyncSchedulerOptions): SyncScheduler
   }
 
   void requestSync();
-  return { requestSync, stop };
+  return { requestSync, stopSync };
 }

@@ -68,7 +68,7 @@ export async function openWorkspace(
 
     async close() {
       reconnectSubscription.unsubscribe();
-      scheduler?.stop();
+      scheduler?.stopSync();
       await database.close();
     },
   };
