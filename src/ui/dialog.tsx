@@ -20,6 +20,15 @@ type DialogProps = {
   children?: ReactNode;
 };
 
+/** The question before a form with typed text closes. */
+export const DISCARD_DIALOG_PROPS = {
+  title: 'Discard your changes?',
+  message: 'What you typed hasn’t been saved.',
+  confirmLabel: 'Discard',
+  confirmVariant: 'destructive',
+  cancelLabel: 'Keep editing',
+} as const;
+
 /** A dialog that covers its parent, for use inside a `WindowModal`. */
 export function DialogOverlay({
   title,

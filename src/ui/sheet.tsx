@@ -24,6 +24,8 @@ type SheetProps = {
   closeLabel: string;
   /** Called after the closing animation. The parent then unmounts the sheet. */
   onClose: () => void;
+  /** When defined, the close button and the back button call it, and the sheet stays open. */
+  onRequestClose?: () => void;
   /** Height in points, limited to the height of the parent. */
   height: number;
   /** 'side' covers the side panel. */
@@ -69,6 +71,7 @@ export function Sheet({
   title,
   closeLabel,
   onClose,
+  onRequestClose,
   height,
   placement = 'center',
   isModal = false,
@@ -82,11 +85,12 @@ export function Sheet({
   const isFullHeight = topInset + height >= windowHeight;
   const sheetRef = useRef<BottomSheet>(null);
   const snapPoints = useMemo(() => [height], [height]);
-  const closeSheet = useCallback(() => {
+  const requestClose = useCallback(() => {
     Keyboard.dismiss();
-    sheetRef.current?.forceClose();
-  }, []);
-  useBackHandler(closeSheet);
+    if (onRequestClose) onRequestClose();
+    else sheetRef.current?.forceClose();
+  }, [onRequestClose]);
+  useBackHandler(requestClose);
   // The sheet does not avoid a keyboard that was open before it.
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -127,14 +131,14 @@ export function Sheet({
         role="dialog"
         aria-label={title}
         aria-modal={isModal}
-        onAccessibilityEscape={closeSheet}
+        onAccessibilityEscape={requestClose}
         style={styles.content}
       >
         <View style={styles.header}>
           <Text variant="heading" role="heading" style={styles.title}>
             {title}
           </Text>
-          <Button variant="plain" label={closeLabel} onPress={closeSheet} />
+          <Button variant="plain" label={closeLabel} onPress={requestClose} />
         </View>
         {children}
       </View>
@@ -180,9 +184,15 @@ const useStyles = createThemedStyles((colors) => ({
   indicator: { width: 40, backgroundColor: colors.textMuted, opacity: 0.35 },
   hiddenIndicator: { opacity: 0 },
   content: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xl },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xl,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   title: { flex: 1 },
-  body: { gap: SPACING.lg, padding: SPACING.xl, paddingTop: SPACING.sm },
+  body: { gap: SPACING.lg, padding: SPACING.xl, paddingTop: SPACING.md },
   footer: {
     paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.md,

@@ -71,6 +71,26 @@ describe('New project', () => {
     expect(await screen.findByRole('heading', { name: 'Patio' })).toBeOnTheScreen();
   });
 
+  test('Keep editing after Cancel keeps the typed name', async () => {
+    await fillField('Name', 'Patio');
+    await pressButton('Cancel');
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Patio');
+  });
+
+  test('Discard after Cancel closes the sheet', async () => {
+    await fillField('Width', '30');
+    await pressButton('Cancel');
+    await pressButton('Discard');
+    expect(screen.queryByLabelText('Width')).toBeNull();
+  });
+
+  test('Cancel needs no confirmation without typed text', async () => {
+    await selectOption('Shape', 'U-shaped');
+    await pressButton('Cancel');
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
   test('shows the parsed value of a typed length', async () => {
     await fillField('Width', '12.5');
     expect(screen.getByText(`= 12'-6"`)).toBeOnTheScreen();

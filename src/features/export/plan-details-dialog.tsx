@@ -8,7 +8,7 @@ import { createFormSchema, getFormValues, type PlanDetailsFormValues } from './p
 import type { Units } from '../../engine/units/units';
 import { useProject, useProjectActions } from '../../project/project-context';
 import type { PlanDetails } from '../../protocol/plan-details-schema';
-import { DialogOverlay } from '../../ui/dialog';
+import { DialogOverlay, DISCARD_DIALOG_PROPS } from '../../ui/dialog';
 import { LengthField } from '../../ui/length-field';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
@@ -86,11 +86,7 @@ export function PlanDetailsDialog({ onClose }: { onClose: () => void }): ReactEl
 
   const discardDialog = (
     <DialogOverlay
-      title="Discard your changes?"
-      message="What you typed in Plan details has not been saved."
-      confirmLabel="Discard"
-      confirmVariant="destructive"
-      cancelLabel="Keep editing"
+      {...DISCARD_DIALOG_PROPS}
       onConfirm={onClose}
       onCancel={() => setIsConfirmingDiscard(false)}
     />

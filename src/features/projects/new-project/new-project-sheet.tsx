@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { toast } from 'sonner-native';
 
@@ -12,6 +12,7 @@ import { openProject } from '../../../project/project-tabs';
 import { useDefaultUnits } from '../../../session/use-default-units';
 import { useProjectRepository } from '../../../session/use-project-repository';
 import { Button } from '../../../ui/button';
+import { Dialog, DISCARD_DIALOG_PROPS } from '../../../ui/dialog';
 import { SegmentedField } from '../../../ui/field';
 import { LengthField } from '../../../ui/length-field';
 import { MAX_SHEET_WIDTH, Sheet, SheetBody } from '../../../ui/sheet';
@@ -30,6 +31,9 @@ export function NewProjectSheet({ onClose }: { onClose: () => void }): ReactElem
   const { form, selectShape, selectUnits } = useNewProjectForm(useDefaultUnits());
   const { control } = form;
   const [shape, attachment, units] = useWatch({ control, name: ['shape', 'attachment', 'units'] });
+  const { dirtyFields } = useFormState({ control });
+  const hasTypedText = dirtyFields.name || dirtyFields.width || dirtyFields.depth;
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const createProject = form.handleSubmit(async ({ name, template }) => {
     const project = await repository.createProject({
@@ -74,6 +78,7 @@ export function NewProjectSheet({ onClose }: { onClose: () => void }): ReactElem
       closeLabel="Cancel"
       height={width < MAX_SHEET_WIDTH ? height : WIDE_SHEET_HEIGHT}
       onClose={onClose}
+      onRequestClose={hasTypedText ? () => setIsConfirmingDiscard(true) : undefined}
     >
       <SheetBody footer={<Button label="Create deck" isBusy={isRunning} onPress={submitForm} />}>
         <Controller
@@ -112,6 +117,13 @@ export function NewProjectSheet({ onClose }: { onClose: () => void }): ReactElem
           />
         </View>
       </SheetBody>
+      {isConfirmingDiscard && (
+        <Dialog
+          {...DISCARD_DIALOG_PROPS}
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </Sheet>
   );
 }
