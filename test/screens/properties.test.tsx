@@ -120,6 +120,13 @@ test('Add stairs adds a second stair', async () => {
   expect(screen.getByText('Stairs 2')).toBeOnTheScreen();
 });
 
+test('a double tap on Add stairs adds one stair', async () => {
+  const button = await screen.findByRole('button', { name: 'Add stairs' });
+  await fireEvent.press(button);
+  await fireEvent.press(button);
+  expect(screen.getAllByLabelText('Stair width')).toHaveLength(2);
+});
+
 test('Remove stairs removes the stair', async () => {
   await pressButton('Remove stairs');
   expect(screen.queryByLabelText('Stair width')).toBeNull();

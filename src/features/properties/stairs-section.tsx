@@ -44,7 +44,14 @@ export function StairsSection(): ReactElement {
           stairIndex={stairIndex}
         />
       ))}
-      <Button variant="tonal" icon={Plus} label="Add stairs" onPress={addStair} />
+      {/* The key replaces the button, so the second tap of a double tap has no target. */}
+      <Button
+        key={stairs.length}
+        variant="tonal"
+        icon={Plus}
+        label="Add stairs"
+        onPress={addStair}
+      />
     </Section>
   );
 }
