@@ -145,6 +145,11 @@ test('a straight deck is labeled with its dimensions, house and joists', () => {
   ]);
 });
 
+test('the house of a wrap-around is labeled on a phone', () => {
+  const model = createModel(createDesign({ shape: 'wraparound', attachment: 'house' }));
+  expect(getTexts(drawFittedPlan(model))).toContain('HOUSE');
+});
+
 test('metric dimensions have millimeter precision', () => {
   expect(getTexts(drawFittedPlan(straightModel, { units: 'metric' }))).toContain('4.877 m');
 });

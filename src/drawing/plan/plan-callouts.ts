@@ -34,6 +34,8 @@ export type CalloutContext = {
 const HOUSE_TEXT = 'HOUSE';
 /** Distance from the wall to the house label in label sizes, which leaves room for a dimension. */
 const HOUSE_LABEL_DISTANCE = { horizontal: 1.6, vertical: 3 };
+/** Positions of the house label along its wall, in order of preference. */
+const HOUSE_LABEL_EDGE_FRACTIONS = [0.5, 0.25, 0.75];
 /** Vertical shifts of a callout in label heights, in order of preference. */
 const ROW_SHIFTS = [0, -1.25, 1.25, -2.5, 2.5];
 
@@ -89,7 +91,11 @@ function placeDeckNote(context: CalloutContext, text: string, anchor: Point): La
 }
 
 /** Returns the position and size of the house label; no item for a freestanding deck. */
-export function getHouseFitItems(model: PlanModel, theme: PlanTheme): FitItem[] {
+export function getHouseFitItems(
+  model: PlanModel,
+  theme: PlanTheme,
+  edgeFraction = HOUSE_LABEL_EDGE_FRACTIONS[0],
+): FitItem[] {
   const edge = findLongestHouseEdge(model);
   if (!edge) return [];
   const { outwardNormal } = edge;
@@ -102,13 +108,13 @@ export function getHouseFitItems(model: PlanModel, theme: PlanTheme): FitItem[] 
     ...label,
     center: movePoint(label.center, outwardNormal, distance),
   });
-  return [{ anchor: interpolatePoints(edge.start, edge.end, 0.5), extent }];
+  return [{ anchor: interpolatePoints(edge.start, edge.end, edgeFraction), extent }];
 }
 
 export function placeHouseLabel({ model, viewport, layout, theme }: CalloutContext): Label | null {
-  const centers = getHouseFitItems(model, theme).map((item) =>
-    getBoundsCenter(getViewBounds([item], viewport)),
-  );
+  const centers = HOUSE_LABEL_EDGE_FRACTIONS.flatMap((edgeFraction) =>
+    getHouseFitItems(model, theme, edgeFraction),
+  ).map((item) => getBoundsCenter(getViewBounds([item], viewport)));
   return layout.placeLabel(HOUSE_TEXT, centers, theme.labelStyles.house);
 }
 
