@@ -24,6 +24,10 @@ export async function createBrowserServices(): Promise<Services> {
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => document.querySelector('input:focus'),
   });
+  // As on a device, pressing a button does not blur the focused input.
+  document.addEventListener('mousedown', (event) => {
+    if ((event.target as Element).closest('button')) event.preventDefault();
+  });
 
   const params = new URLSearchParams(window.location.search);
   const serverUrl = params.get('serverUrl') ?? getDevelopmentServerUrl(window.location.host);
