@@ -26,7 +26,7 @@ export function Field({
   const message = error ?? hint;
   return (
     <View style={[styles.field, style]}>
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" weight="medium">
         {label}
       </Text>
       {children}

@@ -34,7 +34,7 @@ const LIGHT_COLORS = {
 export type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
 
-const DARK_COLORS: Colors = {
+export const DARK_COLORS: Colors = {
   background: '#14171a',
   surface: '#1e2226',
   surfaceRaised: '#434a52',

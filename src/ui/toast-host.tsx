@@ -8,19 +8,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Toaster } from 'sonner-native';
 
-import { Icon } from './icon';
 import { MAX_FONT_SCALE } from './text';
-import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING, useColors } from './theme';
+import { DARK_COLORS, FONT_FAMILIES, MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from './theme';
 
 const MAX_TOAST_WIDTH = 440;
 /** Keeps toasts below the toolbar, so that Undo and Back stay reachable. */
-const TOP_OFFSET = 76;
+const TOP_OFFSET = 73;
+const ICON_SIZE = 20;
 
 const ICONS = {
-  success: <Icon icon={CircleCheck} color="pass" />,
-  error: <Icon icon={CircleAlert} color="fail" />,
-  warning: <Icon icon={TriangleAlert} color="warn" />,
-  info: <Icon icon={Info} color="accent" />,
+  success: <CircleCheck size={ICON_SIZE} color={DARK_COLORS.pass} />,
+  error: <CircleAlert size={ICON_SIZE} color={DARK_COLORS.fail} />,
+  warning: <TriangleAlert size={ICON_SIZE} color={DARK_COLORS.warn} />,
+  info: <Info size={ICON_SIZE} color={DARK_COLORS.accent} />,
 };
 
 /** The library's own overlay hides the rest of the app from VoiceOver while a toast is visible. */
@@ -32,9 +32,11 @@ function NonModalOverlay({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** Displays the messages passed to sonner-native's `toast`. */
+/**
+ * Displays the messages passed to sonner-native's `toast`. They are dark in both color schemes, so
+ * that they differ from the cards that they cover.
+ */
 export function ToastHost(): ReactElement {
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   return (
@@ -46,21 +48,21 @@ export function ToastHost(): ReactElement {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       toastOptions={{
         style: {
-          marginHorizontal: Math.max(SPACING.lg, (width - MAX_TOAST_WIDTH) / 2),
+          marginHorizontal: Math.max(SPACING.md, (width - MAX_TOAST_WIDTH) / 2),
           borderWidth: 1,
-          borderColor: colors.border,
+          borderColor: DARK_COLORS.surfaceRaised,
           borderRadius: RADII.card,
-          backgroundColor: colors.surface,
+          backgroundColor: DARK_COLORS.fill,
           boxShadow: SHADOWS.floating,
         },
         titleStyle: {
-          color: colors.text,
+          color: DARK_COLORS.text,
           fontFamily: FONT_FAMILIES.semibold,
           fontSize: 15,
           fontWeight: 'normal',
         },
         descriptionStyle: {
-          color: colors.textMuted,
+          color: DARK_COLORS.textMuted,
           fontFamily: FONT_FAMILIES.regular,
           fontSize: 13,
         },
@@ -70,10 +72,10 @@ export function ToastHost(): ReactElement {
           paddingHorizontal: SPACING.lg,
           borderWidth: 0,
           borderRadius: RADII.control,
-          backgroundColor: colors.accentFill,
+          backgroundColor: DARK_COLORS.accent,
         },
         actionButtonTextStyle: {
-          color: colors.accent,
+          color: DARK_COLORS.onAccent,
           fontFamily: FONT_FAMILIES.semibold,
           fontSize: 15,
           fontWeight: 'normal',

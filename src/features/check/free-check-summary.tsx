@@ -26,11 +26,11 @@ export function FreeCheckSummary({ report }: { report: CheckReport }): ReactElem
       >
         <View style={styles.preview}>
           {issueCount > 0 && (
-            <ListRow label={formatCount(issueCount, 'issue')} value="Cause and fix" />
+            <ListRow label={formatCount(issueCount, 'issue')} value="Details locked" />
           )}
           <ListRow
             label={formatCount(report.passedRules.length, 'passed rule')}
-            value="Margin left"
+            value="Margins locked"
           />
         </View>
       </PremiumOffer>

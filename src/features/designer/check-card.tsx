@@ -15,7 +15,7 @@ const MESSAGES: Record<CheckState, string> = {
   unchecked: 'See whether the joists, beams, posts and footings are strong enough.',
   stale: 'You changed the deck after the last check.',
   pass: 'Every checked part is within its limits.',
-  warn: 'Nothing fails. Read the warnings before you build.',
+  warn: 'Nothing fails, but something needs your attention.',
   fail: 'The parts in red need reinforcement.',
 };
 

@@ -8,7 +8,7 @@ import { RADII, SPACING, useColors, type ColorName } from '../../ui/theme';
 
 type LegendEntry = { label: string; color: ColorName; isShown: boolean; isDotted?: boolean };
 
-export function Legend({ hasFraming }: { hasFraming: boolean }): ReactElement {
+export function Legend({ hasFraming }: { hasFraming: boolean }): ReactElement | null {
   const colors = useColors();
   const project = useProject();
   const { attachment, properties } = project.design;
@@ -20,25 +20,25 @@ export function Legend({ hasFraming }: { hasFraming: boolean }): ReactElement {
     { label: 'Railing', color: 'textMuted', isShown: properties.railing, isDotted: true },
     { label: 'Weak', color: 'fail', isShown: getCheckState(project) === 'fail' },
   ];
+  const shownEntries = entries.filter((entry) => entry.isShown);
+  if (shownEntries.length === 0) return null;
   return (
     <View aria-hidden style={[styles.legend, { backgroundColor: colors.background }]}>
-      {entries
-        .filter((entry) => entry.isShown)
-        .map(({ label, color, isDotted }) => (
-          <View key={label} style={styles.entry}>
-            <View
-              style={[
-                styles.swatch,
-                isDotted
-                  ? [styles.dotted, { borderColor: colors[color] }]
-                  : { backgroundColor: colors[color] },
-              ]}
-            />
-            <Text variant="caption" color="textMuted">
-              {label}
-            </Text>
-          </View>
-        ))}
+      {shownEntries.map(({ label, color, isDotted }) => (
+        <View key={label} style={styles.entry}>
+          <View
+            style={[
+              styles.swatch,
+              isDotted
+                ? [styles.dotted, { borderColor: colors[color] }]
+                : { backgroundColor: colors[color] },
+            ]}
+          />
+          <Text variant="caption" color="textMuted">
+            {label}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   legend: {
     flexShrink: 1,
     marginRight: 'auto',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.md,
     rowGap: 2,
     paddingHorizontal: SPACING.xs,
     paddingVertical: 6,

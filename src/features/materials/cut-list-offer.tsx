@@ -9,6 +9,7 @@ import { CATEGORY_LABELS } from '../../engine/materials/material-labels';
 import { formatCount } from '../../engine/units/format';
 import { PremiumOffer } from '../../project/premium/premium-offer';
 import { Card } from '../../ui/card';
+import { useIsTabletLayout } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 
@@ -27,8 +28,11 @@ function formatPieceCount(boards: StockBoard[]): string {
 export function CutListOffer({ lists }: { lists: DeckLists }): ReactElement {
   const styles = useStyles();
   const { contentPadding } = useListLayout();
+  const isTabletLayout = useIsTabletLayout();
   return (
-    <ScrollView contentContainerStyle={[styles.content, contentPadding]}>
+    <ScrollView
+      contentContainerStyle={[styles.content, isTabletLayout && styles.centered, contentPadding]}
+    >
       <PremiumOffer
         feature="cut_list"
         title={`Cut all ${formatPieceCount(lists.stockBoards)} with little waste`}
@@ -57,6 +61,7 @@ export function CutListOffer({ lists }: { lists: DeckLists }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   content: { alignItems: 'center', paddingTop: SPACING.lg },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   offer: { width: '100%', maxWidth: OFFER_MAX_WIDTH },
   preview: { gap: SPACING.md, padding: SPACING.lg },
   category: { gap: SPACING.xs },

@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.md },
   tableControls: { minHeight: TABLE_CONTROLS_HEIGHT, paddingTop: SPACING.xxl },
   tabs: { flex: 1, maxWidth: CONTROL_MAX_WIDTH },
-  inlineTotals: { marginLeft: 'auto', gap: SPACING.xxxl },
+  inlineTotals: { marginLeft: 'auto', paddingLeft: SPACING.xxl, gap: SPACING.xxxl },
   listTotals: { paddingTop: SPACING.lg, maxWidth: CONTROL_MAX_WIDTH },
 });

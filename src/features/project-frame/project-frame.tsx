@@ -17,7 +17,7 @@ type ProjectFrameProps = { propertiesSheet: ReactNode; children: ReactNode };
 export function ProjectFrame({ propertiesSheet, children }: ProjectFrameProps): ReactElement {
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
-  const { coveredInsets } = usePropertiesLayout();
+  const { placement, coveredInsets } = usePropertiesLayout();
   const isPropertiesOpen = useProjectState((state) => state.isPropertiesOpen);
   const isDeletedRemotely = useProjectState((state) => state.isDeletedRemotely);
   const remoteChangeCount = useProjectState((state) => state.remoteChangeCount);
@@ -41,7 +41,12 @@ export function ProjectFrame({ propertiesSheet, children }: ProjectFrameProps): 
       <Toolbar />
       <SaveFailureNotice />
       <View style={styles.frame}>
-        <View style={[styles.frame, isPropertiesOpen && coveredInsets]}>
+        <View
+          style={[
+            placement === 'side' ? styles.frame : styles.content,
+            isPropertiesOpen && coveredInsets,
+          ]}
+        >
           <View style={styles.content}>{children}</View>
         </View>
         {!isWideLayout && !isPropertiesOpen && <TabBar />}

@@ -12,7 +12,12 @@ import { useProjectActions, useProjectState } from '../../project/project-contex
 import { closeProject } from '../../project/project-tabs';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
-import { useHasLargeText, useIsShortLayout, useIsWideLayout } from '../../ui/layout';
+import {
+  useHasLargeText,
+  useIsShortLayout,
+  useIsTabletLayout,
+  useIsWideLayout,
+} from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
@@ -71,7 +76,7 @@ function PropertiesButton(): ReactElement {
   const { setPropertiesOpen } = useProjectActions();
   const isOpen = useProjectState((state) => state.isPropertiesOpen);
   const hasLargeText = useHasLargeText();
-  const hasLabel = useIsWideLayout() && !hasLargeText;
+  const hasLabel = useIsTabletLayout() && !hasLargeText;
   const props = {
     icon: SlidersHorizontal,
     label: 'Properties',

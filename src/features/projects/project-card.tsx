@@ -15,10 +15,15 @@ import type { Project } from '../../protocol/project-schema';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
+import { useIsShortLayout } from '../../ui/layout';
 import type { MenuAnchor } from '../../ui/menu';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+
+const PICTURE_HEIGHT = 188;
+/** Keeps the name visible without scrolling on a phone in landscape. */
+const SHORT_PICTURE_HEIGHT = 124;
 
 type ProjectCardProps = {
   project: Project;
@@ -35,6 +40,7 @@ export const ProjectCard = memo(function ProjectCard({
   const summary = `${SHAPE_LABELS[design.shape]} · ${formatArea(getArea(design.vertices), units)}`;
   const checkBadge = getCheckBadgeProps(project);
   const editDate = formatEditDate(new Date(updatedAt), new Date());
+  const pictureHeight = useIsShortLayout() ? SHORT_PICTURE_HEIGHT : PICTURE_HEIGHT;
 
   // A press from a screen reader or a keyboard has no coordinates.
   const openMenu = ({ nativeEvent: { pageX = 0, pageY = 0 } }: GestureResponderEvent): void =>
@@ -49,12 +55,12 @@ export const ProjectCard = memo(function ProjectCard({
         onLongPress={openMenu}
         style={styles.target}
       >
-        <View style={styles.picture}>
+        <View style={[styles.picture, { height: pictureHeight }]}>
           <LawnBackdrop />
           <DeckThumbnail design={design} style={styles.thumbnail} />
           {isConflictCopy && (
             <View style={styles.conflictBadge}>
-              <Badge tone="accent" icon={Copy} label="Copy · edited on two devices" />
+              <Badge tone="warn" icon={Copy} label="Copy · edited on two devices" />
             </View>
           )}
         </View>
@@ -79,18 +85,16 @@ export const ProjectCard = memo(function ProjectCard({
         icon={Ellipsis}
         label={`More actions for ${name}`}
         onPress={openMenu}
-        style={styles.menuButton}
+        style={[styles.menuButton, { top: pictureHeight + SPACING.sm }]}
       />
     </Card>
   );
 });
 
-const PICTURE_HEIGHT = 188;
-
 const styles = StyleSheet.create({
   card: { overflow: 'hidden' },
   target: { flexGrow: 1 },
-  picture: { height: PICTURE_HEIGHT, pointerEvents: 'none' },
+  picture: { pointerEvents: 'none' },
   thumbnail: { flex: 1, marginVertical: SPACING.xl, marginHorizontal: SPACING.xxl },
   conflictBadge: {
     position: 'absolute',
@@ -108,5 +112,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  menuButton: { position: 'absolute', top: PICTURE_HEIGHT + SPACING.sm, right: SPACING.xs },
+  menuButton: { position: 'absolute', right: SPACING.xs },
 });

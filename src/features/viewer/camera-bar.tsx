@@ -1,6 +1,6 @@
 import Maximize from 'lucide-react-native/icons/maximize';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { CameraCommand } from '../../scene/camera/camera-controller';
 import type { CameraPreset } from '../../scene/camera/fit-pose';
@@ -18,6 +18,9 @@ const PRESET_OPTIONS: SegmentOption<CameraPreset>[] = [
   { value: 'top', label: 'Top' },
 ];
 
+/** A narrower window omits the fit button. A preset or a double tap also fits the deck. */
+const FIT_BUTTON_MIN_WINDOW_WIDTH = 360;
+
 type CameraBarProps = {
   preset: CameraPreset | null;
   isCompact: boolean;
@@ -27,6 +30,7 @@ type CameraBarProps = {
 /** Unlike in a segmented control, a press on the selected preset applies it again. */
 export function CameraBar({ preset, isCompact, onCommand }: CameraBarProps): ReactElement {
   const styles = useStyles();
+  const hasFitButton = useWindowDimensions().width >= FIT_BUTTON_MIN_WINDOW_WIDTH;
   return (
     <Card variant="floating" style={styles.bar}>
       <View role="radiogroup" aria-label="Camera" style={styles.presets}>
@@ -49,11 +53,13 @@ export function CameraBar({ preset, isCompact, onCommand }: CameraBarProps): Rea
           </Touchable>
         ))}
       </View>
-      <IconButton
-        icon={Maximize}
-        label="Fit deck in view"
-        onPress={() => onCommand({ type: 'fit' })}
-      />
+      {hasFitButton && (
+        <IconButton
+          icon={Maximize}
+          label="Fit deck in view"
+          onPress={() => onCommand({ type: 'fit' })}
+        />
+      )}
     </Card>
   );
 }
