@@ -59,6 +59,8 @@ function createNativeProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen suite loads the whole app, so a worker is restarted before its heap fills.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     createNodeProject('unit', [
       '<rootDir>/{src,dev}/**/*.test.ts',
