@@ -33,6 +33,7 @@ test('Projects grid, search and card actions', async ({ app, page }) => {
   await app.pressButton('Cancel');
 
   await app.fillField('Search by name', 'boathouse');
+  await expect(page.getByText('No matching decks')).toBeVisible();
   await app.capture('projects-no-match');
 });
 
@@ -61,6 +62,11 @@ test('New project', async ({ app, page, viewport }) => {
   await app.fillField('Width', '22.5');
   await app.fillField('Depth', '140 ft');
   await app.capture('new-project-invalid-size');
+
+  await app.pressButton('Cancel');
+  await app.capture('new-project-discard');
+  await app.pressButton('Keep editing');
+  await expect(app.getButton('Keep editing')).toHaveCount(0);
 
   // A browser has no on-screen keyboard, so the window shrinks by the height of one.
   await page.setViewportSize({

@@ -1,5 +1,5 @@
 import { createDesign } from '../../src/engine/sizing/create-design';
-import { test } from '../browser/fixtures';
+import { expect, test } from '../browser/fixtures';
 import { createTestProject } from '../fixtures/test-project';
 
 test('Properties', async ({ app, page }) => {
@@ -44,4 +44,8 @@ test('Properties', async ({ app, page }) => {
   await app.pressButton('Advanced');
   await scrollToSection('Advanced');
   await app.capture('properties-advanced');
+
+  await app.pressButton('Done');
+  await expect(page.getByText('Deck height wasn’t changed')).toBeVisible();
+  await app.capture('properties-value-discarded');
 });
