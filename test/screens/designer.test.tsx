@@ -12,7 +12,7 @@ import {
   tapTarget,
 } from './designer-actions';
 import { fillField, pressButton } from './user-actions';
-import { generateFraming } from '../../src/engine/framing/generate-framing';
+import { layoutFrame } from '../../src/engine/framing/layout-frame';
 import { interpolatePoints } from '../../src/engine/geometry/point';
 import { FakeBillingService } from '../fake-billing-service';
 import { createFailingDesign } from '../fixtures/failing-design';
@@ -27,9 +27,9 @@ jest.mock('../../src/project/plan-canvas/viewport-store', () => ({
   createViewportStore: () =>
     jest.requireActual('../../src/project/plan-canvas/viewport-store').createViewportStore(0),
 }));
-jest.mock('../../src/engine/framing/generate-framing', () => {
-  const actual = jest.requireActual('../../src/engine/framing/generate-framing');
-  return { ...actual, generateFraming: jest.fn(actual.generateFraming) };
+jest.mock('../../src/engine/framing/layout-frame', () => {
+  const actual = jest.requireActual('../../src/engine/framing/layout-frame');
+  return { ...actual, layoutFrame: jest.fn(actual.layoutFrame) };
 });
 
 /** Drags the right edge of the 16 x 12 ft deck in two steps, to `widthFt` from the left edge. */
@@ -114,13 +114,13 @@ describe('dragging', () => {
 
   test('pan and zoom move the plan without generating framing', async () => {
     const originalCenter = getElementCenter('Corner 1');
-    jest.mocked(generateFraming).mockClear();
+    jest.mocked(layoutFrame).mockClear();
     await (
       await startGesture('plan-pan', { x: 5, y: 5 }, { translationX: 30, translationY: 0 })
     ).endGesture();
     await (await startGesture('plan-pinch', {}, { scale: 2, focalX: 0, focalY: 0 })).endGesture();
     expect(getElementCenter('Corner 1').x).toBeCloseTo(2 * (originalCenter.x + 30));
-    expect(generateFraming).not.toHaveBeenCalled();
+    expect(layoutFrame).not.toHaveBeenCalled();
   });
 });
 

@@ -1,6 +1,6 @@
 import { drawFootings, drawMembers } from './structure-layers';
 import type { Severity } from '../../engine/checks/issue';
-import type { Framing } from '../../engine/framing/framing';
+import type { PlanFraming } from '../../engine/framing/framing';
 import type { Segment } from '../../engine/geometry/segment';
 import type { DrawingPath, Paint } from '../drawing';
 import type { Viewport } from '../viewport';
@@ -12,7 +12,7 @@ const FOOTING_FILL_OPACITY = 0.2;
 
 /** Draws the footings and the members whose id is in `ids`. */
 export function drawMarkedParts(
-  { members, footings }: Framing,
+  { members, footings }: PlanFraming,
   ids: ReadonlySet<string>,
   viewport: Viewport,
   paint: Paint,
@@ -29,7 +29,7 @@ export function drawMarkedParts(
 
 /** Returns the plan centerline of each part in `ids`. It has no length for a post or footing. */
 export function getMarkedSegments(
-  { members, footings }: Framing,
+  { members, footings }: PlanFraming,
   ids: ReadonlySet<string>,
 ): Segment[] {
   return [

@@ -1,5 +1,5 @@
 import type { DeckDesign } from '../../engine/design/deck-design';
-import type { Framing } from '../../engine/framing/framing';
+import type { PlanFraming } from '../../engine/framing/framing';
 import { getEdges, type Edge } from '../../engine/geometry/polygon';
 import type { Segment } from '../../engine/geometry/segment';
 import { layoutGuards } from '../../engine/guards/layout-guards';
@@ -10,7 +10,7 @@ import type { StairFlight } from '../../engine/stairs/stair-flight';
 /** The engine results that a plan shows. They do not depend on the viewport. */
 export type PlanModel = {
   design: DeckDesign;
-  framing: Framing;
+  framing: PlanFraming;
   edges: Edge[];
   guards: Segment[];
   house: House | null;
@@ -19,7 +19,7 @@ export type PlanModel = {
 };
 
 /** `framing` must be the framing of `design`. */
-export function createPlanModel(design: DeckDesign, framing: Framing): PlanModel {
+export function createPlanModel(design: DeckDesign, framing: PlanFraming): PlanModel {
   const flights = framing.stairFlights;
   const house = layoutHouse(design);
   const blockedFlights = flights.filter((flight) => {

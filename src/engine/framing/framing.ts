@@ -40,3 +40,6 @@ export type Framing = {
   /** The measurement of `members` that the footings are sized from. */
   loadPath: LoadPath;
 };
+
+/** The part of a framing that a plan draws. */
+export type PlanFraming = Pick<Framing, 'zones' | 'members' | 'footings' | 'stairFlights'>;

@@ -13,7 +13,11 @@ import { layoutStairs } from '../../engine/stairs/layout-stairs';
 import { getFlightEnvelope } from '../../engine/stairs/stair-conflicts';
 import type { Units } from '../../engine/units/units';
 import { DrawingView } from '../../project/plan-canvas/drawing-view';
-import { getPlanModel, usePlanOptions } from '../../project/plan-canvas/use-plan-options';
+import {
+  getDraftPlanModel,
+  getPlanModel,
+  usePlanOptions,
+} from '../../project/plan-canvas/use-plan-options';
 import type { ViewportStore } from '../../project/plan-canvas/viewport-store';
 import { useProjectState } from '../../project/project-context';
 
@@ -67,7 +71,7 @@ export function DesignerDrawing({
     // The member ids of the check marks belong to the committed design.
     const markedOptions = isCommitted ? options : { theme, units };
     return drawPlan(
-      getPlanModel(design),
+      preview && !isCommitted ? getDraftPlanModel(design) : getPlanModel(design),
       { scale, offsetX: 0, offsetY: 0 },
       { ...markedOptions, layers, overlay },
     );

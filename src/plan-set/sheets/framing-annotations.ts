@@ -1,5 +1,5 @@
 import type { PlanView } from './plan-view';
-import type { PlanModel } from '../../drawing/plan/plan-model';
+import type { DeckModel } from '../../engine/deck-model';
 import { formatBeamSize } from '../../engine/design/labels';
 import { getBounds, getBoundsCenter } from '../../engine/geometry/bounds';
 import { getOffset, projectPoint } from '../../engine/geometry/line';
@@ -79,7 +79,7 @@ function selectDimensionedJoists(joists: readonly JoistLoad[], pitch: number): J
 
 /** Dimensions spans and cantilevers in the bay beside a joist. */
 export function addJoistDimensions(
-  { design, framing }: PlanModel,
+  { design, framing }: DeckModel,
   { annotator, viewport }: PlanView,
   units: Units,
 ): void {
@@ -109,7 +109,7 @@ export function addJoistDimensions(
   }
 }
 
-export function groupBeams({ framing }: PlanModel): BeamType[] {
+export function groupBeams({ framing }: DeckModel): BeamType[] {
   const beams = framing.loadPath.beams.filter(({ plies }) => plies[0].type === 'beam');
   const getKey = ({ start, end, spans }: BeamLoad): string =>
     [getDistance(start, end), ...spans.map(({ lengthMm }) => lengthMm)].map(Math.round).join();
@@ -134,7 +134,7 @@ function measureBeam(
 
 /** Marks every beam, and dimensions the spans of the first beam of each type. */
 export function addBeamAnnotations(
-  { design, framing }: PlanModel,
+  { design, framing }: DeckModel,
   beamTypes: BeamType[],
   { annotator, viewport }: PlanView,
   units: Units,
@@ -166,7 +166,7 @@ export function addBeamAnnotations(
 }
 
 export function createBeamSchedule(
-  { design }: PlanModel,
+  { design }: DeckModel,
   beamTypes: BeamType[],
   units: Units,
 ): Table {

@@ -125,15 +125,15 @@ function createFramingTables({ model, units }: PlanSetInput, hasWeakMembers: boo
 }
 
 export function createFramingPlan(input: PlanSetInput, plan: PlanModel): PlanSheet {
-  const { units, report } = input;
-  const { design, framing } = plan;
+  const { model, units, report } = input;
+  const { design, framing } = model;
   const dimensionOptions = createEdgeDimensionOptions(units, false);
 
   const posts = filterMembers(framing.members, 'post', 'stair_post');
   const weakIds = report ? getWeakMemberIds(report) : new Set<string>();
-  const beamTypes = groupBeams(plan);
+  const beamTypes = groupBeams(model);
   const { tables, overflow } = placeSchedule(
-    createBeamSchedule(plan, beamTypes, units),
+    createBeamSchedule(model, beamTypes, units),
     createFramingTables(input, weakIds.size > 0),
     units,
   );
@@ -146,8 +146,8 @@ export function createFramingPlan(input: PlanSetInput, plan: PlanModel): PlanShe
   const { viewport, annotator } = view;
 
   for (const post of posts) annotator.reserveArea(getMemberFootprint(post));
-  addJoistDimensions(plan, view, units);
-  addBeamAnnotations(plan, beamTypes, view, units);
+  addJoistDimensions(model, view, units);
+  addBeamAnnotations(model, beamTypes, view, units);
   if (hasEdgeDimensions) addEdgeDimensions(plan, view, dimensionOptions);
   addHouseLabel(plan, view);
   annotator.addNote(

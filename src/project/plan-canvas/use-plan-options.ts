@@ -10,6 +10,7 @@ import { describeIssueGroup } from '../../engine/checks/describe-report';
 import type { IssueGroup } from '../../engine/checks/issue';
 import { getWeakMemberIds } from '../../engine/checks/weak-members';
 import type { DeckDesign } from '../../engine/design/deck-design';
+import { generateDraftFraming } from '../../engine/framing/generate-framing';
 import type { Project } from '../../protocol/project-schema';
 import { useColors } from '../../ui/theme';
 import { getCurrentCheckReport } from '../check-state';
@@ -21,6 +22,10 @@ const MAX_LABEL_FONT_SCALE = 1.5;
 
 export const getPlanModel = memoize((design: DeckDesign): PlanModel =>
   createPlanModel(design, getFraming(design)),
+);
+
+export const getDraftPlanModel = memoize((design: DeckDesign): PlanModel =>
+  createPlanModel(design, generateDraftFraming(design)),
 );
 
 function createHighlight(group: IssueGroup, { design, units }: Project): IssueHighlight {

@@ -17,8 +17,25 @@ function isHeaderOnPad({ plies: [ply] }: BeamLoad): boolean {
   return ply.type === 'stair_header' && Math.abs(getUndersideMm(ply)) <= TOLERANCE_MM;
 }
 
-function measureLength(member: FramingMember): Measurement {
-  return { members: [member], actual: member.lengthMm, allowed: MAX_STOCK_LENGTH_MM };
+/** Omits members that pass with no new maximum, because they cannot change the report. */
+function measureMembers(
+  members: readonly FramingMember[],
+  getActual: (member: FramingMember) => number,
+  allowed: number,
+): Measurement[] {
+  const measurements: Measurement[] = [];
+  let maxActual = -Infinity;
+  for (const member of members) {
+    const actual = getActual(member);
+    if (actual <= allowed && actual <= maxActual) continue;
+    maxActual = Math.max(maxActual, actual);
+    measurements.push({ members: [member], actual, allowed });
+  }
+  return measurements;
+}
+
+function measureLengths(members: readonly FramingMember[]): Measurement[] {
+  return measureMembers(members, (member) => member.lengthMm, MAX_STOCK_LENGTH_MM);
 }
 
 export const MEMBER_UNSUPPORTED_RULE: Rule = {
@@ -54,13 +71,13 @@ export const GROUND_CLEARANCE_RULE: Rule = {
   severity: 'fail',
   quantity: { label: 'Depth of frame', dimension: 'shortLength', limit: 'maximum' },
   measure: ({ properties: { heightMm }, framing }) =>
-    framing.members
-      .filter(({ category, start, end }) => category === 'framing' && start.z === end.z)
-      .map((member) => ({
-        members: [member],
-        actual: heightMm - getUndersideMm(member),
-        allowed: heightMm,
-      })),
+    measureMembers(
+      framing.members.filter(
+        ({ category, start, end }) => category === 'framing' && start.z === end.z,
+      ),
+      (member) => heightMm - getUndersideMm(member),
+      heightMm,
+    ),
   getTitle: () => 'The frame does not fit above the ground',
   suggestion: 'Raise the deck, or use shallower joists and beams with more supports.',
   source: 'Height of the deck',
@@ -71,7 +88,7 @@ export const MEMBER_LENGTH_RULE: Rule = {
   label: 'Board length',
   severity: 'fail',
   quantity: { label: 'Length', dimension: 'length', limit: 'maximum' },
-  measure: ({ framing }) => framing.members.map(measureLength),
+  measure: ({ framing }) => measureLengths(framing.members),
   getTitle: createCountTitle('board is too long to buy', 'boards are too long to buy'),
   suggestion: 'Add a beam, so that shorter boards can meet over it.',
   source: 'Longest stock lumber',
@@ -80,7 +97,7 @@ export const MEMBER_LENGTH_RULE: Rule = {
 export const ROOF_MEMBER_LENGTH_RULE: Rule = {
   ...MEMBER_LENGTH_RULE,
   label: 'Roof board length',
-  measure: ({ design }) => generateRoof(design).members.map(measureLength),
+  measure: ({ design }) => measureLengths(generateRoof(design).members),
   getTitle: createCountTitle('roof board is too long to buy', 'roof boards are too long to buy'),
   suggestion: 'Make the gazebo smaller, or have an engineer design its roof.',
 };
