@@ -1,9 +1,8 @@
-import { TextInput } from 'react-native';
-
 import { createBrowserAccountServices } from './browser-account-services';
 import { createBrowserBillingService } from './browser-billing-service';
 import { createBrowserDocumentServices } from './browser-document-services';
 import { createBrowserPhotoLibraryService } from './browser-photo-library-service';
+import { emulateDeviceInput } from './emulate-device-input';
 import type { Project } from '../../src/protocol/project-schema';
 import type { Services } from '../../src/services/services';
 import { createSampleProjects } from '../../test/fixtures/sample-projects';
@@ -20,14 +19,7 @@ declare global {
 
 /** Returns the services of the browser preview. Query parameters select simulated states. */
 export async function createBrowserServices(): Promise<Services> {
-  // react-native-web does not implement this method of React Native.
-  Object.assign(TextInput.State, {
-    currentlyFocusedInput: () => document.querySelector('input:focus'),
-  });
-  // As on a device, pressing a button does not blur the focused input.
-  document.addEventListener('mousedown', (event) => {
-    if ((event.target as Element).closest('button')) event.preventDefault();
-  });
+  emulateDeviceInput();
 
   const params = new URLSearchParams(window.location.search);
   const serverUrl = params.get('serverUrl') ?? getDevelopmentServerUrl(window.location.host);

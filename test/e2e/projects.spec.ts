@@ -1,5 +1,7 @@
 import type { AppDriver } from '../browser/app-driver';
+import { getCenter } from '../browser/designer-driver';
 import { expect, test } from '../browser/fixtures';
+import { startTouchGesture } from '../browser/touch';
 import { createTestProject } from '../fixtures/test-project';
 
 async function createStraightDeck(app: AppDriver) {
@@ -39,8 +41,10 @@ test('a double tap on Create deck creates one project', async ({ app, page }) =>
 
 test('a long press on a card opens its menu', async ({ app, page }) => {
   await app.open({ projects: [createTestProject()] });
-  await app.getButton('Open Kitchen deck').hover();
-  await page.mouse.down();
+  const center = await getCenter(app.getButton('Open Kitchen deck'));
+  const releasePointer = await startTouchGesture(page, [center, center]);
+  await page.getByRole('menu').waitFor();
+  await releasePointer();
   await expect(page.getByRole('menuitem')).toHaveText(['Rename', 'Duplicate', 'Delete']);
 });
 
