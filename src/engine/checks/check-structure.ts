@@ -1,4 +1,4 @@
-import type { CheckReport, CheckStatus, Issue, RuleId, Severity } from './issue';
+import type { CheckReport, Issue, RuleId, Severity } from './issue';
 import {
   getIssueText,
   WARNING_UTILIZATION,
@@ -11,35 +11,48 @@ import type { DeckDesign } from '../design/deck-design';
 import type { Framing } from '../framing/framing';
 import { findFootings } from '../loads/find-footings';
 import { measureLoadPath } from '../loads/measure-load-path';
+import { groupMembersByType } from '../members/group-members';
 import { findStairConflicts } from '../stairs/stair-conflicts';
 import { TOLERANCE_MM } from '../units/units';
 
 /** The memberId of an issue on an outline that is too narrow to hold any member. */
 const WHOLE_DECK_ID = 'deck';
 
-function getUtilization({ quantity }: Rule, { actual, allowed }: Measurement): number {
-  return quantity?.limit === 'minimum' ? allowed / actual : actual / allowed;
-}
-
 /** Every comparison is false for NaN, so a value that could not be measured does not pass. */
-function getStatus(rule: Rule, { actual, allowed }: Measurement): CheckStatus {
-  if (!rule.quantity) return rule.severity;
-  const excess = rule.quantity.limit === 'minimum' ? allowed - actual : actual - allowed;
-  const isWithinLimit = excess <= TOLERANCE_MM;
-  if (!isWithinLimit) return rule.severity;
-  return rule.nearLimit && actual > allowed * WARNING_UTILIZATION + TOLERANCE_MM ? 'warn' : 'pass';
+function groupIssuesBySeverity(
+  { quantity, severity, nearLimit }: Rule,
+  measurements: Measurement[],
+): Record<Severity, Measurement[]> {
+  const bySeverity: Record<Severity, Measurement[]> = { warn: [], fail: [] };
+  const isMinimum = quantity?.limit === 'minimum';
+  measurements.forEach((measurement) => {
+    const { actual, allowed } = measurement;
+    const isWithinLimit = (isMinimum ? allowed - actual : actual - allowed) <= TOLERANCE_MM;
+    if (!quantity || !isWithinLimit) {
+      bySeverity[severity].push(measurement);
+    } else if (nearLimit && actual > allowed * WARNING_UTILIZATION + TOLERANCE_MM) {
+      bySeverity.warn.push(measurement);
+    }
+  });
+  return bySeverity;
 }
 
-function findWorstMeasurement(rule: Rule, measurements: Measurement[]): Measurement {
+function findWorstMeasurement(
+  { quantity }: Rule,
+  measurements: Measurement[],
+): { worst: Measurement; utilization: number } {
+  const isMinimum = quantity?.limit === 'minimum';
+  const getUtilization = ({ actual, allowed }: Measurement): number =>
+    isMinimum ? allowed / actual : actual / allowed;
   let worst = measurements[0];
   let worstUtilization = 0;
-  for (const measurement of measurements) {
-    const utilization = getUtilization(rule, measurement);
-    if (utilization <= worstUtilization) continue;
+  measurements.forEach((measurement) => {
+    const utilization = getUtilization(measurement);
+    if (utilization <= worstUtilization) return;
     worst = measurement;
     worstUtilization = utilization;
-  }
-  return worst;
+  });
+  return { worst, utilization: getUtilization(worst) };
 }
 
 function addIssueGroup(
@@ -59,9 +72,10 @@ function addIssueGroup(
   });
 
   // A member has one issue per group. The worst measurement comes last and so takes precedence.
-  const worst = findWorstMeasurement(rule, measurements);
+  const { worst, utilization } = findWorstMeasurement(rule, measurements);
   const issuesByMemberId = new Map<string, Issue>();
-  for (const measurement of [...measurements, worst]) {
+  const ordered = measurements.at(-1) === worst ? measurements : [...measurements, worst];
+  for (const measurement of ordered) {
     for (const { id } of measurement.members) {
       issuesByMemberId.set(id, createIssue(measurement, id));
     }
@@ -71,7 +85,7 @@ function addIssueGroup(
     rule: ruleId,
     severity,
     worstIssue: createIssue(worst, worst.members.at(0)?.id ?? WHOLE_DECK_ID),
-    utilization: getUtilization(rule, worst),
+    utilization,
     memberIds: [...issuesByMemberId.keys()],
     partCount: measurements.length,
   });
@@ -79,21 +93,16 @@ function addIssueGroup(
 
 function applyRule(report: CheckReport, ruleId: RuleId, context: CheckContext): void {
   const rule = RULES[ruleId];
-  const byStatus: Record<CheckStatus, Measurement[]> = { pass: [], warn: [], fail: [] };
   const measurements = rule.measure(context);
-  for (const measurement of measurements) byStatus[getStatus(rule, measurement)].push(measurement);
+  if (measurements.length === 0) return;
 
-  if (byStatus.fail.length > 0) addIssueGroup(report, ruleId, 'fail', byStatus.fail);
-  if (byStatus.warn.length > 0) addIssueGroup(report, ruleId, 'warn', byStatus.warn);
-  if (measurements.length > 0 && byStatus.pass.length === measurements.length) {
-    const worst = findWorstMeasurement(rule, measurements);
+  const { fail, warn } = groupIssuesBySeverity(rule, measurements);
+  if (fail.length > 0) addIssueGroup(report, ruleId, 'fail', fail);
+  if (warn.length > 0) addIssueGroup(report, ruleId, 'warn', warn);
+  if (fail.length + warn.length === 0) {
+    const { worst, utilization } = findWorstMeasurement(rule, measurements);
     const { actual, allowed } = worst;
-    report.passedRules.push({
-      rule: ruleId,
-      actual,
-      allowed,
-      utilization: getUtilization(rule, worst),
-    });
+    report.passedRules.push({ rule: ruleId, actual, allowed, utilization });
   }
 }
 
@@ -104,6 +113,7 @@ export function checkStructure(design: DeckDesign, framing: Framing): CheckRepor
     design,
     properties: design.properties,
     framing,
+    membersByType: groupMembersByType(framing.members),
     loadPath,
     footingsByBearingId: findFootings(loadPath.bearings, framing.footings),
     stairConflicts: findStairConflicts(design, framing.stairFlights),

@@ -2,6 +2,7 @@ import type { Severity } from './issue';
 import type { DeckDesign, DeckProperties } from '../design/deck-design';
 import type { Footing, Framing } from '../framing/framing';
 import type { LoadPath } from '../loads/load-path';
+import type { MembersByType } from '../members/group-members';
 import type { StairConflict } from '../stairs/stair-conflicts';
 import { formatCount } from '../units/format';
 import type { Units } from '../units/units';
@@ -11,6 +12,7 @@ export type CheckContext = {
   design: DeckDesign;
   properties: DeckProperties;
   framing: Framing;
+  membersByType: MembersByType;
   loadPath: LoadPath;
   /** Has no entry for a post or pier that stands on no footing. */
   footingsByBearingId: Map<string, Footing>;

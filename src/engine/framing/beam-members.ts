@@ -1,5 +1,5 @@
 import type { SupportedBeam } from './beam';
-import { addPly, getCenterline, selectSpliceStations } from './board';
+import { addPly, getCenterline, isSpliceRequired, selectSpliceStations } from './board';
 import { createMemberKind, type FrameSettings } from './frame-settings';
 import { getStation } from '../geometry/line';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
@@ -17,9 +17,10 @@ export function addBeamMembers(
   // The first and last post are excluded: no splice may have a cantilever beyond it (IRC R507.5.1).
   const candidatesMm = posts.slice(1, -1).map((post) => getStation(centerline, post.center));
 
+  const isSpliced = isSpliceRequired(beam);
   let spliceStationsMm: number[] = [];
   for (let plyIndex = 0; plyIndex < beamPlies; plyIndex++) {
-    spliceStationsMm = selectSpliceStations(beam, candidatesMm, spliceStationsMm);
+    if (isSpliced) spliceStationsMm = selectSpliceStations(beam, candidatesMm, spliceStationsMm);
     const offsetMm = (plyIndex - (beamPlies - 1) / 2) * FRAMING_THICKNESS_MM;
     addPly(builder, beam, { kind, heights: settings.beamHeights, offsetMm, spliceStationsMm });
   }

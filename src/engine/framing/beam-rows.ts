@@ -75,8 +75,37 @@ function selectRequiredRows(
 
 /** Returns the nearest of beamYs within MAX_ROW_SHIFT_MM of `y`, or `y` itself. */
 function alignRow(y: number, beamYs: readonly number[]): number {
-  const nearYs = beamYs.filter((beamY) => Math.abs(beamY - y) <= MAX_ROW_SHIFT_MM);
-  return nearYs.sort((a, b) => Math.abs(a - y) - Math.abs(b - y))[0] ?? y;
+  let alignedY = y;
+  let minShiftMm = Infinity;
+  beamYs.forEach((beamY) => {
+    const shiftMm = beamY > y ? beamY - y : y - beamY;
+    if (shiftMm > MAX_ROW_SHIFT_MM || shiftMm >= minShiftMm) return;
+    alignedY = beamY;
+    minShiftMm = shiftMm;
+  });
+  return alignedY;
+}
+
+/** Returns the longest of `spans`, which must not be empty, and the y range of their supports. */
+function measureSpans(spans: readonly JoistSpan[]): {
+  longest: JoistSpan;
+  minY: number;
+  maxY: number;
+} {
+  let longest = spans[0];
+  let longestMm = -Infinity;
+  let minY = Infinity;
+  let maxY = -Infinity;
+  spans.forEach((span) => {
+    const firstY = span.first.y;
+    const lastY = span.last.y;
+    if (firstY < minY) minY = firstY;
+    if (lastY > maxY) maxY = lastY;
+    if (lastY - firstY <= longestMm + TOLERANCE_MM) return;
+    longest = span;
+    longestMm = lastY - firstY;
+  });
+  return { longest, minY, maxY };
 }
 
 export function planRows(input: RowInput, setbacks: Setbacks, settings: FrameSettings): RowPlan {
@@ -89,13 +118,11 @@ export function planRows(input: RowInput, setbacks: Setbacks, settings: FrameSet
   const { interiorBeamCount } = settings.properties;
   if (interiorBeamCount === 0 || spans.length === 0) return { setbacks, spans, rowYs: [] };
 
-  const longest = spans.reduce((a, b) => (getSpanMm(b) > getSpanMm(a) + TOLERANCE_MM ? b : a));
+  const { longest, minY, maxY } = measureSpans(spans);
   const maxBayCount = Math.floor((getSpanMm(longest) + TOLERANCE_MM) / MIN_SUPPORT_GAP_MM);
   if (maxBayCount < 2) return { setbacks, spans, rowYs: [] };
 
   const pitchMm = getSpanMm(longest) / Math.min(interiorBeamCount + 1, maxBayCount);
-  const minY = Math.min(...spans.map((span) => span.first.y));
-  const maxY = Math.max(...spans.map((span) => span.last.y));
   const rowYs: number[] = [];
   for (let y = minY + ((longest.first.y - minY) % pitchMm); y < maxY; y += pitchMm) {
     rowYs.push(alignRow(y, input.fixedBeamYs));
@@ -104,8 +131,8 @@ export function planRows(input: RowInput, setbacks: Setbacks, settings: FrameSet
   const tableSpanMm = getMaxUnsplitSpanMm(settings);
   const maxSpanMm =
     Math.max(pitchMm, Math.min(tableSpanMm, pitchMm * MAX_PITCH_RATIO)) + TOLERANCE_MM;
-  for (const span of spans) {
+  spans.forEach((span) => {
     span.splitYs = selectRequiredRows(rowYs, span.first.y, span.last.y, maxSpanMm);
-  }
+  });
   return { setbacks, spans, rowYs };
 }

@@ -3,7 +3,7 @@
  */
 import type { Beam } from './beam';
 import { HALF_THICKNESS_MM } from './frame-settings';
-import type { JoistSpan } from './joist-spans';
+import { sliceSpans, type JoistSpan } from './joist-spans';
 import type { Face } from './perimeter';
 import { findRowCrossings, hasCrossing, isJoistInRow } from './row-crossings';
 import type { Interval } from '../geometry/clipping';
@@ -36,15 +36,15 @@ function layoutBlockRow(
   const rowJoists = joists.filter(({ line }) => isJoistInRow(line, y, HALF_THICKNESS_MM));
   const crossings = findRowCrossings(faces, y, HALF_THICKNESS_MM);
   const blocks: Segment[] = [];
+  const canBlock = rowJoists.map((joist) => isBlocked(joist) && !isNearJoistEnd(joist, y));
   for (let index = 1; index < rowJoists.length; index++) {
-    const left = rowJoists[index - 1];
-    const right = rowJoists[index];
-    if (!isBlocked(left) || !isBlocked(right)) continue;
-    if (isNearJoistEnd(left, y) || isNearJoistEnd(right, y)) continue;
-    const startX = left.line.x + HALF_THICKNESS_MM;
-    const endX = right.line.x - HALF_THICKNESS_MM;
+    if (!canBlock[index - 1] || !canBlock[index]) continue;
+    const leftX = rowJoists[index - 1].line.x;
+    const rightX = rowJoists[index].line.x;
+    const startX = leftX + HALF_THICKNESS_MM;
+    const endX = rightX - HALF_THICKNESS_MM;
     if (endX - startX < MIN_BLOCK_LENGTH_MM - TOLERANCE_MM) continue;
-    if (hasCrossing(crossings, left.line.x, right.line.x)) continue;
+    if (hasCrossing(crossings, leftX, rightX)) continue;
     blocks.push({ start: { x: startX, y }, end: { x: endX, y } });
   }
   return blocks;
@@ -59,16 +59,24 @@ export function layoutBeamBlocking(
   // The margin includes an end joist that passes beside the end of the beam.
   const minX = beam.start.point.x - FRAMING_THICKNESS_MM;
   const maxX = beam.end.point.x + FRAMING_THICKNESS_MM;
-  const beamJoists = joists.filter(({ line }) => line.x > minX && line.x < maxX);
+  const beamJoists = sliceSpans(joists, minX, maxX).filter(
+    ({ line: { x } }) => x > minX && x < maxX,
+  );
   return layoutBlockRow(beamJoists, faces, beam.start.point.y, () => true);
 }
 
-function findLongSpans(joist: JoistSpan): ClearSpan[] {
-  const supportYs = [joist.first.y, ...joist.splitYs, joist.last.y];
-  return supportYs
-    .slice(1)
-    .map((max, index) => ({ min: supportYs[index], max, joist }))
-    .filter(({ min, max }) => max - min > MAX_UNBLOCKED_SPAN_MM + TOLERANCE_MM);
+function findLongSpans(joists: readonly JoistSpan[]): ClearSpan[] {
+  const spans: ClearSpan[] = [];
+  joists.forEach((joist) => {
+    const { first, last, splitYs } = joist;
+    const splitCount = splitYs.length;
+    for (let index = 0; index <= splitCount; index++) {
+      const min = index === 0 ? first.y : splitYs[index - 1];
+      const max = index === splitCount ? last.y : splitYs[index];
+      if (max - min > MAX_UNBLOCKED_SPAN_MM + TOLERANCE_MM) spans.push({ min, max, joist });
+    }
+  });
+  return spans;
 }
 
 function isInMiddleHalf({ min, max }: Interval, y: number): boolean {
@@ -93,7 +101,7 @@ export function layoutMidSpanBlocking(
   joists: readonly JoistSpan[],
   faces: readonly Face[],
 ): Segment[] {
-  const longSpans = joists.flatMap(findLongSpans);
+  const longSpans = findLongSpans(joists);
   // The longest spans set the rows and shorter spans join them, so that each row is straight.
   longSpans.sort((a, b) => Math.round(b.max - b.min - (a.max - a.min)));
   const rows: { y: number; joists: Set<JoistSpan> }[] = [];

@@ -9,11 +9,14 @@ import {
   getPostFaceStation,
   MIN_BRACE_DROP_MM,
 } from './brace-geometry';
-import type { FrameSettings } from './frame-settings';
+import { HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
 import { addJoistBrace } from './joist-brace';
 import { getCyclicItem } from '../geometry/cyclic-item';
+import { IntervalIndex } from '../geometry/interval-index';
 import { projectPoint } from '../geometry/line';
 import { getCrossProduct, getDirection, getDistance, type Point } from '../geometry/point';
+import { SegmentIndex } from '../geometry/segment-index';
+import { FRAMING_THICKNESS_MM } from '../members/lumber';
 import type { MemberBuilder } from '../members/member-builder';
 import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
 
@@ -68,7 +71,6 @@ function findCornerPost(corner: Point, posts: readonly Post[]): Post | null {
   let nearestPost: Post | null = null;
   let nearestMm = MAX_CORNER_DISTANCE_MM;
   for (const post of posts) {
-    if (Math.abs(post.center.x - corner.x) > nearestMm) continue;
     const distanceMm = getDistance(post.center, corner);
     if (distanceMm > nearestMm - TOLERANCE_MM) continue;
     nearestPost = post;
@@ -94,18 +96,20 @@ export function addBraces(
   settings: FrameSettings,
 ): void {
   if (settings.beamHeights.min <= MAX_UNBRACED_HEIGHT_MM) return;
+  const { joist: joists = [], blocking: blocks = [] } = builder.membersByType;
+  const centerlines = beams.map(({ beam }) => ({ start: beam.start.point, end: beam.end.point }));
   const context = {
-    joists: builder.members.filter((member) => member.type === 'joist'),
-    blocks: builder.members.filter((member) => member.type === 'blocking'),
-    obstacles: [
-      ...beams.map(({ beam }) => ({ start: beam.start.point, end: beam.end.point })),
-      ...outline,
-    ],
+    joists: new SegmentIndex(joists, settings.joistSpacingMm + FRAMING_THICKNESS_MM),
+    blocks: new SegmentIndex(blocks, HALF_THICKNESS_MM),
+    obstacles: new SegmentIndex([...centerlines, ...outline], HALF_THICKNESS_MM),
   };
   const spansByPost = groupEndSpansByPost(beams);
-  const endPosts = [...spansByPost.keys()];
+  const endPostsByX = new IntervalIndex<Post>(MAX_CORNER_DISTANCE_MM);
+  for (const post of spansByPost.keys()) endPostsByX.addItem(post, post.center.x);
   const cornerPosts = new Set(
-    findOpenCorners(outline).map((corner) => findCornerPost(corner, endPosts)),
+    findOpenCorners(outline).map((corner) =>
+      findCornerPost(corner, endPostsByX.getCandidates(corner.x)),
+    ),
   );
 
   spansByPost.forEach((spans, post) => {

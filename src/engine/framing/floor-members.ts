@@ -14,7 +14,7 @@ import { convertPointToDesign, convertVectorToDesign } from './zone-edges';
 import type { ZoneLayout } from './zone-layout';
 import type { FramingSize } from '../design/deck-design';
 import { getCyclicItem } from '../geometry/cyclic-item';
-import { getOffset, type Line } from '../geometry/line';
+import { getLinePoint, getOffset, type Line } from '../geometry/line';
 import { getDirection, getPerpendicular, type Point } from '../geometry/point';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
 import type { MemberBuilder, MemberKind } from '../members/member-builder';
@@ -140,10 +140,7 @@ function addJoistPiece(
     builder.addFootprint(kind, footprint, getPerpendicular(axis.direction), joistHeights);
     return;
   }
-  const centerline = {
-    start: convertPointToDesign(axis, { x, y: start.y }),
-    end: convertPointToDesign(axis, { x, y: end.y }),
-  };
+  const centerline = { start: getLinePoint(axis, x, start.y), end: getLinePoint(axis, x, end.y) };
   builder.addBox(kind, centerline, FRAMING_THICKNESS_MM, joistHeights);
 }
 
@@ -161,19 +158,18 @@ export function addFloorMembers(
   const joistKind = createMemberKind(settings, 'joist', settings.properties.joistSize);
   const blockKind = createMemberKind(settings, 'blocking', settings.properties.joistSize);
   const splitYsByLine = new Map(joistSpans.map(({ line, splitYs }) => [line, splitYs]));
-  for (const line of joistLines) {
+  joistLines.forEach((line) => {
     const splitYs = splitYsByLine.get(line);
+    splitJoist(line, splitYs ?? [], perimeter.faces, settings).forEach((piece) =>
+      addJoistPiece(builder, splitYs ? joistKind : blockKind, piece, axis, settings),
+    );
+  });
 
-    for (const piece of splitJoist(line, splitYs ?? [], perimeter.faces, settings)) {
-      addJoistPiece(builder, splitYs ? joistKind : blockKind, piece, axis, settings);
-    }
-  }
-
-  for (const { start, end } of blocks) {
+  blocks.forEach(({ start, end }) => {
     const centerline = {
       start: convertPointToDesign(axis, start),
       end: convertPointToDesign(axis, end),
     };
     builder.addBox(blockKind, centerline, FRAMING_THICKNESS_MM, settings.joistHeights);
-  }
+  });
 }

@@ -1,5 +1,6 @@
 import type { Footing } from './framing';
 import type { DeckProperties } from '../design/deck-design';
+import { IntervalIndex } from '../geometry/interval-index';
 import { getDirection, getDistance, movePoint, type Point } from '../geometry/point';
 import type { Edge } from '../geometry/polygon';
 import { getClosestPoint, getDistanceToSegment } from '../geometry/segment';
@@ -74,7 +75,6 @@ function isGroupUnderWall({ center, diameterMm }: BearingGroup, walls: readonly 
 function doGroupsOverlap(a: BearingGroup, b: BearingGroup): boolean {
   const minDistanceMm = (a.diameterMm + b.diameterMm) / 2 - TOLERANCE_MM;
   return (
-    Math.abs(a.center.x - b.center.x) < minDistanceMm &&
     getDistance(a.center, b.center) < minDistanceMm &&
     Math.abs(a.bearings[0].baseMm - b.bearings[0].baseMm) <= TOLERANCE_MM
   );
@@ -89,21 +89,24 @@ export function layoutFootings(
   properties: DeckProperties,
   walls: readonly Edge[],
 ): Footing[] {
-  const groups: BearingGroup[] = [];
+  const groups = new Set<BearingGroup>();
+  // No footing exceeds the margin in diameter. A merged group is deleted from `groups` only.
+  const groupsByX = new IntervalIndex<BearingGroup>(MAX_SHARED_DIAMETER_MM);
   const addGroup = (group: BearingGroup): void => {
-    for (let index = 0; index < groups.length; index++) {
-      if (!doGroupsOverlap(groups[index], group)) continue;
-      const shared = createGroup([...groups[index].bearings, ...group.bearings], properties, walls);
+    for (const other of groupsByX.getCandidates(group.center.x)) {
+      if (!doGroupsOverlap(other, group) || !groups.has(other)) continue;
+      const shared = createGroup([...other.bearings, ...group.bearings], properties, walls);
       if (shared.diameterMm > MAX_SHARED_DIAMETER_MM || isGroupUnderWall(shared, walls)) continue;
-      groups.splice(index, 1);
+      groups.delete(other);
       addGroup(shared);
       return;
     }
-    groups.push(group);
+    groups.add(group);
+    groupsByX.addItem(group, group.center.x);
   };
   for (const bearing of bearings) addGroup(createGroup([bearing], properties, walls));
 
-  return groups.map((group, index) => ({
+  return [...groups].map((group, index) => ({
     id: `footing-${index}`,
     center: group.center,
     diameterMm: group.diameterMm,

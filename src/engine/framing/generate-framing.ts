@@ -12,7 +12,7 @@ import { generateStairFraming } from '../stairs/stair-framing';
 /** Lays out the load-bearing structure of `design`, whose outline must be valid. */
 export function generateFraming(design: DeckDesign): Framing {
   const { settings, outline, zones, supportedBeams, piers, builder } = layoutFrame(design);
-  if (settings.hasPosts && isBracingRequired(design, builder.members)) {
+  if (settings.hasPosts && isBracingRequired(design, builder.membersByType.ledger ?? [])) {
     addBraces(builder, supportedBeams, outline, settings);
   }
 

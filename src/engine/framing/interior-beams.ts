@@ -2,7 +2,7 @@
 import { createFreeEnd, SHARED_EDGE_EXTENSION_MM, type Beam, type BeamEnd } from './beam';
 import type { RowPlan } from './beam-rows';
 import { HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
-import type { JoistSpan } from './joist-spans';
+import { sliceSpans, type JoistSpan } from './joist-spans';
 import { findRowCrossings, isJoistInRow, type RowCrossing } from './row-crossings';
 import { selectRuns, sliceRun, type Run } from './row-runs';
 import { isDirectionSteep, type ZoneEdge } from './zone-edges';
@@ -78,8 +78,10 @@ function layoutRow(
   const crossings = findRowCrossings(obstacles, y, settings.beamWidthMm);
   return crossings.slice(1).flatMap((right, index) => {
     const left = crossings[index];
-    const intervalSpans = rowSpans.filter(({ line }) => line.x > left.x && line.x <= right.x);
-    const spans = rowSpans.filter((span) => isSpanBetweenObstacles(span, left, right, settings));
+    const nearSpans = sliceSpans(rowSpans, left.x - TAPER_MARGIN_MM, right.x + TAPER_MARGIN_MM);
+    if (nearSpans.length === 0) return [];
+    const intervalSpans = nearSpans.filter(({ line }) => line.x > left.x && line.x <= right.x);
+    const spans = nearSpans.filter((span) => isSpanBetweenObstacles(span, left, right, settings));
     const runs = selectRuns(spans, y, plan, settings);
     const splitSpans = new Set(runs.flatMap((run) => sliceRun(spans, run)));
     for (const span of intervalSpans) updateSplitYs(span, y, splitSpans.has(span));

@@ -8,41 +8,37 @@ import {
   MIN_BRACE_DROP_MM,
 } from './brace-geometry';
 import { createMemberKind, HALF_THICKNESS_MM, type FrameSettings } from './frame-settings';
-import { getBounds, selectSegmentsInBounds, type Bounds } from '../geometry/bounds';
+import { getSegmentBounds, selectSegmentsInBounds } from '../geometry/bounds';
 import { clampValue } from '../geometry/clamp-value';
 import type { Interval } from '../geometry/clipping';
 import { getLinePoint, getOffset, getStation, offsetLine, type Line } from '../geometry/line';
 import { interpolatePoints, type Point } from '../geometry/point';
 import type { Segment } from '../geometry/segment';
+import type { SegmentIndex } from '../geometry/segment-index';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
 import type { MemberBuilder } from '../members/member-builder';
 import { TOLERANCE_MM } from '../units/units';
 
 /** Centerlines in design coordinates. The obstacles are the beams and the edges of the outline. */
-type BraceContext = { joists: Segment[]; blocks: Segment[]; obstacles: Segment[] };
+type BraceContext = { joists: SegmentIndex; blocks: SegmentIndex; obstacles: SegmentIndex };
 
 /** Both joists continue this far beyond a block, which keeps the block clear of an angled rim. */
 const BLOCK_CLEARANCE_MM = 175;
 /** Exceeds twice the distance from a post to the block of its longest brace. */
 const SEARCH_LENGTH_MM = 2200;
 
-function getSearchBounds(line: Line, marginMm: number): Bounds {
-  const { minX, minY, maxX, maxY } = getBounds([line.origin, getLinePoint(line, SEARCH_LENGTH_MM)]);
-  return {
-    minX: minX - marginMm,
-    minY: minY - marginMm,
-    maxX: maxX + marginMm,
-    maxY: maxY + marginMm,
-  };
+function selectNearbySegments(segments: SegmentIndex, line: Line, marginMm: number): Segment[] {
+  const searchSegment = { start: line.origin, end: getLinePoint(line, SEARCH_LENGTH_MM) };
+  const bounds = getSegmentBounds(searchSegment, marginMm);
+  return selectSegmentsInBounds(segments.getCandidates(line), bounds);
 }
 
 /**
  * Returns the least station above minStationMm at which one of `segments` meets a brace on `line`.
  */
-function findNextCrossing(line: Line, segments: readonly Segment[], minStationMm: number): number {
+function findNextCrossing(line: Line, segments: SegmentIndex, minStationMm: number): number {
   let nearestMm = Infinity;
-  const bounds = getSearchBounds(line, HALF_THICKNESS_MM);
-  for (const { start, end } of selectSegmentsInBounds(segments, bounds)) {
+  for (const { start, end } of selectNearbySegments(segments, line, HALF_THICKNESS_MM)) {
     const startOffsetMm = getOffset(line, start);
     const fraction = startOffsetMm / (startOffsetMm - getOffset(line, end));
     const point = interpolatePoints(start, end, clampValue(fraction, 0, 1));
@@ -71,7 +67,7 @@ function findBay(
   return widthMm > 2 * FRAMING_THICKNESS_MM + TOLERANCE_MM && widthMm < spacingMm ? bay : null;
 }
 
-/** Adds the brace if it has room, and its block, which is also appended to context.blocks. */
+/** Adds the brace if it has room, and its block, which is also added to context.blocks. */
 export function addJoistBrace(
   builder: MemberBuilder,
   post: Post,
@@ -82,10 +78,7 @@ export function addJoistBrace(
   const { beamHeights, joistHeights, joistSpacingMm, postSection } = settings;
   const beamDepthMm = beamHeights.max - beamHeights.min;
   const axis = { origin: post.center, direction };
-  const joists = selectSegmentsInBounds(
-    context.joists,
-    getSearchBounds(axis, joistSpacingMm + TOLERANCE_MM),
-  );
+  const joists = selectNearbySegments(context.joists, axis, joistSpacingMm + TOLERANCE_MM);
   const bay = findBay(axis, joists, postSection.widthMm + beamDepthMm, joistSpacingMm);
   if (!bay) return;
 
@@ -118,7 +111,7 @@ export function addJoistBrace(
       end: getLinePoint(axis, blockMm, bay.max),
     };
     const kind = createMemberKind(settings, 'blocking', settings.properties.joistSize);
-    context.blocks.push(builder.addBox(kind, block, FRAMING_THICKNESS_MM, joistHeights));
+    context.blocks.addSegment(builder.addBox(kind, block, FRAMING_THICKNESS_MM, joistHeights));
   }
   const profile = [
     { x: faceMm, y: joistHeights.min - runMm },

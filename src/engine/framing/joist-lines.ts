@@ -5,6 +5,7 @@ import type { ZoneEdge } from './zone-edges';
 import { getBounds } from '../geometry/bounds';
 import type { Interval } from '../geometry/clipping';
 import { getCyclicItem } from '../geometry/cyclic-item';
+import { IntervalIndex } from '../geometry/interval-index';
 import { getCrossProduct, subtractPoints, type Point } from '../geometry/point';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
 import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
@@ -29,16 +30,26 @@ function getFacingSign({ start, end }: Face): number {
   return Math.abs(end.x - start.x) < TOLERANCE_MM ? 0 : Math.sign(end.x - start.x);
 }
 
+function indexFaces(faces: readonly Face[]): IntervalIndex<number> {
+  const faceIndexesByX = new IntervalIndex<number>();
+  faces.forEach(({ start, end }, faceIndex) => faceIndexesByX.addItem(faceIndex, start.x, end.x));
+  return faceIndexesByX;
+}
+
 /** Clips the line at `x` to the faces. Their polygon self-intersects where the deck is narrow. */
-function clipJoistLine(faces: readonly Face[], x: number): JoistLine[] {
+function clipJoistLine(
+  faces: readonly Face[],
+  faceIndexesByX: IntervalIndex<number>,
+  x: number,
+): JoistLine[] {
   const crossings: JoistEnd[] = [];
-  for (let faceIndex = 0; faceIndex < faces.length; faceIndex++) {
+  faceIndexesByX.getCandidates(x).forEach((faceIndex) => {
     const { start, end } = faces[faceIndex];
-    if (start.x > x === end.x > x) continue;
+    if (start.x > x === end.x > x) return;
     const slope = (end.y - start.y) / (end.x - start.x);
     const taperMm = Math.min(MAX_TAPER_MM, Math.abs(slope) * HALF_THICKNESS_MM);
     crossings.push({ y: start.y + slope * (x - start.x), faceIndex, taperMm });
-  }
+  });
   crossings.sort((a, b) => a.y - b.y);
 
   const lines: JoistLine[] = [];
@@ -110,8 +121,11 @@ export function layoutJoistLines(
   faces: readonly Face[],
   spacingMm: number,
 ): JoistLine[] {
-  const breakPoints = findBreakPoints(faces);
+  const faceIndexesByX = indexFaces(faces);
+  const breakPointsByX = new IntervalIndex<Point>(HALF_THICKNESS_MM);
+  for (const point of findBreakPoints(faces)) breakPointsByX.addItem(point, point.x);
   const joists: JoistLine[] = [];
+  const joistsByX = new IntervalIndex<JoistLine>(MIN_LAYOUT_PITCH_MM);
 
   /**
    * Adds the joists at `x` that overlap yRange. An obstructed joist moves aside in the directions
@@ -123,20 +137,21 @@ export function layoutJoistLines(
     shiftSigns: readonly number[],
     minPitchMm = FRAMING_THICKNESS_MM,
   ): void {
-    for (const line of clipJoistLine(faces, x)) {
+    for (const line of clipJoistLine(faces, faceIndexesByX, x)) {
       if (line.end.y <= yRange.min || line.start.y >= yRange.max) continue;
       const range = {
         min: Math.max(yRange.min, line.start.y),
         max: Math.min(yRange.max, line.end.y),
       };
-      const point = findStraddledPoint(line, breakPoints);
+      const point = findStraddledPoint(line, breakPointsByX.getCandidates(x));
       if (point) {
         for (const sign of shiftSigns) addJoists(point.x + sign * HALF_THICKNESS_MM, range, [sign]);
         continue;
       }
-      const other = findObstructingJoist(line, joists, minPitchMm);
+      const other = findObstructingJoist(line, joistsByX.getCandidates(x), minPitchMm);
       if (!other) {
         joists.push(line);
+        joistsByX.addItem(line, x);
         continue;
       }
       const sign = Math.sign(x - other.x);

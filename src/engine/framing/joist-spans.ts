@@ -4,6 +4,7 @@ import { HALF_THICKNESS_MM } from './frame-settings';
 import type { JoistLine } from './joist-lines';
 import type { Face } from './perimeter';
 import { clampValue } from '../geometry/clamp-value';
+import { IntervalIndex } from '../geometry/interval-index';
 import { TOLERANCE_MM } from '../units/units';
 
 /** y is on the centerline of `beam`, or on the face of the ledger when `beam` is null. */
@@ -53,6 +54,26 @@ function findBeamSupport(
   return { y: clampValue(y, line.start.y - beamWidthMm, line.end.y + beamWidthMm), beam };
 }
 
+/** Returns the number of `spans` before `x`, by binary search. */
+function countSpansBefore(spans: readonly JoistSpan[], x: number): number {
+  let minCount = 0;
+  let maxCount = spans.length;
+  while (minCount < maxCount) {
+    const index = (minCount + maxCount) >> 1;
+    if (spans[index].line.x < x) minCount = index + 1;
+    else maxCount = index;
+  }
+  return minCount;
+}
+
+/** Returns a superset of the `spans` from minX to maxX. Their x must ascend within TOLERANCE_MM. */
+export function sliceSpans(spans: readonly JoistSpan[], minX: number, maxX: number): JoistSpan[] {
+  return spans.slice(
+    countSpansBefore(spans, minX - HALF_THICKNESS_MM),
+    countSpansBefore(spans, maxX + HALF_THICKNESS_MM),
+  );
+}
+
 /** A line that is nailed in as blocking gets no span. */
 export function findJoistSpans(
   lines: readonly JoistLine[],
@@ -60,18 +81,21 @@ export function findJoistSpans(
   beams: readonly EdgeBeam[],
   beamWidthMm: number,
 ): JoistSpan[] {
-  const ranges = beams.map((beam) => createBeamRange(beam, beamWidthMm));
+  const rangesByX = new IntervalIndex<BeamRange>();
+  for (const beam of beams) {
+    const range = createBeamRange(beam, beamWidthMm);
+    rangesByX.addItem(range, range.minX, range.maxX);
+  }
   const spans: JoistSpan[] = [];
   for (const line of lines) {
     const supports: JoistSupport[] = [];
     if (faces[line.start.faceIndex].isLedger) supports.push({ y: line.start.y, beam: null });
     if (faces[line.end.faceIndex].isLedger) supports.push({ y: line.end.y, beam: null });
-    for (let index = 0; index < ranges.length; index++) {
-      const range = ranges[index];
-      if (line.x < range.minX || line.x > range.maxX) continue;
-      const support = findBeamSupport(line, range.beam, beamWidthMm);
+    rangesByX.getCandidates(line.x).forEach(({ beam, minX, maxX }) => {
+      if (line.x < minX || line.x > maxX) return;
+      const support = findBeamSupport(line, beam, beamWidthMm);
       if (support) supports.push(support);
-    }
+    });
     if (supports.length < 2) {
       if (line.end.y - line.start.y <= MAX_CORNER_BLOCK_MM) continue;
       // The joist ends on a miter. The structural check measures whether it bears there.

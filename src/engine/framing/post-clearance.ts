@@ -1,5 +1,6 @@
 import type { Post } from './beam';
 import type { FrameSettings } from './frame-settings';
+import { IntervalIndex } from '../geometry/interval-index';
 import {
   getCrossProduct,
   getDistance,
@@ -19,20 +20,28 @@ type EdgeLimit = { normal: Point; maxMm: number };
 /** In an acute corner, clearing one edge moves a post toward the other, so the limits repeat. */
 const CORNER_PASS_COUNT = 8;
 
+/** Indexes each edge of `outline` under the x range in which a post can touch it. */
+export function indexEdges(
+  outline: readonly Edge[],
+  { postSection }: FrameSettings,
+): IntervalIndex<Edge> {
+  const edgesByX = new IntervalIndex<Edge>(postSection.widthMm);
+  for (const edge of outline) edgesByX.addItem(edge, edge.start.x, edge.end.x);
+  return edgesByX;
+}
+
 function findEdgeLimits(
   { center, widthDirection }: Post,
-  outline: readonly Edge[],
+  edgesByX: IntervalIndex<Edge>,
   { widthMm, thicknessMm }: LumberSection,
 ): EdgeLimit[] {
   const { x, y } = center;
   const limits: EdgeLimit[] = [];
-  for (let index = 0; index < outline.length; index++) {
-    const { start, outwardNormal: normal } = outline[index];
+  for (const edge of edgesByX.getCandidates(x)) {
+    const { start, outwardNormal: normal } = edge;
     const depthMm = (start.x - x) * normal.x + (start.y - y) * normal.y;
     if (depthMm < 0 || depthMm > widthMm) continue;
-    if (getDistanceToSegment(center, outline[index]) > widthMm * Math.SQRT1_2 + TOLERANCE_MM) {
-      continue;
-    }
+    if (getDistanceToSegment(center, edge) > widthMm * Math.SQRT1_2 + TOLERANCE_MM) continue;
     const extentMm =
       Math.abs(getDotProduct(widthDirection, normal)) * widthMm +
       Math.abs(getCrossProduct(widthDirection, normal)) * thicknessMm;
@@ -41,13 +50,13 @@ function findEdgeLimits(
   return limits;
 }
 
-/** Returns `post` moved inside `outline`, as far as the centerlines of its beams stay over it. */
+/** Returns `post` moved inside the outline, as far as the centerlines of its beams stay over it. */
 export function movePostInside(
   post: Post,
-  outline: readonly Edge[],
+  edgesByX: IntervalIndex<Edge>,
   { hasPosts, postSection }: FrameSettings,
 ): Post {
-  const limits = hasPosts ? findEdgeLimits(post, outline, postSection) : [];
+  const limits = hasPosts ? findEdgeLimits(post, edgesByX, postSection) : [];
   if (limits.length === 0) return post;
 
   const isAcute = limits.some(({ normal }) => getDotProduct(normal, limits[0].normal) < 0);

@@ -4,10 +4,12 @@ import type { Junction } from './beam-junctions';
 import { getBoardLengthMm, getCenterline, getLongPointStations } from './board';
 import type { BoundaryEdge } from './boundary';
 import type { FrameSettings } from './frame-settings';
-import { movePostInside } from './post-clearance';
+import { indexEdges, movePostInside } from './post-clearance';
 import { selectPostStations } from './post-stations';
+import { IntervalIndex } from '../geometry/interval-index';
 import { getLinePoint, getOffset, getStation } from '../geometry/line';
 import { getCrossProduct, getDistance, getPerpendicular } from '../geometry/point';
+import type { Edge } from '../geometry/polygon';
 import { MAX_CAP_GAP_MM } from '../loads/post-cap';
 import { TOLERANCE_MM } from '../units/units';
 
@@ -18,18 +20,21 @@ const MIN_JUNCTION_DISTANCE_MM = 450;
 function layoutFixedPosts(
   beams: readonly Beam[],
   junctions: readonly Junction[],
-  outline: readonly BoundaryEdge[],
+  edgesByX: IntervalIndex<Edge>,
   settings: FrameSettings,
 ): Post[] {
   const posts: Post[] = [];
+  const postsByX = new IntervalIndex<Post>(
+    Math.max(settings.minPostDistanceMm, MIN_JUNCTION_DISTANCE_MM),
+  );
   const addPost = (candidate: Post, minDistanceMm: number): void => {
-    const post = movePostInside(candidate, outline, settings);
-    const isOccupied = posts.some(
-      ({ center }) =>
-        Math.abs(center.x - post.center.x) < minDistanceMm &&
-        getDistance(center, post.center) < minDistanceMm,
-    );
-    if (!isOccupied) posts.push(post);
+    const post = movePostInside(candidate, edgesByX, settings);
+    const isOccupied = postsByX
+      .getCandidates(post.center.x)
+      .some(({ center }) => getDistance(center, post.center) < minDistanceMm);
+    if (isOccupied) return;
+    posts.push(post);
+    postsByX.addItem(post, post.center.x);
   };
 
   for (const { start, end } of beams) {
@@ -75,7 +80,7 @@ function getMeanOverrunMm({ cut }: BeamEnd, { isFlush, properties }: FrameSettin
 function layoutSpacedPosts(
   beam: Beam,
   existingPosts: readonly Post[],
-  outline: readonly BoundaryEdge[],
+  edgesByX: IntervalIndex<Edge>,
   settings: FrameSettings,
 ): Post[] {
   const centerline = getCenterline(beam);
@@ -90,7 +95,7 @@ function layoutSpacedPosts(
   return selectPostStations(extent, fixedStationsMm, settings).map((stationMm) => {
     const post = { center: getLinePoint(centerline, stationMm), widthDirection };
     // Only the shift across the beam applies, so that the spacing stays even.
-    const offsetMm = getOffset(centerline, movePostInside(post, outline, settings).center);
+    const offsetMm = getOffset(centerline, movePostInside(post, edgesByX, settings).center);
     return { center: getLinePoint(centerline, stationMm, offsetMm), widthDirection };
   });
 }
@@ -101,10 +106,11 @@ export function layoutPosts(
   outline: readonly BoundaryEdge[],
   settings: FrameSettings,
 ): SupportedBeam[] {
-  const allPosts = layoutFixedPosts(beams, junctions, outline, settings);
+  const edgesByX = indexEdges(outline, settings);
+  const allPosts = layoutFixedPosts(beams, junctions, edgesByX, settings);
   return beams.map((beam) => {
     const existingPosts = findPostsUnderBeam(beam, allPosts, settings);
-    const spacedPosts = layoutSpacedPosts(beam, existingPosts, outline, settings);
+    const spacedPosts = layoutSpacedPosts(beam, existingPosts, edgesByX, settings);
     allPosts.push(...spacedPosts);
     const centerline = getCenterline(beam);
     const posts = [...existingPosts, ...spacedPosts].sort(

@@ -15,18 +15,19 @@ export function findRowCrossings<Obstacle extends Segment>(
   const minY = y - halfWidthMm;
   const maxY = y + halfWidthMm;
   const crossings: RowCrossing<Obstacle>[] = [];
-  for (let index = 0; index < obstacles.length; index++) {
-    const obstacle = obstacles[index];
+  obstacles.forEach((obstacle) => {
     const { start, end } = obstacle;
-    if ((start.y < minY && end.y < minY) || (start.y > maxY && end.y > maxY)) continue;
-    if (start.y >= minY && start.y <= maxY && end.y >= minY && end.y <= maxY) {
+    const startY = start.y;
+    const endY = end.y;
+    if ((startY < minY && endY < minY) || (startY > maxY && endY > maxY)) return;
+    if (startY >= minY && startY <= maxY && endY >= minY && endY <= maxY) {
       crossings.push({ x: start.x, obstacle }, { x: end.x, obstacle });
-      continue;
+      return;
     }
-    const fraction = (y - start.y) / (end.y - start.y);
+    const fraction = (y - startY) / (endY - startY);
     const x = start.x + (end.x - start.x) * clampValue(fraction, 0, 1);
     crossings.push({ x, obstacle });
-  }
+  });
   return crossings.sort((a, b) => a.x - b.x);
 }
 

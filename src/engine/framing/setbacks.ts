@@ -12,7 +12,7 @@ import {
 } from './beam-rows';
 import type { EdgeBeam } from './edge-beams';
 import type { FrameSettings } from './frame-settings';
-import type { JoistSpan, JoistSupport } from './joist-spans';
+import { sliceSpans, type JoistSpan, type JoistSupport } from './joist-spans';
 import { JOIST_CANTILEVER_RANGE_MM } from '../design/limits';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
 import { getMaxJoistCantileverMm } from '../tables/joist-limits';
@@ -86,13 +86,15 @@ function findExcessiveSetbacks(
 ): Set<EdgeBeam> {
   const beams = new Set<EdgeBeam>();
   const testSupport = (support: JoistSupport, nextSupportY: number): void => {
-    if (!support.beam || beams.has(support.beam)) return;
-    if (!isBackSpanPermitted(support, nextSupportY, setbacks, settings)) beams.add(support.beam);
+    const { beam } = support;
+    if (!beam?.canSetBack || beams.has(beam)) return;
+    if (!isBackSpanPermitted(support, nextSupportY, setbacks, settings)) beams.add(beam);
   };
-  for (const { first, last, splitYs } of spans) {
-    testSupport(first, splitYs.length > 0 ? splitYs[0] : last.y);
-    testSupport(last, splitYs.length > 0 ? splitYs[splitYs.length - 1] : first.y);
-  }
+  spans.forEach(({ first, last, splitYs }) => {
+    const { length } = splitYs;
+    testSupport(first, length > 0 ? splitYs[0] : last.y);
+    testSupport(last, length > 0 ? splitYs[length - 1] : first.y);
+  });
   return beams;
 }
 
@@ -111,12 +113,11 @@ function reduceSetbacks(input: RowInput, setbacks: Setbacks, settings: FrameSett
 
 /** Returns the y of every beam under the joists that pass directly beside an end of `beam`. */
 function findAdjacentBeamYs(beam: EdgeBeam, spans: readonly JoistSpan[]): number[] {
-  const startX = beam.start.point.x;
-  const endX = beam.end.point.x;
-  return spans
+  const minX = Math.min(beam.start.point.x, beam.end.point.x);
+  const maxX = Math.max(beam.start.point.x, beam.end.point.x);
+  return sliceSpans(spans, minX - FRAMING_THICKNESS_MM, maxX + FRAMING_THICKNESS_MM)
     .filter(
-      ({ line: { x } }) =>
-        Math.min(Math.abs(x - startX), Math.abs(x - endX)) < FRAMING_THICKNESS_MM,
+      ({ line: { x } }) => Math.min(Math.abs(x - minX), Math.abs(x - maxX)) < FRAMING_THICKNESS_MM,
     )
     .flatMap(({ first, last, splitYs }) => {
       const supports = [first, last].filter(

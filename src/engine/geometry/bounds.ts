@@ -18,6 +18,18 @@ export function getBounds(points: readonly Point[]): Bounds {
   return { minX, minY, maxX, maxY };
 }
 
+/** Returns the bounds of a segment, extended by `margin` on every side. */
+export function getSegmentBounds({ start, end }: Segment, margin = 0): Bounds {
+  const { x: startX, y: startY } = start;
+  const { x: endX, y: endY } = end;
+  return {
+    minX: (startX < endX ? startX : endX) - margin,
+    minY: (startY < endY ? startY : endY) - margin,
+    maxX: (startX > endX ? startX : endX) + margin,
+    maxY: (startY > endY ? startY : endY) + margin,
+  };
+}
+
 export function getBoundsCenter(bounds: Bounds): Point {
   return { x: (bounds.minX + bounds.maxX) / 2, y: (bounds.minY + bounds.maxY) / 2 };
 }
@@ -35,13 +47,11 @@ export function doBoundsOverlap(a: Bounds, b: Bounds, margin = 0): boolean {
 /** Returns the `segments` whose bounding boxes overlap `bounds`. */
 export function selectSegmentsInBounds(segments: readonly Segment[], bounds: Bounds): Segment[] {
   const { minX, minY, maxX, maxY } = bounds;
-  const selected: Segment[] = [];
-  // Callers pass every member of a frame, so the test is inlined: Hermes has no JIT.
-  for (let index = 0; index < segments.length; index++) {
-    const { start, end } = segments[index];
-    if ((start.x < minX && end.x < minX) || (start.x > maxX && end.x > maxX)) continue;
-    if ((start.y < minY && end.y < minY) || (start.y > maxY && end.y > maxY)) continue;
-    selected.push(segments[index]);
-  }
-  return selected;
+  return segments.filter(
+    ({ start, end }) =>
+      (start.y >= minY || end.y >= minY) &&
+      (start.y <= maxY || end.y <= maxY) &&
+      (start.x >= minX || end.x >= minX) &&
+      (start.x <= maxX || end.x <= maxX),
+  );
 }

@@ -2,5 +2,6 @@
  * Returns the value nearest to `value` from `min` to `max`; `min` when `max` is less than `min`.
  */
 export function clampValue(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
+  const limited = value > max ? max : value;
+  return limited <= min ? min : limited;
 }

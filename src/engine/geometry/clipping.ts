@@ -47,16 +47,17 @@ export function clipPolygonToHalfPlane(
 ): Point[] {
   const clipped: Point[] = [];
   if (vertices.length === 0) return clipped;
+  const { x, y } = normal;
   let previous = vertices[vertices.length - 1];
-  let previousDistance = previous.x * normal.x + previous.y * normal.y - offset;
-  for (const vertex of vertices) {
-    const distance = vertex.x * normal.x + vertex.y * normal.y - offset;
+  let previousDistance = previous.x * x + previous.y * y - offset;
+  vertices.forEach((vertex) => {
+    const distance = vertex.x * x + vertex.y * y - offset;
     if (distance * previousDistance < 0) {
       clipped.push(interpolatePoints(vertex, previous, distance / (distance - previousDistance)));
     }
     if (distance <= 0) clipped.push(vertex);
     previous = vertex;
     previousDistance = distance;
-  }
+  });
   return clipped;
 }

@@ -9,13 +9,14 @@ const SORT_PRECISION_MM = 1e-6;
 
 /** Returns the range of `dot(point, axis)` over `points`. */
 export function getExtent(points: readonly Point[], axis: Point): Interval {
+  const { x, y } = axis;
   let min = Infinity;
   let max = -Infinity;
-  for (let index = 0; index < points.length; index++) {
-    const position = points[index].x * axis.x + points[index].y * axis.y;
+  points.forEach((point) => {
+    const position = point.x * x + point.y * y;
     if (position < min) min = position;
     if (position > max) max = position;
-  }
+  });
   return { min, max };
 }
 

@@ -10,8 +10,9 @@ export function divideRange(startMm: number, endMm: number, maxSpacingMm: number
     1,
     Math.ceil((lengthMm - TOLERANCE_MM) / maxSpacingMm - COUNT_EPSILON),
   );
-  return Array.from(
-    { length: spaceCount + 1 },
-    (_, index) => startMm + (lengthMm * index) / spaceCount,
-  );
+  const positionsMm: number[] = [];
+  for (let index = 0; index <= spaceCount; index++) {
+    positionsMm.push(startMm + (lengthMm * index) / spaceCount);
+  }
+  return positionsMm;
 }

@@ -15,10 +15,8 @@ export function getOffset({ origin, direction }: Line, point: Point): number {
 
 /** The inverse of `getStation` and `getOffset`. */
 export function getLinePoint({ origin, direction }: Line, station: number, offset = 0): Point {
-  return {
-    x: origin.x + direction.x * station - direction.y * offset,
-    y: origin.y + direction.y * station + direction.x * offset,
-  };
+  const { x, y } = direction;
+  return { x: origin.x + x * station - y * offset, y: origin.y + y * station + x * offset };
 }
 
 export function offsetLine(line: Line, offset: number): Line {

@@ -15,7 +15,8 @@ export function movePoint(point: Point, direction: Point, distance: number): Poi
 
 /** Returns `start` for a `fraction` of 0 and `end` for 1. */
 export function interpolatePoints(start: Point, end: Point, fraction: number): Point {
-  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+  const { x, y } = start;
+  return { x: x + (end.x - x) * fraction, y: y + (end.y - y) * fraction };
 }
 
 export function getDotProduct(a: Point, b: Point): number {

@@ -14,10 +14,10 @@ export type Edge = Segment & {
 export function getSignedArea(vertices: readonly Point[]): number {
   let doubledArea = 0;
   let previous = vertices[vertices.length - 1];
-  for (const vertex of vertices) {
+  vertices.forEach((vertex) => {
     doubledArea += previous.x * vertex.y - vertex.x * previous.y;
     previous = vertex;
-  }
+  });
   return doubledArea / 2;
 }
 

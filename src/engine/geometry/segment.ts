@@ -1,14 +1,16 @@
+import { clampValue } from './clamp-value';
 import { getDistance, interpolatePoints, type Point } from './point';
 
 export type Segment = { start: Point; end: Point };
 
 export function getClosestPoint({ start, end }: Segment, point: Point): Point {
-  const deltaX = end.x - start.x;
-  const deltaY = end.y - start.y;
+  const { x, y } = start;
+  const deltaX = end.x - x;
+  const deltaY = end.y - y;
   const squaredLength = deltaX * deltaX + deltaY * deltaY;
   if (squaredLength === 0) return start;
-  const fraction = ((point.x - start.x) * deltaX + (point.y - start.y) * deltaY) / squaredLength;
-  return interpolatePoints(start, end, Math.min(1, Math.max(0, fraction)));
+  const fraction = ((point.x - x) * deltaX + (point.y - y) * deltaY) / squaredLength;
+  return interpolatePoints(start, end, clampValue(fraction, 0, 1));
 }
 
 export function getDistanceToSegment(point: Point, segment: Segment): number {

@@ -12,9 +12,8 @@ const MIN_CORNER_SINE = 0.5;
 /** Ledgers that form a corner must cover this fraction of the deck along one of their walls. */
 const MIN_CORNER_COVERAGE = 0.5;
 
-/** Returns true when the ledgers among `members` do not restrain the deck laterally. */
-export function isBracingRequired(design: DeckDesign, members: readonly FramingMember[]): boolean {
-  const ledgers = members.filter((member) => member.type === 'ledger');
+/** Returns true when `ledgers` do not restrain the deck laterally. */
+export function isBracingRequired(design: DeckDesign, ledgers: readonly FramingMember[]): boolean {
   const ledgerEnds = ledgers.flatMap(({ start, end }) => [start, end]);
   const directions = ledgers.map(({ start, end }) => getDirection(start, end));
   const hasCorner = directions.some((a) =>

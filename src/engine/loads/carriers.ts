@@ -1,4 +1,4 @@
-import { getBounds, type Bounds } from '../geometry/bounds';
+import { getSegmentBounds, type Bounds } from '../geometry/bounds';
 import type { Interval } from '../geometry/clipping';
 import { getExtent } from '../geometry/convex';
 import { getLinePoint } from '../geometry/line';
@@ -48,11 +48,13 @@ type PlyGroup = Pick<Carrier, 'plies' | 'direction'>;
 /** Members are parallel when the sine of their angle is below this value. */
 export const PARALLEL_SINE = 1e-4;
 
+const ORIGIN: Point = { x: 0, y: 0 };
+
 export function getCenterlinePoint(
   { direction, offsetMm }: Pick<Carrier, 'direction' | 'offsetMm'>,
   stationMm: number,
 ): Point {
-  return getLinePoint({ origin: { x: 0, y: 0 }, direction }, stationMm, offsetMm);
+  return getLinePoint({ origin: ORIGIN, direction }, stationMm, offsetMm);
 }
 
 function createPly(member: FramingMember, direction: Point): Ply {
@@ -70,13 +72,16 @@ function doPliesTouch(a: Ply, b: Ply): boolean {
 }
 
 function groupPly(groups: PlyGroup[], member: FramingMember): void {
-  const direction = getDirection(member.start, member.end);
+  const { start, end, widthMm } = member;
+  const direction = getDirection(start, end);
+  const { x, y } = direction;
   // The plies of a beam are usually consecutive, so the search starts at the newest group.
   for (let index = groups.length - 1; index >= 0; index--) {
     const group = groups[index];
-    if (Math.abs(getCrossProduct(direction, group.direction)) > PARALLEL_SINE) continue;
-    const distanceMm = getCrossProduct(group.direction, member.start) - group.plies[0].offsetMm;
-    if (Math.abs(distanceMm) > group.plies.length * (member.widthMm + TOLERANCE_MM)) continue;
+    const sine = x * group.direction.y - y * group.direction.x;
+    if (sine > PARALLEL_SINE || sine < -PARALLEL_SINE) continue;
+    const distanceMm = getCrossProduct(group.direction, start) - group.plies[0].offsetMm;
+    if (Math.abs(distanceMm) > group.plies.length * (widthMm + TOLERANCE_MM)) continue;
     const ply = createPly(member, group.direction);
     if (group.plies.some((other) => doPliesTouch(ply, other))) {
       group.plies.push(ply);
@@ -108,10 +113,10 @@ function createCarrier({ plies, direction }: PlyGroup): Carrier {
 
     topMm: start.z + depthMm / 2,
     bottomMm: start.z - depthMm / 2,
-    bounds: getBounds([
-      getCenterlinePoint(axis, stations.min),
-      getCenterlinePoint(axis, stations.max),
-    ]),
+    bounds: getSegmentBounds({
+      start: getCenterlinePoint(axis, stations.min),
+      end: getCenterlinePoint(axis, stations.max),
+    }),
     loads: [],
   };
 }

@@ -1,5 +1,6 @@
 import type { BearingLoad } from './load-path';
 import type { Footing } from '../framing/framing';
+import { IntervalIndex } from '../geometry/interval-index';
 import { getDistance } from '../geometry/point';
 import { MM_PER_INCH, TOLERANCE_MM } from '../units/units';
 
@@ -20,17 +21,18 @@ export function findFootings(
   bearings: readonly BearingLoad[],
   footings: readonly Footing[],
 ): Map<string, Footing> {
+  const footingsByX = new IntervalIndex<Footing>();
+  for (const footing of footings) {
+    const radiusMm = footing.diameterMm / 2;
+    footingsByX.addItem(footing, footing.center.x - radiusMm, footing.center.x + radiusMm);
+  }
+
   const footingsByBearingId = new Map<string, Footing>();
   for (const bearing of bearings) {
-    const { x } = bearing.center;
-    // The first test runs for every bearing and footing, so it is inlined: Hermes has no JIT.
-    for (let index = 0; index < footings.length; index++) {
-      const { center, diameterMm } = footings[index];
-      if (center.x - x > diameterMm || x - center.x > diameterMm) continue;
-      if (!isBearingOnFooting(bearing, footings[index])) continue;
-      footingsByBearingId.set(bearing.id, footings[index]);
-      break;
-    }
+    const footing = footingsByX
+      .getCandidates(bearing.center.x)
+      .find((candidate) => isBearingOnFooting(bearing, candidate));
+    if (footing) footingsByBearingId.set(bearing.id, footing);
   }
   return footingsByBearingId;
 }

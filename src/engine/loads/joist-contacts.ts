@@ -1,6 +1,8 @@
 import { PARALLEL_SINE, type Carrier } from './carriers';
+import { getSegmentBounds } from '../geometry/bounds';
 import { clampValue } from '../geometry/clamp-value';
 import type { Interval } from '../geometry/clipping';
+import { IntervalIndex } from '../geometry/interval-index';
 import { getCrossProduct, getDotProduct, type Point } from '../geometry/point';
 import type { FramingMember } from '../members/member';
 import { TOLERANCE_MM } from '../units/units';
@@ -23,71 +25,86 @@ export type Contact = {
   seat: Interval | null;
 };
 
+export type CarrierIndex = { carriers: readonly Carrier[]; carriersByX: IntervalIndex<Carrier> };
+
 /** Exceeds half the width of a three-ply beam plus half the width of a joist. */
 const SEARCH_MARGIN_MM = 100;
 
-/** Returns the positions within `range` at which `|value + rate * position| <= limit`. */
-function clipPositions(range: Interval, value: number, rate: number, limit: number): Interval {
+/** Returns the positions from `min` to `max` at which `|value + rate * position| <= limit`. */
+function clipPositions(
+  { min, max }: Interval,
+  value: number,
+  rate: number,
+  limit: number,
+): Interval {
   // A rate of 0 gives infinite bounds, which keep or reject the whole range.
   const first = (-limit - value) / rate;
   const second = (limit - value) / rate;
-  return {
-    min: Math.max(range.min, first < second ? first : second),
-    max: Math.min(range.max, first < second ? second : first),
-  };
+  const lower = first < second ? first : second;
+  const upper = first < second ? second : first;
+  return { min: min > lower ? min : lower, max: max < upper ? max : upper };
 }
 
 function findContact({ member, direction, lengthMm }: JoistAxis, carrier: Carrier): Contact | null {
   const { start, widthMm, depthMm } = member;
-  const { halfWidthMm, stations } = carrier;
-  const sine = getCrossProduct(carrier.direction, direction);
-  if (Math.abs(sine) < PARALLEL_SINE) return null;
-  const isHung = Math.abs(carrier.topMm - (start.z + depthMm / 2)) <= TOLERANCE_MM;
-  if (!isHung && Math.abs(carrier.topMm - (start.z - depthMm / 2)) > TOLERANCE_MM) return null;
+  const { direction: carrierDirection, halfWidthMm, stations, topMm } = carrier;
+  const sine = getCrossProduct(carrierDirection, direction);
+  const absoluteSine = Math.abs(sine);
+  if (absoluteSine < PARALLEL_SINE) return null;
+  const isHung = Math.abs(topMm - (start.z + depthMm / 2)) <= TOLERANCE_MM;
+  if (!isHung && Math.abs(topMm - (start.z - depthMm / 2)) > TOLERANCE_MM) return null;
 
   // A hung joist only touches the carrier in plan. A joist on top must overlap it.
-  const cosine = getDotProduct(carrier.direction, direction);
-  const startOffsetMm = getCrossProduct(carrier.direction, start) - carrier.offsetMm;
+  const { min: firstStationMm, max: lastStationMm } = stations;
+  const cosine = getDotProduct(carrierDirection, direction);
+  const startOffsetMm = getCrossProduct(carrierDirection, start) - carrier.offsetMm;
   const startStationMm =
-    getDotProduct(carrier.direction, start) - (stations.min + stations.max) / 2;
+    getDotProduct(carrierDirection, start) - (firstStationMm + lastStationMm) / 2;
   const maxOffsetMm =
     halfWidthMm + (Math.abs(cosine) * widthMm) / 2 + (isHung ? TOLERANCE_MM : -TOLERANCE_MM);
-  const maxStationMm = (stations.max - stations.min + Math.abs(sine) * widthMm) / 2 - TOLERANCE_MM;
+  const maxStationMm = (lastStationMm - firstStationMm + absoluteSine * widthMm) / 2 - TOLERANCE_MM;
   const joistRange = { min: 0, max: lengthMm };
   const stationOverlap = clipPositions(joistRange, startStationMm, cosine, maxStationMm);
   const overlap = clipPositions(stationOverlap, startOffsetMm, sine, maxOffsetMm);
-  if (!(overlap.min <= overlap.max)) return null;
+  const { min, max } = overlap;
+  if (!(min <= max)) return null;
 
   const centerlineMm = -startOffsetMm / sine;
   if (carrier.isLedger) {
     const faceMm =
-      centerlineMm + (Math.sign(lengthMm / 2 - centerlineMm) * halfWidthMm) / Math.abs(sine);
-    const positionMm = clampValue(faceMm, overlap.min, overlap.max);
+      centerlineMm + (Math.sign(lengthMm / 2 - centerlineMm) * halfWidthMm) / absoluteSine;
+    const positionMm = clampValue(faceMm, min, max);
     return { carrier, isHung, overlap, positionMm, sine, cosine, seat: null };
   }
   // At a shallow angle the centerlines cross far from where the members meet.
   const marginMm = isHung ? 2 * halfWidthMm : 0;
-  const positionMm = clampValue(centerlineMm, overlap.min - marginMm, overlap.max + marginMm);
+  const positionMm = clampValue(centerlineMm, min - marginMm, max + marginMm);
   const seat = isHung ? null : clipPositions(stationOverlap, startOffsetMm, sine, halfWidthMm);
   return { carrier, isHung, overlap, positionMm, sine, cosine, seat };
 }
 
-/** Returns the carriers that a joist hangs from or bears on, ordered from its start. */
-export function findContacts(axis: JoistAxis, carriers: readonly Carrier[]): Contact[] {
-  const { start, end } = axis.member;
-  const minX = Math.min(start.x, end.x) - SEARCH_MARGIN_MM;
-  const maxX = Math.max(start.x, end.x) + SEARCH_MARGIN_MM;
-  const minY = Math.min(start.y, end.y) - SEARCH_MARGIN_MM;
-  const maxY = Math.max(start.y, end.y) + SEARCH_MARGIN_MM;
-  const contacts: Contact[] = [];
-  // The bounds test runs for every joist and carrier, so it is inlined: Hermes has no JIT.
-  for (let index = 0; index < carriers.length; index++) {
-    const { bounds } = carriers[index];
-    if (bounds.minX > maxX || bounds.maxX < minX || bounds.minY > maxY || bounds.maxY < minY) {
-      continue;
-    }
-    const contact = findContact(axis, carriers[index]);
-    if (contact) contacts.push(contact);
+export function indexCarriers(carriers: readonly Carrier[]): CarrierIndex {
+  const carriersByX = new IntervalIndex<Carrier>(SEARCH_MARGIN_MM);
+  for (const carrier of carriers) {
+    carriersByX.addItem(carrier, carrier.bounds.minX, carrier.bounds.maxX);
   }
+  return { carriers, carriersByX };
+}
+
+/** Returns the carriers that a joist hangs from or bears on, ordered from its start. */
+export function findContacts(axis: JoistAxis, { carriers, carriersByX }: CarrierIndex): Contact[] {
+  const { member, direction } = axis;
+  const { minX, minY, maxX, maxY } = getSegmentBounds(member, SEARCH_MARGIN_MM);
+  // Most joists are parallel to the y axis, so they have a single x to look up.
+  const candidates = direction.x === 0 ? carriersByX.getCandidates(member.start.x) : carriers;
+  const contacts: Contact[] = [];
+  candidates.forEach((carrier) => {
+    const { bounds } = carrier;
+    if (bounds.minY > maxY || bounds.maxY < minY || bounds.minX > maxX || bounds.maxX < minX) {
+      return;
+    }
+    const contact = findContact(axis, carrier);
+    if (contact) contacts.push(contact);
+  });
   return contacts.sort((a, b) => a.positionMm - b.positionMm);
 }

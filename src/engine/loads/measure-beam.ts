@@ -1,8 +1,9 @@
 import { getCenterlinePoint, type Carrier } from './carriers';
 import type { BeamCantilever, BeamLoad, BeamSpan, BearingLoad, LoadSettings } from './load-path';
-import { getMaxCapOverhangMm, MAX_CAP_GAP_MM } from './post-cap';
+import { getMaxCapOverhangMm, MAX_CAP_DISTANCE_MM, MAX_CAP_GAP_MM } from './post-cap';
 import { getLoadedStations, getTributaryWidthMm } from './tributary-extent';
 import { clampValue } from '../geometry/clamp-value';
+import type { IntervalIndex } from '../geometry/interval-index';
 import { getCrossProduct, getDotProduct } from '../geometry/point';
 import type { FramingMember } from '../members/member';
 import { TOLERANCE_MM } from '../units/units';
@@ -21,20 +22,22 @@ function isBearingUnderCenterline({ center, post }: BearingLoad, carrier: Carrie
   );
 }
 
-function findSeats(carrier: Carrier, bearings: readonly BearingLoad[]): Seat[] {
-  const { direction, offsetMm, stations } = carrier;
+function findSeats(carrier: Carrier, bearingsByX: IntervalIndex<BearingLoad>): Seat[] {
+  const { direction, offsetMm, stations, bounds } = carrier;
+  const bearings = bearingsByX.getCandidatesInRange(
+    bounds.minX - MAX_CAP_DISTANCE_MM,
+    bounds.maxX + MAX_CAP_DISTANCE_MM,
+  );
   const seats: Seat[] = [];
-  // The first test runs for every beam and bearing, so it is inlined: Hermes has no JIT.
-  for (let index = 0; index < bearings.length; index++) {
-    const bearing = bearings[index];
-    const distanceMm = direction.x * bearing.center.y - direction.y * bearing.center.x - offsetMm;
-    if (distanceMm > MAX_CAP_GAP_MM || distanceMm < -MAX_CAP_GAP_MM) continue;
-    const stationMm = getDotProduct(direction, bearing.center);
+  bearings.forEach((bearing) => {
+    const { center } = bearing;
+    if (Math.abs(getCrossProduct(direction, center) - offsetMm) > MAX_CAP_GAP_MM) return;
+    const stationMm = getDotProduct(direction, center);
     const endGapMm = Math.max(stations.min - stationMm, stationMm - stations.max);
     if (endGapMm <= MAX_CAP_GAP_MM && isBearingUnderCenterline(bearing, carrier)) {
       seats.push({ bearing, stationMm });
     }
-  }
+  });
   return seats.sort((a, b) => a.stationMm - b.stationMm);
 }
 
@@ -94,10 +97,10 @@ function addTributaryAreas(
 /** Measures a loaded `carrier` on the bearings under it, and adds its reactions to them. */
 export function measureBeam(
   carrier: Carrier,
-  bearings: readonly BearingLoad[],
+  bearingsByX: IntervalIndex<BearingLoad>,
   settings: LoadSettings,
 ): BeamLoad {
-  const seats = findSeats(carrier, bearings);
+  const seats = findSeats(carrier, bearingsByX);
   const spans = seats.slice(1).map(({ stationMm }, index): BeamSpan => ({
     lengthMm: stationMm - seats[index].stationMm,
     plies: findPlies(carrier, (stationMm + seats[index].stationMm) / 2),

@@ -1,6 +1,6 @@
 import type { Zone } from '../framing/framing';
 import { clipLineToPolygon, type Interval } from '../geometry/clipping';
-import { getCrossProduct, getDotProduct, getPerpendicular } from '../geometry/point';
+import { getPerpendicular } from '../geometry/point';
 import type { FramingMember } from '../members/member';
 import { TOLERANCE_MM } from '../units/units';
 
@@ -14,14 +14,17 @@ type JoistLine = Interval & { member: FramingMember; offsetMm: number };
 const MIN_BAY_LENGTH_MM = 300;
 
 function projectJoists({ joistDirection }: Zone, joists: readonly FramingMember[]): JoistLine[] {
+  const { x, y } = joistDirection;
   const lines: JoistLine[] = [];
-  for (const member of joists) {
-    const offsetMm = getCrossProduct(joistDirection, member.start);
-    if (Math.abs(getCrossProduct(joistDirection, member.end) - offsetMm) > TOLERANCE_MM) continue;
-    const startMm = getDotProduct(joistDirection, member.start);
-    const endMm = getDotProduct(joistDirection, member.end);
+  joists.forEach((member) => {
+    const { x: startX, y: startY } = member.start;
+    const { x: endX, y: endY } = member.end;
+    const offsetMm = x * startY - y * startX;
+    if (Math.abs(x * endY - y * endX - offsetMm) > TOLERANCE_MM) return;
+    const startMm = x * startX + y * startY;
+    const endMm = x * endX + y * endY;
     lines.push({ member, offsetMm, min: Math.min(startMm, endMm), max: Math.max(startMm, endMm) });
-  }
+  });
   return lines.sort((a, b) => a.offsetMm - b.offsetMm);
 }
 

@@ -1,6 +1,6 @@
-import type { Carrier } from './carriers';
-import { findContacts, type Contact } from './joist-contacts';
+import { findContacts, type CarrierIndex, type Contact } from './joist-contacts';
 import type { JoistLoad, JoistSupport } from './load-path';
+import { clampValue } from '../geometry/clamp-value';
 import { getDirection, getDistance, getDotProduct, movePoint, type Point } from '../geometry/point';
 import { FRAMING_THICKNESS_MM } from '../members/lumber';
 import type { FramingMember } from '../members/member';
@@ -38,57 +38,55 @@ function getCantileverMm(contact: Contact, tip: JoistTip, halfPostMm: number): n
   const tipStationMm = getDotProduct(direction, tip.point);
   const isUnderEdge =
     getSetbackMm(contact, overhangMm) <= maxInsetMm &&
-    Math.max(stations.min - tipStationMm, tipStationMm - stations.max) <= maxInsetMm;
+    stations.min - tipStationMm <= maxInsetMm &&
+    tipStationMm - stations.max <= maxInsetMm;
   return isUnderEdge ? 0 : overhangMm + FRAMING_THICKNESS_MM;
 }
 
 /** Of two beams within half a post under an end, as at a corner, the better support counts. */
 function measureEnd(contacts: Contact[], tip: JoistTip, halfPostMm: number): JoistEnd {
   const { min, max } = contacts[tip.outwardSign < 0 ? 0 : contacts.length - 1].overlap;
-  const end = { cantileverMm: Infinity, bearingLengthMm: 0 };
-  for (const contact of contacts) {
-    if (contact.overlap.min > max + halfPostMm || contact.overlap.max < min - halfPostMm) continue;
-    end.cantileverMm = Math.min(end.cantileverMm, getCantileverMm(contact, tip, halfPostMm));
-    const seatLengthMm = contact.seat ? contact.seat.max - contact.seat.min : Infinity;
-    end.bearingLengthMm = Math.max(end.bearingLengthMm, seatLengthMm);
-  }
-  return end;
+  let cantileverMm = Infinity;
+  let bearingLengthMm = 0;
+  contacts.forEach((contact) => {
+    const { overlap, seat } = contact;
+    if (overlap.min > max + halfPostMm || overlap.max < min - halfPostMm) return;
+    const overhangMm = getCantileverMm(contact, tip, halfPostMm);
+    if (overhangMm < cantileverMm) cantileverMm = overhangMm;
+    const seatLengthMm = seat ? seat.max - seat.min : Infinity;
+    if (seatLengthMm > bearingLengthMm) bearingLengthMm = seatLengthMm;
+  });
+  return { cantileverMm, bearingLengthMm };
 }
 
 /**
  * The tables cover simple spans, so a beam that the joist crosses between its outermost supports
  * does not shorten the span. A beam that it lies along, under a nearly parallel edge, does.
  */
-function getSpanMm(contacts: Contact[]): number {
-  const startMm = contacts[0].positionMm;
-  const endMm = contacts[contacts.length - 1].positionMm;
-  let spanMm = endMm - startMm;
-  for (const { seat } of contacts) {
-    if (!seat || seat.max - seat.min <= 2 * SEAT_MARGIN_MM) continue;
-    spanMm = Math.min(spanMm, Math.max(seat.min - startMm, endMm - seat.max, 0) + SEAT_MARGIN_MM);
-  }
-  return spanMm;
+function getSpanMm(contacts: Contact[], startMm: number, endMm: number): number {
+  return contacts.reduce((spanMm, { seat }) => {
+    if (!seat || seat.max - seat.min <= 2 * SEAT_MARGIN_MM) return spanMm;
+    return Math.min(spanMm, Math.max(seat.min - startMm, endMm - seat.max, 0) + SEAT_MARGIN_MM);
+  }, endMm - startMm);
 }
 
 function getBackSpanMm(contacts: Contact[], spanMm: number): number {
-  let backSpanMm = spanMm;
-  for (const { seat } of contacts) {
-    if (seat) {
-      backSpanMm = Math.max(backSpanMm, Math.min(seat.max - seat.min, MAX_SEATED_BACK_SPAN_MM));
-    }
-  }
-  return backSpanMm;
+  return contacts.reduce(
+    (backSpanMm, { seat }) =>
+      seat ? clampValue(seat.max - seat.min, backSpanMm, MAX_SEATED_BACK_SPAN_MM) : backSpanMm,
+    spanMm,
+  );
 }
 
 /** Measures `member` on the carriers that it meets, and appends its load to each of them. */
 export function measureJoist(
   member: FramingMember,
-  carriers: readonly Carrier[],
+  carrierIndex: CarrierIndex,
   halfPostMm: number,
 ): JoistLoad {
   const direction = getDirection(member.start, member.end);
   const lengthMm = getDistance(member.start, member.end);
-  const contacts = findContacts({ member, direction, lengthMm }, carriers);
+  const contacts = findContacts({ member, direction, lengthMm }, carrierIndex);
   const supports = contacts.map(({ isHung, positionMm, cosine }): JoistSupport => ({
     connection: isHung ? 'hanger' : 'top',
     point: movePoint(member.start, direction, positionMm),
@@ -98,23 +96,19 @@ export function measureJoist(
     return { member, supports, spanMm: 0, backSpanMm: 0, cantileverMm: 0, bearingLengthMm: null };
   }
 
-  const first = contacts[0];
-  const last = contacts[contacts.length - 1];
-  const spanMm = getSpanMm(contacts);
+  const firstMm = contacts[0].positionMm;
+  const lastMm = contacts[contacts.length - 1].positionMm;
+  const spanMm = getSpanMm(contacts, firstMm, lastMm);
   contacts.forEach((contact, index) => {
-    const isAtStart = contact.positionMm < (first.positionMm + last.positionMm) / 2;
-    const setbackMm = getSetbackMm(
-      contact,
-      isAtStart ? first.positionMm : lengthMm - last.positionMm,
-    );
-
-    contact.carrier.loads.push({
-      stationMm: getDotProduct(contact.carrier.direction, supports[index].point),
-      isSpanPositive: isAtStart === contact.sine > 0,
+    const { carrier, positionMm, sine, isHung } = contact;
+    const isAtStart = positionMm < (firstMm + lastMm) / 2;
+    carrier.loads.push({
+      stationMm: getDotProduct(carrier.direction, supports[index].point),
+      isSpanPositive: isAtStart === sine > 0,
       spanWidthMm: spanMm / 2,
-      overhangWidthMm: setbackMm,
+      overhangWidthMm: getSetbackMm(contact, isAtStart ? firstMm : lengthMm - lastMm),
       spanMm,
-      hungDepthMm: contact.isHung ? member.depthMm : 0,
+      hungDepthMm: isHung ? member.depthMm : 0,
     });
   });
 

@@ -1,6 +1,7 @@
 import memoize from 'memoize-one';
 
 import { groupCarriers, type Carrier } from './carriers';
+import { indexCarriers } from './joist-contacts';
 import type { BearingLoad, LedgerLoad, LoadPath, LoadSettings, Structure } from './load-path';
 import { measureBeam } from './measure-beam';
 import { measureJoist } from './measure-joist';
@@ -8,8 +9,10 @@ import { measureStringer } from './measure-stringer';
 import { getLoadedStations, getTributaryWidthMm } from './tributary-extent';
 import type { DeckDesign } from '../design/deck-design';
 import { getCyclicItem } from '../geometry/cyclic-item';
+import { IntervalIndex } from '../geometry/interval-index';
 import { interpolatePoints } from '../geometry/point';
 import { getDistanceToSegment } from '../geometry/segment';
+import { groupMembersByType } from '../members/group-members';
 import { LAYOUT_SPACINGS_MM, LUMBER_SECTIONS } from '../members/lumber';
 import type { FramingMember, MemberType } from '../members/member';
 
@@ -47,8 +50,7 @@ function traceLoads(
     joistSpacingMm: LAYOUT_SPACINGS_MM[design.properties.joistSpacingMm],
     postWidthMm: LUMBER_SECTIONS[design.properties.postSize].widthMm,
   };
-  const membersByType: Partial<Record<MemberType, FramingMember[]>> = {};
-  for (const member of members) (membersByType[member.type] ??= []).push(member);
+  const membersByType = groupMembersByType(members);
   const getMembers = (type: MemberType): FramingMember[] => membersByType[type] ?? [];
 
   const ledgers = groupCarriers(
@@ -66,16 +68,18 @@ function traceLoads(
     })),
     ...piers.map(({ id, center }) => ({ id, center, post: null, baseMm: 0, tributaryAreaMm2: 0 })),
   ];
+  const bearingsByX = new IntervalIndex<BearingLoad>();
+  for (const bearing of bearings) bearingsByX.addItem(bearing, bearing.center.x);
 
   // Order matters: joists and stringers load the carriers, and the carriers load the bearings.
-  const joistCarriers = [...ledgers, ...beams];
+  const joistCarriers = indexCarriers([...ledgers, ...beams]);
   return {
     joists: getMembers('joist').map((joist) =>
       measureJoist(joist, joistCarriers, settings.postWidthMm / 2),
     ),
     stringers: getMembers('stringer').map((stringer) => measureStringer(stringer, headers)),
     ledgers: ledgers.flatMap((ledger) => measureLedger(ledger, settings)),
-    beams: [...beams, ...headers].map((beam) => measureBeam(beam, bearings, settings)),
+    beams: [...beams, ...headers].map((beam) => measureBeam(beam, bearingsByX, settings)),
     bearings,
   };
 }

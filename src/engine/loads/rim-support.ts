@@ -1,4 +1,4 @@
-import type { LoadPath } from './load-path';
+import type { BeamLoad, JoistLoad, LoadPath } from './load-path';
 import {
   getCrossProduct,
   getDirection,
@@ -29,21 +29,25 @@ export function isRimSupported(rim: FramingMember, { beams, joists }: LoadPath):
   const middle = interpolatePoints(rim.start, rim.end, 0.5);
   const direction = getDirection(rim.start, rim.end);
   const offsetMm = getCrossProduct(direction, rim.start);
+  // These tests run for every rim and member, so their operands are hoisted: Hermes has no JIT.
+  const { x: directionX, y: directionY } = direction;
+  const radiusMm = MAX_UNSUPPORTED_LENGTH_MM / 2 + rim.widthMm;
+  const minX = middle.x - radiusMm;
+  const maxX = middle.x + radiusMm;
   const isNearRimLine = ({ x, y }: Point): boolean =>
-    Math.abs(direction.x * y - direction.y * x - offsetMm) <= MAX_BEAM_DISTANCE_MM;
+    Math.abs(directionX * y - directionY * x - offsetMm) <= MAX_BEAM_DISTANCE_MM;
   const isNearMiddle = (point: Point): boolean =>
+    point.x >= minX &&
+    point.x <= maxX &&
     isNearRimLine(point) &&
-    getDistance(point, middle) <= MAX_UNSUPPORTED_LENGTH_MM / 2 + rim.widthMm;
-  const isCarryingJoist = ({ start, end }: FramingMember): boolean =>
+    getDistance(point, middle) <= radiusMm;
+  const isCarryingBeam = (beam: BeamLoad): boolean =>
+    isNearRimLine(beam.start) &&
+    isNearRimLine(beam.end) &&
+    beam.plies[0].type === 'beam' &&
+    getSegmentGap(rim, beam) <= MAX_BEAM_DISTANCE_MM;
+  const isCarryingJoist = ({ member: { start, end } }: JoistLoad): boolean =>
     (isNearMiddle(end) || isNearMiddle(start)) &&
     Math.abs(getDotProduct(direction, getDirection(start, end))) < MAX_SQUARE_COSINE;
-  return (
-    beams.some(
-      (beam) =>
-        beam.plies[0].type === 'beam' &&
-        isNearRimLine(beam.start) &&
-        isNearRimLine(beam.end) &&
-        getSegmentGap(rim, beam) <= MAX_BEAM_DISTANCE_MM,
-    ) || joists.some(({ member }) => isCarryingJoist(member))
-  );
+  return beams.some(isCarryingBeam) || joists.some(isCarryingJoist);
 }

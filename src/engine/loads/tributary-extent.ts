@@ -7,17 +7,17 @@ const MAX_OUTLINE_GAP_MM = 45;
 
 /** Returns the largest tributary width of the loads between two stations, both sides summed. */
 export function getTributaryWidthMm(carrier: Carrier, minMm = -Infinity, maxMm = Infinity): number {
-  const { loads } = carrier;
   let maxPositiveMm = carrier.halfWidthMm;
   let maxNegativeMm = carrier.halfWidthMm;
-  for (let index = 0; index < loads.length; index++) {
-    const load = loads[index];
-    if (load.stationMm < minMm || load.stationMm > maxMm) continue;
-    const positiveMm = load.isSpanPositive ? load.spanWidthMm : load.overhangWidthMm;
-    const negativeMm = load.isSpanPositive ? load.overhangWidthMm : load.spanWidthMm;
+  carrier.loads.forEach((load) => {
+    const { stationMm } = load;
+    if (stationMm < minMm || stationMm > maxMm) return;
+    const { isSpanPositive, spanWidthMm, overhangWidthMm } = load;
+    const positiveMm = isSpanPositive ? spanWidthMm : overhangWidthMm;
+    const negativeMm = isSpanPositive ? overhangWidthMm : spanWidthMm;
     if (positiveMm > maxPositiveMm) maxPositiveMm = positiveMm;
     if (negativeMm > maxNegativeMm) maxNegativeMm = negativeMm;
-  }
+  });
   return maxPositiveMm + maxNegativeMm;
 }
 
@@ -26,12 +26,16 @@ function extendStationsToOutline(
   { stations: { min, max }, direction }: Carrier,
   outline: readonly Point[],
 ): Interval {
+  const { x, y } = direction;
+  const lowerLimitMm = min - MAX_OUTLINE_GAP_MM;
+  const upperLimitMm = max + MAX_OUTLINE_GAP_MM;
   const extended = { min, max };
-  for (let index = 0; index < outline.length; index++) {
-    const stationMm = outline[index].x * direction.x + outline[index].y * direction.y;
-    if (stationMm < extended.min && stationMm > min - MAX_OUTLINE_GAP_MM) extended.min = stationMm;
-    if (stationMm > extended.max && stationMm < max + MAX_OUTLINE_GAP_MM) extended.max = stationMm;
-  }
+  outline.forEach((vertex) => {
+    const stationMm = vertex.x * x + vertex.y * y;
+    if (stationMm <= lowerLimitMm || stationMm >= upperLimitMm) return;
+    if (stationMm < extended.min) extended.min = stationMm;
+    if (stationMm > extended.max) extended.max = stationMm;
+  });
   return extended;
 }
 

@@ -1,5 +1,6 @@
+import type { MembersByType } from './group-members';
 import { LUMBER_SECTIONS } from './lumber';
-import type { FramingMember, MemberType } from './member';
+import type { FramingMember } from './member';
 import { getBounds } from '../geometry/bounds';
 import type { Interval } from '../geometry/clipping';
 import { getExtent } from '../geometry/convex';
@@ -22,33 +23,30 @@ export type MemberKind = Pick<FramingMember, 'type' | 'category' | 'material' | 
  */
 export type VerticalPlane = { origin: Point; direction: Point };
 
-type MemberGeometry = Pick<FramingMember, 'start' | 'end' | 'lengthMm' | 'widthMm' | 'depthMm'>;
-
 /** Returns the centerline and the width of the smallest rectangle along `axis` around `polygon`. */
 function getBoundingRectangle(
   polygon: readonly Point[],
   axis: Point,
 ): Segment & { widthMm: number } {
-  const normal = getPerpendicular(axis);
-  const along = getExtent(polygon, axis);
-  const across = getExtent(polygon, normal);
-  const offsetMm = (across.min + across.max) / 2;
-  const origin = { x: normal.x * offsetMm, y: normal.y * offsetMm };
+  const { x, y } = axis;
+  const { min: startMm, max: endMm } = getExtent(polygon, axis);
+  const { min: minOffsetMm, max: maxOffsetMm } = getExtent(polygon, getPerpendicular(axis));
+  const offsetMm = (minOffsetMm + maxOffsetMm) / 2;
   return {
-    start: movePoint(origin, axis, along.min),
-    end: movePoint(origin, axis, along.max),
-    widthMm: across.max - across.min,
+    start: { x: x * startMm - y * offsetMm, y: y * startMm + x * offsetMm },
+    end: { x: x * endMm - y * offsetMm, y: y * endMm + x * offsetMm },
+    widthMm: maxOffsetMm - minOffsetMm,
   };
 }
 
 function convertPlanePoint({ origin, direction }: VerticalPlane, { x, y }: Point): Point3 {
-  return createPoint3(movePoint(origin, direction, x), y);
+  return { x: origin.x + direction.x * x, y: origin.y + direction.y * x, z: y };
 }
 
 /** Collects members and numbers them per type: `<idPrefix>-<type>-<index>`. */
 export class MemberBuilder {
   readonly members: FramingMember[] = [];
-  private readonly typeCounts: Partial<Record<MemberType, number>> = {};
+  readonly membersByType: MembersByType = {};
   private readonly idPrefix: string;
 
   constructor(idPrefix: string) {
@@ -62,14 +60,11 @@ export class MemberBuilder {
     heights: Interval,
     widthDirection: Point,
   ): FramingMember {
-    const section = LUMBER_SECTIONS[kind.size];
-    const member = this.addMember(kind, {
-      start: createPoint3(center, heights.min),
-      end: createPoint3(center, heights.max),
-      lengthMm: heights.max - heights.min,
-      widthMm: section.widthMm,
-      depthMm: section.thicknessMm,
-    });
+    const { widthMm, thicknessMm } = LUMBER_SECTIONS[kind.size];
+    const { min, max } = heights;
+    const start = createPoint3(center, min);
+    const end = createPoint3(center, max);
+    const member = this.addMember(kind, start, end, max - min, widthMm, thicknessMm);
     member.widthDirection = widthDirection;
     return member;
   }
@@ -84,14 +79,10 @@ export class MemberBuilder {
 
   /** Adds a horizontal member with square ends. */
   addBox(kind: MemberKind, centerline: Segment, widthMm: number, heights: Interval): FramingMember {
-    const centerHeightMm = (heights.min + heights.max) / 2;
-    return this.addMember(kind, {
-      start: createPoint3(centerline.start, centerHeightMm),
-      end: createPoint3(centerline.end, centerHeightMm),
-      lengthMm: getDistance(centerline.start, centerline.end),
-      widthMm,
-      depthMm: heights.max - heights.min,
-    });
+    const { min, max } = heights;
+    const start = createPoint3(centerline.start, (min + max) / 2);
+    const end = createPoint3(centerline.end, (min + max) / 2);
+    return this.addMember(kind, start, end, getDistance(start, end), widthMm, max - min);
   }
 
   /**
@@ -117,23 +108,25 @@ export class MemberBuilder {
   ): void {
     const secant = Math.hypot(1, slope);
     const rectangle = getBoundingRectangle(profile, { x: 1 / secant, y: slope / secant });
-    const member = this.addMember(kind, {
-      start: convertPlanePoint(plane, rectangle.start),
-      end: convertPlanePoint(plane, rectangle.end),
-      lengthMm: getDistance(rectangle.start, rectangle.end),
-      widthMm,
-      depthMm: rectangle.widthMm,
-    });
+    const start = convertPlanePoint(plane, rectangle.start);
+    const end = convertPlanePoint(plane, rectangle.end);
+    const lengthMm = getDistance(rectangle.start, rectangle.end);
+    const member = this.addMember(kind, start, end, lengthMm, widthMm, rectangle.widthMm);
     member.profile = profile.map((point) => convertPlanePoint(plane, point));
   }
 
-  private addMember(kind: MemberKind, geometry: MemberGeometry): FramingMember {
-    const { type, category, material, size } = kind;
-    const { start, end, lengthMm, widthMm, depthMm } = geometry;
-    const index = this.typeCounts[type] ?? 0;
-    this.typeCounts[type] = index + 1;
-    const id = `${this.idPrefix}-${type}-${index}`;
+  private addMember(
+    { type, category, material, size }: MemberKind,
+    start: Point3,
+    end: Point3,
+    lengthMm: number,
+    widthMm: number,
+    depthMm: number,
+  ): FramingMember {
+    const typeMembers = (this.membersByType[type] ??= []);
+    const id = `${this.idPrefix}-${type}-${typeMembers.length}`;
     const member = { id, type, category, material, size, start, end, lengthMm, widthMm, depthMm };
+    typeMembers.push(member);
     this.members.push(member);
     return member;
   }

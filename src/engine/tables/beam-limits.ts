@@ -9,7 +9,7 @@ type BeamProperties = DesignLoad & Pick<DeckProperties, 'species' | 'beamPlies' 
 /** The columns include a joist cantilever of a quarter span, so a beam carries 3/4 of a column. */
 const EFFECTIVE_SPAN_PER_TRIBUTARY_WIDTH = 4 / 3;
 
-const lookUpRow = createRowLookup(table, (row) => `${row.loadPsf}/${row.plyCount}/${row.size}`);
+const lookUpRow = createRowLookup(table, (row) => `${row.plyCount}/${row.size}`);
 
 /**
  * Returns the maximum span between post centers (IRC Table R507.5),
@@ -20,7 +20,7 @@ export function getMaxBeamSpanMm(
   tributaryWidthMm: number,
 ): number | null {
   const { species, beamPlies, beamSize } = properties;
-  const row = lookUpRow(species, `${getSpanTableLoadPsf(properties)}/${beamPlies}/${beamSize}`);
+  const row = lookUpRow(species, getSpanTableLoadPsf(properties), `${beamPlies}/${beamSize}`);
   const effectiveJoistSpanIn =
     (tributaryWidthMm * EFFECTIVE_SPAN_PER_TRIBUTARY_WIDTH * getLoadRatio(properties)) /
     MM_PER_INCH;

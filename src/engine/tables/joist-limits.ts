@@ -14,11 +14,11 @@ export const MAX_CANTILEVER_RATIO = 1 / 4;
  */
 export const MIN_BEARING_LENGTH_MM = 1.5 * MM_PER_INCH;
 
-const lookUpRow = createRowLookup(table, (row) => `${row.loadPsf}/${row.size}`);
+const lookUpRow = createRowLookup(table, (row) => row.size);
 
 function getRow(properties: DeckProperties): (typeof table.rows)[number] {
   const { species, joistSize } = properties;
-  return lookUpRow(species, `${getSpanTableLoadPsf(properties)}/${joistSize}`);
+  return lookUpRow(species, getSpanTableLoadPsf(properties), joistSize);
 }
 
 function scaleTableValueMm(properties: DeckProperties, tableValueIn: number): number {

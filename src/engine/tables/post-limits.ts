@@ -7,7 +7,7 @@ import { MM_PER_FOOT, MM_PER_INCH } from '../units/units';
 /** No post in the table is taller. */
 export const MAX_POST_HEIGHT_MM = 14 * MM_PER_FOOT;
 
-const lookUpRow = createRowLookup(table, (row) => `${row.loadPsf}/${row.size}`);
+const lookUpRow = createRowLookup(table, (row) => row.size);
 
 /**
  * Returns the maximum height from the footing to the beam (IRC Table R507.4),
@@ -18,7 +18,7 @@ export function getMaxPostHeightMm(
   tributaryAreaMm2: number,
 ): number | null {
   const { species, liveLoadPsf, postSize } = properties;
-  const { recommendedMaxHeightsIn } = lookUpRow(species, `${liveLoadPsf}/${postSize}`);
+  const { recommendedMaxHeightsIn } = lookUpRow(species, liveLoadPsf, postSize);
   const areaSqFt = tributaryAreaMm2 / getMm2PerTableSquareFoot(properties);
   const columnIndex = findAreaColumnIndex(table.tributaryAreasSqFt, areaSqFt);
   const heightIn = columnIndex === -1 ? null : recommendedMaxHeightsIn[columnIndex];

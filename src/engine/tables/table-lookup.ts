@@ -7,19 +7,20 @@ const TOLERANCE_IN = TOLERANCE_MM / MM_PER_INCH;
 /** Absorbs floating-point error in a value that equals an integer or a column heading. */
 const EPSILON = 1e-6;
 
-/** Indexes the rows of `table` by species and `getRowKey`, and returns a constant-time lookup. */
-export function createRowLookup<Row extends { speciesGroup: string }>(
+/** Indexes the rows of `table` by species, load and `getRowKey`, for a constant-time lookup. */
+export function createRowLookup<Row extends { speciesGroup: string; loadPsf: number }>(
   table: SpeciesTable<Row>,
   getRowKey: (row: Row) => string,
-): (species: Species, rowKey: string) => Row {
-  const rowsBySpecies: Record<string, Record<string, Row>> = {};
+): (species: Species, loadPsf: number, rowKey: string) => Row {
+  const rowsBySpecies: Record<string, Record<number, Record<string, Row>>> = {};
   for (const row of table.rows) {
     for (const species of table.speciesGroups[row.speciesGroup]) {
       rowsBySpecies[species] ??= {};
-      rowsBySpecies[species][getRowKey(row)] = row;
+      rowsBySpecies[species][row.loadPsf] ??= {};
+      rowsBySpecies[species][row.loadPsf][getRowKey(row)] = row;
     }
   }
-  return (species, rowKey) => rowsBySpecies[species][rowKey];
+  return (species, loadPsf, rowKey) => rowsBySpecies[species][loadPsf][rowKey];
 }
 
 /**
@@ -31,9 +32,8 @@ export function interpolateRow(
   cells: readonly (number | null)[],
   lengthIn: number,
 ): number | null {
-  let index = 0;
-  while (index < columnsIn.length && !(lengthIn <= columnsIn[index] + TOLERANCE_IN)) index++;
-  if (index === columnsIn.length) return null;
+  const index = columnsIn.findIndex((columnIn) => lengthIn <= columnIn + TOLERANCE_IN);
+  if (index === -1) return null;
   const upperCell = cells[index];
   if (index === 0 || lengthIn >= columnsIn[index]) return upperCell;
   const lowerCell = cells[index - 1];

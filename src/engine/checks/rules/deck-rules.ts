@@ -1,29 +1,31 @@
 import { formatLumberSize } from '../../design/labels';
-import type { Framing } from '../../framing/framing';
 import { isBracingRequired } from '../../loads/bracing';
 import { LUMBER_SECTIONS } from '../../members/lumber';
 import type { FramingMember, MemberType } from '../../members/member';
 import { MM_PER_INCH } from '../../units/units';
-import { createViolation, type Rule } from '../rule';
+import { createViolation, type CheckContext, type Rule } from '../rule';
 
 const MAX_UNGUARDED_HEIGHT_MM = 30 * MM_PER_INCH;
 export const MIN_GUARD_FRAMING_DEPTH_MM = LUMBER_SECTIONS['2x8'].widthMm;
 
 /** Returns the members to mark for a rule about the whole deck: all of them if it has no `type`. */
-function selectMembers({ members }: Framing, type: MemberType): FramingMember[] {
-  const selected = members.filter((member) => member.type === type);
-  return selected.length > 0 ? selected : members;
+function selectMembers(
+  { framing, membersByType }: CheckContext,
+  type: MemberType,
+): FramingMember[] {
+  return membersByType[type] ?? framing.members;
 }
 
 export const GUARD_FRAMING_RULE: Rule = {
   label: 'Railing support',
   severity: 'fail',
   quantity: { label: 'Joist depth', dimension: 'shortLength', limit: 'minimum' },
-  measure({ properties, framing }) {
+  measure(context) {
+    const { properties } = context;
     if (!properties.railing) return [];
     const actual = LUMBER_SECTIONS[properties.joistSize].widthMm;
     return [
-      { members: selectMembers(framing, 'joist'), actual, allowed: MIN_GUARD_FRAMING_DEPTH_MM },
+      { members: selectMembers(context, 'joist'), actual, allowed: MIN_GUARD_FRAMING_DEPTH_MM },
     ];
   },
   getTitle: () => 'The frame is too shallow to hold a railing',
@@ -36,16 +38,17 @@ export const GUARD_REQUIRED_RULE: Rule = {
   label: 'Height without railing',
   severity: 'warn',
   quantity: { label: 'Deck height', dimension: 'shortLength', limit: 'maximum' },
-  measure: ({ properties: { railing, heightMm }, framing }) =>
-    railing
-      ? []
-      : [
-          {
-            members: selectMembers(framing, 'rim'),
-            actual: heightMm,
-            allowed: MAX_UNGUARDED_HEIGHT_MM,
-          },
-        ],
+  measure(context) {
+    const { railing, heightMm } = context.properties;
+    if (railing) return [];
+    return [
+      {
+        members: selectMembers(context, 'rim'),
+        actual: heightMm,
+        allowed: MAX_UNGUARDED_HEIGHT_MM,
+      },
+    ];
+  },
   getTitle: () => 'This deck needs a railing',
   suggestion: 'Building codes require a guard on a deck this high. Turn the railing on.',
   source: 'IRC R312.1.1',
@@ -56,9 +59,9 @@ export const BRACING_REQUIRED_RULE: Rule = {
   label: 'Bracing',
   severity: 'warn',
   quantity: null,
-  measure: ({ design, framing }) =>
-    isBracingRequired(design, framing.members)
-      ? [createViolation(selectMembers(framing, 'post'))]
+  measure: (context) =>
+    isBracingRequired(context.design, context.membersByType.ledger ?? [])
+      ? [createViolation(selectMembers(context, 'post'))]
       : [],
   getTitle: () => 'This deck needs bracing against sway',
   suggestion:
@@ -70,9 +73,10 @@ export const ROOF_NOT_CHECKED_RULE: Rule = {
   label: 'Gazebo roof',
   severity: 'warn',
   quantity: null,
-  measure({ design, framing }) {
+  measure(context) {
+    const { design, framing } = context;
     if (design.shape !== 'gazebo') return [];
-    return [createViolation([...selectMembers(framing, 'post'), ...framing.footings])];
+    return [createViolation([...selectMembers(context, 'post'), ...framing.footings])];
   },
   getTitle: () => 'The gazebo roof is not checked',
   suggestion:

@@ -15,7 +15,7 @@ import {
 } from '../../tables/joist-limits';
 import { getMaxLedgerJoistSpanMm } from '../../tables/ledger-limits';
 import { formatShortLength } from '../../units/format';
-import { createCountTitle, type Rule } from '../rule';
+import { createCountTitle, type Measurement, type Rule } from '../rule';
 
 function describeJoists({ species, joistSize }: DeckProperties): string {
   return `${SPECIES_LABELS[species]} ${formatLumberSize(joistSize)}`;
@@ -69,12 +69,15 @@ export const JOIST_BEARING_RULE: Rule = {
   label: 'Joist bearing',
   severity: 'fail',
   quantity: { label: 'Bearing', dimension: 'shortLength', limit: 'minimum' },
-  measure: ({ loadPath }) =>
-    loadPath.joists.flatMap(({ member, bearingLengthMm }) =>
-      bearingLengthMm === null
-        ? []
-        : { members: [member], actual: bearingLengthMm, allowed: MIN_BEARING_LENGTH_MM },
-    ),
+  measure({ loadPath }) {
+    const measurements: Measurement[] = [];
+    loadPath.joists.forEach(({ member, bearingLengthMm: actual }) => {
+      if (actual !== null) {
+        measurements.push({ members: [member], actual, allowed: MIN_BEARING_LENGTH_MM });
+      }
+    });
+    return measurements;
+  },
   getTitle: createCountTitle('joist has too little bearing', 'joists have too little bearing'),
   suggestion: 'Use a double or triple beam, so that every joist end has enough wood to sit on.',
   source: 'IRC R507.6.1',

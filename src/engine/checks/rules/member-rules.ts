@@ -25,12 +25,12 @@ function measureMembers(
 ): Measurement[] {
   const measurements: Measurement[] = [];
   let maxActual = -Infinity;
-  for (const member of members) {
+  members.forEach((member) => {
     const actual = getActual(member);
-    if (actual <= allowed && actual <= maxActual) continue;
+    if (actual <= allowed && actual <= maxActual) return;
     maxActual = Math.max(maxActual, actual);
     measurements.push({ members: [member], actual, allowed });
-  }
+  });
   return measurements;
 }
 
@@ -42,11 +42,11 @@ export const MEMBER_UNSUPPORTED_RULE: Rule = {
   label: 'Load path',
   severity: 'fail',
   quantity: null,
-  measure({ framing, loadPath, footingsByBearingId }) {
+  measure({ framing, membersByType, loadPath, footingsByBearingId }) {
     const { joists, stringers, beams, bearings } = loadPath;
     if (joists.length === 0) return [createViolation(framing.members, NO_JOIST_SUGGESTION)];
 
-    const rims = framing.members.filter((member) => member.type === 'rim');
+    const rims = membersByType.rim ?? [];
     const unsupportedBearings = bearings.filter(({ id }) => !footingsByBearingId.has(id));
     const isBeamUnsupported = (beam: BeamLoad): boolean =>
       beam.bearingIds.length === 0
