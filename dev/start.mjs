@@ -7,7 +7,12 @@ const hasDatabase = Boolean(process.env.DATABASE_URL);
 const appCommand = {
   name: 'app',
   command: 'expo start dev --dev-client --offline',
-  env: { EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_DEV_SERVER_PORT: hasDatabase ? serverPort : '' },
+  env: {
+    // The Expo CLI calls Promise.withResolvers on each rebuild, and Node 20 lacks it.
+    NODE_OPTIONS: `--require promise.withresolvers/auto ${process.env.NODE_OPTIONS ?? ''}`,
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_PUBLIC_DEV_SERVER_PORT: hasDatabase ? serverPort : '',
+  },
 };
 const serverCommand = { name: 'server', command: 'tsx dev/server.ts', env: { PORT: serverPort } };
 
