@@ -22,6 +22,7 @@ test('a purchase continues to the third project and survives a reload', async ({
   await app.fillField('Name', 'Third deck');
   await app.pressButton('Create deck');
   await app.pressButton('Back to Projects');
+  await expect(page).toHaveURL(({ pathname }) => pathname === '/');
 
   await page.reload();
   await expect(page.getByText(/^3 decks/)).toBeVisible();
