@@ -1,8 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { Circle, Path, Svg } from 'react-native-svg';
+import { Circle, Path, Svg, type Linecap } from 'react-native-svg';
 
+import type { DrawingPath } from '../drawing/drawing';
+import { drawPolygons, drawSegments } from '../drawing/paths';
+import { centerViewport, convertToView, createFitItems, getFitScale } from '../drawing/viewport';
 import { getBounds, getBoundsCenter } from '../engine/geometry/bounds';
 import type { Point } from '../engine/geometry/point';
+import { getEdges } from '../engine/geometry/polygon';
 import { useColors } from '../ui/theme';
 
 /** Space around the outline for strokes and handles, in points. */
@@ -18,10 +22,6 @@ type OutlineIconProps = {
   height: number;
 };
 
-function formatPolyline(points: Point[]): string {
-  return `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
-}
-
 /** A small plan of an outline and its house edges. */
 export const OutlineIcon = memo(function OutlineIcon({
   vertices,
@@ -33,64 +33,52 @@ export const OutlineIcon = memo(function OutlineIcon({
   height,
 }: OutlineIconProps): ReactElement {
   const colors = useColors();
+  const frame = { minX: 0, minY: 0, maxX: width, maxY: height };
   const bounds = getBounds(vertices);
-  const planCenter = getBoundsCenter(bounds);
-  const scale = Math.min(
-    (width - 2 * MARGIN) / (bounds.maxX - bounds.minX),
-    (height - 2 * MARGIN) / (bounds.maxY - bounds.minY),
+  const fitItems = createFitItems(
+    [
+      { x: bounds.minX, y: bounds.minY },
+      { x: bounds.maxX, y: bounds.maxY },
+    ],
+    MARGIN,
   );
-  const center = { x: width / 2, y: height / 2 };
-  const points = vertices.map(({ x, y }) => ({
-    x: center.x + (x - planCenter.x) * scale,
-    y: center.y + (y - planCenter.y) * scale,
-  }));
-  const formatEdge = (index: number): string =>
-    formatPolyline([points[index], points[(index + 1) % points.length]]);
+  const viewport = centerViewport(fitItems, frame, getFitScale(fitItems, frame));
+  const edges = getEdges(vertices);
+  const center = getBoundsCenter(bounds);
+  const hips = hasRoof ? vertices.map((end) => ({ start: center, end })) : [];
+  const houseEdges = houseEdgeIndexes.map((index) => edges[index]);
+  const selectedEdges = edges.filter((edge) => edge.index === selectedEdgeIndex);
+
+  const linePaint = { stroke: colors.beam, strokeWidth: 1.25 };
+  const housePaint = { stroke: colors.ledger, strokeWidth: 3.5 };
+  const selectionPaint = { stroke: colors.accent, strokeWidth: 5 };
+  const paths: (DrawingPath & { strokeLinecap?: Linecap })[] = [
+    drawPolygons([vertices], viewport, { ...linePaint, fill: colors.joist }),
+    drawSegments(hips, viewport, linePaint),
+    { ...drawSegments(houseEdges, viewport, housePaint), strokeLinecap: 'square' },
+    { ...drawSegments(selectedEdges, viewport, selectionPaint), strokeLinecap: 'round' },
+  ];
 
   return (
     <Svg width={width} height={height}>
-      <Path
-        d={`${formatPolyline(points)}Z`}
-        fill={colors.joist}
-        stroke={colors.beam}
-        strokeWidth={1.25}
-        strokeLinejoin="round"
-      />
-      {hasRoof && (
-        <Path
-          d={points.map((point) => formatPolyline([center, point])).join('')}
-          stroke={colors.beam}
-          strokeWidth={1.25}
-        />
-      )}
-      {houseEdgeIndexes.length > 0 && (
-        <Path
-          d={houseEdgeIndexes.map(formatEdge).join('')}
-          stroke={colors.ledger}
-          strokeWidth={3.5}
-          strokeLinecap="square"
-        />
-      )}
-      {selectedEdgeIndex !== undefined && (
-        <Path
-          d={formatEdge(selectedEdgeIndex)}
-          stroke={colors.accent}
-          strokeWidth={5}
-          strokeLinecap="round"
-        />
+      {paths.map(
+        ({ data, ...paint }, index) =>
+          data !== '' && <Path key={index} d={data} strokeLinejoin="round" {...paint} />,
       )}
       {hasHandles &&
-        points.map(({ x, y }, index) => (
-          <Circle
-            key={index}
-            cx={x}
-            cy={y}
-            r={3}
-            fill={colors.surface}
-            stroke={colors.accent}
-            strokeWidth={1.5}
-          />
-        ))}
+        vertices
+          .map((vertex) => convertToView(vertex, viewport))
+          .map(({ x, y }, index) => (
+            <Circle
+              key={index}
+              cx={x}
+              cy={y}
+              r={3}
+              fill={colors.surface}
+              stroke={colors.accent}
+              strokeWidth={1.5}
+            />
+          ))}
     </Svg>
   );
 });

@@ -40,7 +40,7 @@ export function getContentFrame(units: Units): Bounds {
   return { ...border, maxY: border.maxY - TITLE_BLOCK_HEIGHT_PT };
 }
 
-function divideRange(
+function splitRangeByWeights(
   min: number,
   max: number,
   weights: readonly number[],
@@ -58,7 +58,7 @@ function divideRange(
 
 /** Divides `frame` into columns whose widths are proportional to `weights`. */
 export function divideIntoColumns(frame: Bounds, weights: readonly number[], gap = 0): Bounds[] {
-  return divideRange(frame.minX, frame.maxX, weights, gap).map(([minX, maxX]) => ({
+  return splitRangeByWeights(frame.minX, frame.maxX, weights, gap).map(([minX, maxX]) => ({
     ...frame,
     minX,
     maxX,
@@ -66,7 +66,7 @@ export function divideIntoColumns(frame: Bounds, weights: readonly number[], gap
 }
 
 export function divideIntoRows(frame: Bounds, weights: readonly number[]): Bounds[] {
-  return divideRange(frame.minY, frame.maxY, weights, 0).map(([minY, maxY]) => ({
+  return splitRangeByWeights(frame.minY, frame.maxY, weights, 0).map(([minY, maxY]) => ({
     ...frame,
     minY,
     maxY,
